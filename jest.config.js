@@ -1,0 +1,29 @@
+const ESM_ONLY_PACKAGES = ['@noble', 'mrz'];
+const NATIVE_PACKAGES = ['(jest-)?@?react-native', '@?expo', '@react-navigation', '@shopify'];
+
+const transformOnly = (packages) => [`/node_modules/(?!${packages.join('|')})`];
+
+const phoneProject = (os) => ({
+  displayName: os,
+  preset: `jest-expo/${os}`,
+  testMatch: ['<rootDir>/__tests__/phone/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transformIgnorePatterns: transformOnly([...ESM_ONLY_PACKAGES, ...NATIVE_PACKAGES]),
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ['/__tests__/phone/', '/__tests__/server/'],
+      transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transformIgnorePatterns: transformOnly(ESM_ONLY_PACKAGES),
+    },
+    phoneProject('ios'),
+    phoneProject('android'),
+  ],
+};
