@@ -1,0 +1,31 @@
+import type { Ref } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+
+import { useLayout } from '../../hooks/useLayout';
+import { spacing } from '../../theme/spacing';
+
+interface Props extends ScrollViewProps {
+  padded?: boolean;
+  ref?: Ref<ScrollView>;
+}
+
+/** A scrolling column whose buttons take the first tap while the keyboard is open. */
+export function FormScroll({ padded = true, contentContainerStyle, ...rest }: Props) {
+  const { gutter } = useLayout();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        padded && [styles.padded, { paddingHorizontal: gutter }],
+        contentContainerStyle,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.lg },
+  padded: { paddingTop: spacing.lg, paddingBottom: spacing.xxl },
+});

@@ -1,0 +1,84 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, Easing, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useTheme as usePaperTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsCovered } from '../../hooks/useIsCovered';
+import { useTheme } from '../../hooks/useTheme';
+import { radius } from '../../theme/radius';
+import { spacing } from '../../theme/spacing';
+import { ModalLayer } from './ModalLayer';
+
+interface Props {
+  label: string;
+  /** Rises from the bottom edge, in place of floating in the centre. */
+  docked?: boolean;
+  maxWidth: number;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const ENTRANCE_MS = 180;
+
+/** The scrim and the raised card that Sheet and Dialog share. */
+export function ModalPanel({ label, docked = false, maxWidth, onClose, children }: Props) {
+  const { colors, shadows } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isCovered = useIsCovered();
+  // Paper sets the scale to 0 when the system asks for reduced motion.
+  const duration = ENTRANCE_MS * usePaperTheme().animation.scale;
+  const [rise] = useState(() => new Animated.Value(docked ? spacing.xxxl : spacing.md));
+
+  useEffect(() => {
+    Animated.timing(rise, {
+      toValue: 0,
+      duration,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }, [rise, duration]);
+
+  if (isCovered) return null;
+  return (
+    <ModalLayer label={label} onClose={onClose}>
+      <View
+        style={[
+          docked ? styles.dock : styles.centre,
+          { paddingTop: insets.top + spacing.lg, backgroundColor: colors.scrim },
+        ]}
+      >
+        <Animated.View
+          style={[
+            styles.panel,
+            docked ? [styles.docked, { paddingBottom: insets.bottom }] : styles.floating,
+            {
+              maxWidth,
+              backgroundColor: colors.card,
+              borderColor: colors.border,
+              boxShadow: shadows.dialog,
+              transform: [{ translateY: rise }],
+            },
+          ]}
+        >
+          {children}
+        </Animated.View>
+        {/* After the panel, so that the focus starts on the panel's first control. */}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.outside]}
+        />
+      </View>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+  panel: { zIndex: 1, width: '100%', maxHeight: '90%' },
+  docked: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+  floating: { borderWidth: 1, borderRadius: radius.lg },
+  outside: { cursor: 'auto' },
+});

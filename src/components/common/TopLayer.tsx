@@ -1,0 +1,1 @@
+export { Portal as TopLayer } from 'react-native-paper';

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+import type { Feedback } from '../types/feedback';
+
+export const FeedbackContext = createContext<Feedback | null>(null);
