@@ -1,0 +1,73 @@
+import type { Source, Wording } from './kind';
+
+/** "Patient's Name", "Name and address of the Patient", then plain "Patient". */
+export function nameOf(roles: Wording): Source[] {
+  const and = '(?: (?:and|&|/) (?:[a-z]+ )?address)?';
+  return [
+    { label: `(?:${roles})s? (?:full )?name${and}|name${and} of (?:the )?(?:${roles})s?` },
+    { label: `(?:${roles})s?(?: details| information)?` },
+  ];
+}
+
+export const NAME: Source = {
+  label: '(?:full |your )?name(?: in full| (?:and|&) (?:[a-z]+ )?address)?',
+};
+export const CERTIFIED: Source = { after: '(?:certify|certified|certifies|confirms?|known) that' };
+export const AWARDED: Source = {
+  after: '(?:awarded|presented|granted|issued|given) to|(?:confers?|conferred|bestowed) (?:up)?on',
+};
+export const RECEIVED_FROM: Source = { after: 'received (?:with thanks )?from' };
+export const ADDRESSED: readonly Source[] = [{ place: 'addressee' }, { after: 'dear|hi|hello' }];
+export const OWN_LINE: Source = { place: 'ownLine' };
+/** "Asha Rao, daughter of …" */
+export const CHILD_OF: Source = { before: '(?:son|daughter|wife) of|[sdw]/o' };
+
+export const LETTERHEAD: Source = { place: 'letterhead' };
+export const COMPANY: Source = {
+  named: 'limited|ltd|llp|l l c|inc|plc|gmbh|pvt|pty|corp|corporation|fze|fzco',
+};
+export const BANK: readonly Source[] = [
+  {
+    named:
+      'bank|finance|financial|finserv|credit union|building society|capital|mortgages?|' +
+      'patsanstha|nidhi|credit society',
+  },
+  { listed: 'banks' },
+  LETTERHEAD,
+];
+export const SCHOOL: Source = {
+  named:
+    'school|vidyalaya|vidyalayam|vidya mandir|academy|college|convent|niketan|gurukul|institute',
+};
+export const UNIVERSITY: Source = {
+  named:
+    'university|universitat|universite|universidad|vishwavidyalaya|vishwavidyalay|vidyapeeth|' +
+    'vidyapith|vidyapeetham',
+};
+export const COUNCIL: Source = {
+  named:
+    'municipal|municipality|corporation|nagar nigam|mahanagara? palik[ae]|nagar palika|' +
+    'nagar parishad|panchayath?|council|cantonment board|county|city of|borough',
+};
+export const GOVERNMENT: readonly Source[] = [
+  { listed: 'agencies' },
+  { listed: 'states' },
+  { listed: 'countries' },
+  { label: 'issued by|(?:issuing|licensing|registering) authority|authority|4 ?c' },
+  { named: 'government|republic|kingdom|ministry|department|authority|agency|state of' },
+];
+
+export const CERTIFICATE_NUMBER = '(?:certificate|cert) (?:sl |serial )?(?:#|id)';
+export const REGISTRATION_NUMBER = '(?:registration|regn|regd|reg) #';
+export const LICENCE_NUMBER = '(?:licence|license|lic) #';
+export const RECEIPT_NUMBER = '(?:receipt|rcpt) #';
+export const ACCOUNT_NUMBER = '(?:account|acct|a/c) (?:#|id)';
+
+export const PAID_ON = {
+  label:
+    '(?:receipt|payment|collection|transaction) date|date of (?:receipt|payment|collection)|' +
+    '(?:paid|received) on|date paid',
+};
+export const STATEMENT_DATE = {
+  label: '(?:statement|closing) date|date of statement|as (?:on|of|at)|statement for',
+};

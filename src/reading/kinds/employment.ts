@@ -1,0 +1,125 @@
+import { ADDRESSED, CERTIFIED, COMPANY, LETTERHEAD, NAME, nameOf, OWN_LINE } from './common';
+import { family } from './kind';
+
+const EMPLOYER = [{ label: '(?:employer|company|organi[sz]ation)(?: name)?' }, LETTERHEAD, COMPANY];
+const EMPLOYEE = [...nameOf('employee|emp|staff|candidate|associate'), NAME];
+const EMPLOYEE_NUMBER = '(?:employee|emp|staff|badge|personnel) (?:#|id|code)';
+
+export const EMPLOYMENT_KINDS = family('employment', [
+  {
+    id: 'payslip',
+    label: 'Payslip',
+    aliases: ['payslip', 'pay slip', 'salary slip', 'salary', 'pay stub'],
+    evidence: {
+      titles:
+        '(?:pay|salary|wages?) (?:slip|advice|stub|statement)|earnings statement|statement of earnings',
+      proofs: ['net (?:pay|salary|wages)|take home'],
+      signs: [
+        'earnings|gross',
+        'deductions?',
+        'basic',
+        'hra|house rent allowance|overtime',
+        'provident fund|pf|uan|national insurance|medicare',
+        'pay (?:period|date)|(?:paid|working) days|days (?:paid|worked)|lop',
+        'professional tax|paye|ytd',
+      ],
+      against: ['pleased to|probation'],
+    },
+    issuer: EMPLOYER,
+    holder: [...EMPLOYEE, ...ADDRESSED, OWN_LINE],
+    detail: 'month',
+    dated: [
+      { label: 'month|(?:slip|payslip|statement|advice|salary)(?: for)?$|period (?:end|ending)' },
+      'end',
+      { label: 'period' },
+      { label: '(?:pay|payment|process|check) (?:date|day)|paid on' },
+      'issue',
+      'latest',
+    ],
+  },
+  {
+    id: 'offer_letter',
+    label: 'Offer Letter',
+    aliases: ['offer letter', 'appointment letter', 'job offer', 'employment contract'],
+    evidence: {
+      titles:
+        '(?:offer|appointment) (?:letter|order)|letter of (?:offer|appointment|intent)|(?:offer|contract) of (?:employment|appointment)|(?:employment|job|internship) (?:offer|contract|agreement)',
+      proofs: [
+        '(?:pleased|delighted|happy|pleasure|excited|glad|thrilled) (?:to|in) (?:offer|offering|appoint|appointing|extend|confirm)|offer you',
+        'probation|probationary|(?:accept|acceptance of) (?:this|the|our) offer',
+      ],
+      signs: [
+        'joining|start date',
+        'cost to company|ctc|salary|compensation|remuneration',
+        'position|role|post',
+        'notice',
+        'interviews?',
+        'reporting|report to',
+      ],
+    },
+    issuer: EMPLOYER,
+    holder: [...ADDRESSED.slice(0, 1), ...EMPLOYEE, ...ADDRESSED.slice(1)],
+    detail: [{ after: '(?:position|post|role) of' }, { label: 'designation|position|job title' }],
+  },
+  {
+    id: 'experience_letter',
+    label: 'Experience Letter',
+    aliases: ['experience letter', 'relieving letter', 'service certificate', 'experience'],
+    evidence: {
+      titles:
+        '(?:experience|relieving|service|employment) (?:letter|certificate)|certificate of (?:service|employment|experience)',
+      proofs: [
+        '(?:was|been) (?:employed|working|associated)|(?:worked|served) (?:with|in|at|as|for)|was an employee',
+        'relieved|resignation|last working day',
+      ],
+      signs: [
+        'it may concern',
+        'wish (?:him|her|you|them)',
+        'conduct|sincere|hard working|diligent',
+        'tenure|during (?:his|her|your)',
+        'future',
+      ],
+    },
+    issuer: EMPLOYER,
+    holder: [
+      CERTIFIED,
+      ...EMPLOYEE,
+      { before: '(?:was|has been) (?:employed|working)|worked' },
+      ...ADDRESSED,
+    ],
+    dated: ['issue', 'end', 'latest'],
+  },
+  {
+    id: 'employee_id',
+    label: 'Employee ID',
+    aliases: ['employee id', 'office id', 'staff card', 'work id', 'badge'],
+    numberLabel: 'Employee number',
+    paperSize: 'card',
+    renewable: true,
+    evidence: {
+      titles:
+        '(?:employee|staff|faculty|corporate|contractor) (?:(?:id|identity|identification) )?(?:card|badge|pass)|^(?:identity|id) card$|^(?:staff|employee)$',
+      proofs: [EMPLOYEE_NUMBER, 'if found|card is (?:the )?property of'],
+      needs: 'employee|emp|staff|faculty|designation|dept|ltd|limited|llp|inc|contractor|blood',
+      signs: [
+        'blood',
+        'designation',
+        'department|dept',
+        'emergency',
+        'ltd|limited|llp|inc',
+        'valid|expires',
+        'joining|doj',
+      ],
+      against: [
+        'net pay|deductions|salary',
+        'dear|certify',
+        'student|nationality|driving|membership',
+      ],
+    },
+    issuer: EMPLOYER,
+    holder: [...EMPLOYEE, OWN_LINE],
+    dated: ['issue', 'start'],
+    expiry: {},
+    numberLabels: [EMPLOYEE_NUMBER, '(?:id|card) #|id|e code'],
+  },
+]);

@@ -1,0 +1,236 @@
+import {
+  ACCOUNT_NUMBER,
+  ADDRESSED,
+  BANK,
+  CERTIFICATE_NUMBER,
+  CERTIFIED,
+  COMPANY,
+  LETTERHEAD,
+  NAME,
+  nameOf,
+  OWN_LINE,
+  RECEIVED_FROM,
+  STATEMENT_DATE,
+} from './common';
+import { family } from './kind';
+
+const CUSTOMER = [
+  ...nameOf('(?:primary |first )?(?:account|a/c) holder|customer|client'),
+  { label: '(?:account|a/c) (?:name|title)|prepared for' },
+  NAME,
+  ...ADDRESSED,
+  OWN_LINE,
+];
+const ASSESSMENT_YEAR = { label: 'assessment year|tax year' };
+
+export const FINANCE_KINDS = family('finance', [
+  {
+    id: 'bank_statement',
+    label: 'Bank Statement',
+    aliases: ['bank statement', 'statement', 'passbook', 'bank account'],
+    numberLabel: 'Account number',
+    evidence: {
+      titles:
+        '(?:bank|account|checking|savings|transaction) statement|statement of (?:account|transactions)s?|pass book|^(?:your )?statement$',
+      proofs: ['withdrawals?|(?:paid|money) out'],
+      signs: [
+        '(?:opening|closing|beginning|ending) balance|brought forward',
+        'ifsc?|sort code|iban|micr|bsb',
+        'savings|current account|checking|chequing',
+        'narration|particulars',
+        'deposits?|(?:paid|money) in',
+        'balance',
+        'atm|neft|imps|direct debit',
+        'bank',
+      ],
+      against: ['minimum (?:amount|payment)', 'loan (?:account|a/c|amount|#)'],
+    },
+    issuer: BANK,
+    holder: CUSTOMER,
+    detail: 'month',
+    dated: ['end', STATEMENT_DATE, 'issue', 'latest'],
+    numberLabels: [ACCOUNT_NUMBER],
+  },
+  {
+    id: 'credit_card_statement',
+    label: 'Credit Card Statement',
+    aliases: ['credit card statement', 'credit card', 'card statement', 'card bill'],
+    evidence: {
+      titles: 'card (?:account |monthly )?statement',
+      proofs: ['min(?:imum)? (?:amount|payment|amt|due)', 'credit (?:limit|line)'],
+      signs: [
+        'payment due',
+        'credit card|card #',
+        'reward points|cashback|rewards',
+        'cash (?:limit|advances?)',
+        'purchases',
+        'new balance|total (?:amount )?dues?',
+        'apr|finance charges?',
+      ],
+    },
+    issuer: BANK,
+    holder: [...nameOf('card holder|card member'), ...CUSTOMER],
+    detail: 'month',
+    dated: ['end', STATEMENT_DATE, 'issue', 'latest'],
+  },
+  {
+    id: 'fixed_deposit',
+    label: 'Fixed Deposit',
+    aliases: ['fixed deposit', 'fd', 'fdr', 'term deposit', 'deposit'],
+    numberLabel: 'Deposit number',
+    evidence: {
+      titles:
+        '(?:fixed|term|time|recurring) deposit(?: receipt| advice| certificate)?|(?:deposit|fd) (?:receipt|advice|confirmation)|(?:certificate|confirmation) of deposit|national savings certificate',
+      proofs: ['maturity (?:value|amount|instructions?|proceeds)|amount (?:on|at) maturity'],
+      signs: [
+        'rate of interest|interest rate|p a',
+        'principal|deposit amount',
+        'maturity date|date of maturity|matures on',
+        'tenure|tenor',
+        'depositor',
+        'auto renewal|cumulative',
+        'deposit',
+      ],
+      against: ['sum assured'],
+    },
+    issuer: BANK,
+    holder: [
+      ...nameOf('depositor|(?:first |primary |sole )?(?:holder|applicant)'),
+      RECEIVED_FROM,
+      ...CUSTOMER,
+    ],
+    dated: [
+      {
+        label:
+          '(?:deposit|value|opening|booking) date|date of (?:deposit|opening)|(?:opened|booked|placed) on',
+      },
+      'issue',
+      'start',
+    ],
+    numberLabels: [
+      '(?:deposit|fdr?|tdr) (?:account |a/c |receipt )?#',
+      ACCOUNT_NUMBER,
+      'receipt #',
+    ],
+  },
+  {
+    id: 'loan_statement',
+    label: 'Loan Statement',
+    aliases: ['loan statement', 'loan', 'emi', 'mortgage', 'interest certificate'],
+    numberLabel: 'Loan account number',
+    evidence: {
+      titles:
+        '(?:loan|mortgage) (?:account )?(?:statement|summary)|statement of loan|(?:repayment|amorti[sz]ation) schedule|interest certificate',
+      proofs: [
+        'loan (?:account|a/c|amount|#)',
+        'borrowers?',
+        'principal outstanding|outstanding principal|principal balance',
+      ],
+      signs: [
+        'emi|instalments?',
+        'principal',
+        'sanctioned|disbursed|disbursement|disbursal',
+        'rate of interest|interest rate|floating',
+        'tenure|escrow',
+      ],
+    },
+    issuer: BANK,
+    holder: [
+      ...nameOf('(?:primary |main )?(?:borrower|applicant)'),
+      CERTIFIED,
+      { after: '(?:granted|sanctioned) to' },
+      ...CUSTOMER,
+    ],
+    detail: [{ phrase: '(?:home|housing|car|auto|vehicle|personal|education|gold|student) loan' }],
+    dated: ['end', STATEMENT_DATE, 'issue'],
+    numberLabels: ['(?:loan|agreement|mortgage) (?:account |a/c )?#|lan', ACCOUNT_NUMBER],
+  },
+  {
+    id: 'tax_return',
+    label: 'Tax Return',
+    aliases: ['tax return', 'itr', 'income tax return', 'itr-v'],
+    numberLabel: 'Acknowledgement number',
+    evidence: {
+      titles:
+        '(?:income )?tax return(?: acknowledgement| verification form)?|itr (?:v|\\d)|return of income|form 1040|notice of assessment',
+      proofs: [
+        '(?:e filing )?acknowledgement #|date of (?:e )?filing|filing status',
+        'filed u/s|adjusted gross income',
+      ],
+      signs: [
+        'assessment year|tax year',
+        '(?:total|taxable) income',
+        'tax payable',
+        'refund|refundable',
+        'taxes paid',
+      ],
+    },
+    issuer: [
+      { listed: 'agencies' },
+      { printed: 'income tax|itr', means: 'Income Tax Department' },
+      LETTERHEAD,
+    ],
+    holder: [...nameOf('assessee|tax payer'), NAME, { after: 'verified by' }, ...ADDRESSED],
+    detail: [{ label: 'form(?: #| type)?' }],
+    dated: [{ label: 'filing|filed|submitted|submission' }, 'issue', ASSESSMENT_YEAR, 'latest'],
+    numberLabels: ['(?:acknowledgement|acknowledgment|ack) #'],
+  },
+  {
+    id: 'form16',
+    label: 'Form 16',
+    aliases: ['form 16', 'form16', 'tds certificate', 'tds'],
+    numberLabel: 'Certificate number',
+    evidence: {
+      titles: 'form (?:# )?16 ?a?(?!\\d)|tds certificate',
+      proofs: ['under section 203', 'deductor'],
+      signs: [
+        'tax deducted',
+        'assessment year',
+        'tan',
+        'employer',
+        'traces',
+        'chapter vi a|standard deduction',
+      ],
+    },
+    issuer: [...nameOf('employer|deductor'), COMPANY],
+    holder: [...nameOf('employee|deductee'), NAME],
+    dated: [ASSESSMENT_YEAR, 'end', 'issue'],
+    numberLabels: [CERTIFICATE_NUMBER],
+  },
+  {
+    id: 'invoice',
+    label: 'Invoice',
+    aliases: ['invoice', 'bill', 'purchase', 'cash memo'],
+    numberLabel: 'Invoice number',
+    evidence: {
+      titles:
+        '(?:tax |retail |sales |commercial |gst )?invoice|cash (?:memo|bill)|bill of (?:supply|sale)|sales receipt|rechnung|facture|factura',
+      signs: [
+        '(?:invoice|inv|bill) (?:#|date)',
+        '(?:bill|billed|ship|sold) to|(?:billing|shipping) address|buyer',
+        'qty|quantity',
+        'hsn',
+        'unit price|rate|mrp',
+        'sub total|grand total',
+        'order (?:#|id|date)|sold by',
+      ],
+      against: [
+        'premium(?= (?:receipt|paid|amount))|policy #',
+        'meter|units consumed|(?:bill|billing) period',
+      ],
+    },
+    issuer: [
+      { label: 'sold by|seller|supplier|vendor|(?:bill|billed) (?:from|by)|from' },
+      LETTERHEAD,
+      COMPANY,
+    ],
+    holder: [
+      { label: '(?:bill|billed|sold|invoice|invoiced|issued) to|billing (?:address|details)' },
+      ...nameOf('buyer|customer|client|purchaser|recipient|party|consignee'),
+      NAME,
+      ...ADDRESSED,
+    ],
+    dated: [{ label: '(?:invoice|bill) date|date of invoice' }, 'issue'],
+    numberLabels: ['(?:invoice|inv|bill|memo) #'],
+  },
+]);

@@ -1,0 +1,311 @@
+import {
+  ADDRESSED,
+  CERTIFICATE_NUMBER,
+  CERTIFIED,
+  CHILD_OF,
+  COUNCIL,
+  GOVERNMENT,
+  LETTERHEAD,
+  NAME,
+  nameOf,
+  OWN_LINE,
+  REGISTRATION_NUMBER,
+} from './common';
+import { family, type Source } from './kind';
+
+const BIRTH = 'date of birth|dob|year of birth';
+const SEX = 'male|female|sex|gender';
+const DOCUMENT_NUMBER = '(?:document|doc|card) #|# (?:du|de|del|of) (?:document|documento|carte)';
+const HOLDER = [...nameOf('holder|bearer|card holder|applicant'), NAME];
+const NATION: readonly Source[] = [{ listed: 'countries' }, ...GOVERNMENT, LETTERHEAD];
+const IMMIGRATION: readonly Source[] = [{ listed: 'agencies' }, ...NATION];
+
+export const IDENTITY_KINDS = family('identity', [
+  {
+    id: 'aadhaar',
+    label: 'Aadhaar',
+    aliases: ['aadhaar', 'aadhar', 'adhaar', 'adhar', 'aadhaar card', 'uid', 'uidai', 'आधार'],
+    numberLabel: 'Aadhaar number',
+    paperSize: 'card',
+    evidence: {
+      titles: 'unique identification authority|your aadhaar #|e aadhaar|mera aadhaar',
+      proofs: [
+        'aadhaar is (?:a )?proof',
+        'uidai',
+        '(?:मेरा|माझे) आधार|मेरी पहचान|माझी ओळख|आदमी का अधिकार|माणसाचा अधिकार',
+        '^\\d{4} \\d{4} \\d{4}$|^x{4} x{4} \\d{4}$',
+      ],
+      signs: [
+        'aadhaar|आधार',
+        'government of india|भारत सरकार',
+        BIRTH,
+        'male|female',
+        'vid',
+        'enrolment #',
+      ],
+    },
+    issuer: [
+      { printed: 'unique identification|uidai|government of india|aadhaar', means: 'UIDAI' },
+    ],
+    holder: [NAME, OWN_LINE, ...ADDRESSED],
+    numberLabels: ['aadhaar(?: #)?'],
+    numberFormats: [{ mask: '9999 9999 9999', check: 'verhoeff' }],
+  },
+  {
+    id: 'pan',
+    label: 'PAN Card',
+    aliases: ['pan', 'pan card', 'pancard', 'permanent account number', 'पैन'],
+    numberLabel: 'PAN',
+    paperSize: 'card',
+    evidence: {
+      titles: 'permanent account number(?: card)?|e pan(?: card)?',
+      proofs: ['income tax department|आयकर विभाग|income tax pan services'],
+      signs: ['govt of india', 'father name', BIRTH, 'signature', '^[a-z]{5}\\d{4}[a-z]$'],
+      against: ['assessment year', 'total|amount'],
+    },
+    issuer: [{ printed: 'income tax|govt of india', means: 'Income Tax Department' }],
+    holder: [NAME, OWN_LINE],
+    numberLabels: ['permanent account number(?: card)?|pan'],
+    numberFormats: [{ mask: 'AAAAA9999A' }],
+  },
+  {
+    id: 'passport',
+    label: 'Passport',
+    aliases: ['passport', 'पासपोर्ट'],
+    numberLabel: 'Passport number',
+    paperSize: 'passport',
+    renewable: true,
+    evidence: {
+      titles:
+        'passport(?: card)?|passeport|pasaporte|reisepass|paspoort|passaporto|passaporte|paszport|pasaport|cestovni pas|utlevel|putovnica',
+      signs: [
+        'passport #',
+        'surname',
+        'given names?',
+        'nationality',
+        'place of birth',
+        'date of expiry',
+        'republic of india',
+        'old passport',
+        'legal guardian',
+        'file #',
+      ],
+      against: ['visa (?:#|type)|entries'],
+      machineCodes: 'P',
+    },
+    issuer: NATION,
+    holder: HOLDER,
+    expiry: {},
+    numberLabels: [
+      '(?:passport|passeport|pass|pasaporte) (?:card )?#|# (?:du|de) (?:passeport|pasaporte)',
+      DOCUMENT_NUMBER,
+    ],
+    numberFormats: [{ mask: 'A9999999', where: 'republic of india' }],
+  },
+  {
+    id: 'voter_id',
+    label: 'Voter ID',
+    aliases: ['voter id', 'voter card', 'voter', 'epic', 'election card'],
+    numberLabel: 'EPIC number',
+    paperSize: 'card',
+    evidence: {
+      titles:
+        'electors? photo identity card|voter (?:id|identity|identification|registration) card|e epic',
+      proofs: [
+        '(?:election|electoral) commission|निर्वाचन आयोग|निवडणूक आयोग',
+        'electoral registration officer',
+      ],
+      signs: ['electors? name', 'epic', 'constituency', 'part #', 'identity card', SEX],
+    },
+    issuer: [{ printed: 'election commission', means: 'Election Commission' }, LETTERHEAD],
+    holder: [...nameOf('elector|voter'), NAME, OWN_LINE],
+    numberLabels: ['epic(?: #)?|(?:voter id|card) #'],
+    numberFormats: [
+      { mask: 'AAA9999999', where: 'india|elector|epic' },
+      { mask: 'AA/99/999/999999', where: 'india' },
+    ],
+  },
+  {
+    id: 'national_id',
+    label: 'ID Card',
+    aliases: ['national id', 'id card', 'identity card', 'emirates id', 'oci'],
+    numberLabel: 'ID number',
+    paperSize: 'card',
+    renewable: true,
+    evidence: {
+      titles:
+        '(?:national |resident )?(?:identity|identification|id) card|national (?:id|identity)|citizen(?:ship)? card|' +
+        'personalausweis|identitatskarte|carte (?:nationale )?d identite|identiteitskaart|carta d[i ] identita|' +
+        'documento nacional de identidad|cedula de (?:identidad|ciudadania)|cartao de cidadao|dowod osobisty|' +
+        'obcansky prukaz|carte de identitate|osobna iskaznica|kad pengenalan|overseas citizen of india|social security',
+      signs: [
+        'nationality|citizenship',
+        'surname',
+        'given names?',
+        BIRTH,
+        SEX,
+        '(?:id|identity|personal|document) #',
+        'republic|kingdom|federal',
+        '(?:place|country) of birth',
+      ],
+      against: ['employee|emp|designation|staff|student|member|membership|elector|election'],
+      machineCodes: 'IAC',
+    },
+    issuer: NATION,
+    holder: [...HOLDER, OWN_LINE],
+    expiry: {},
+    numberLabels: [
+      '(?:id|identity(?: card)?|nric) #|dni|idn',
+      DOCUMENT_NUMBER,
+      '(?:national|personal|identification|citizen) #|nin|id|#',
+    ],
+    numberFormats: [{ mask: '999-9999-9999999-9', check: 'luhn', where: 'emirates' }],
+  },
+  {
+    id: 'residence_permit',
+    label: 'Residence Permit',
+    aliases: ['residence permit', 'brp', 'green card', 'pr card', 'work permit', 'iqama'],
+    numberLabel: 'Permit number',
+    paperSize: 'card',
+    renewable: true,
+    evidence: {
+      titles:
+        '(?:residence|residency|resident|work) (?:permit|card|document)|permanent resident(?: card)?|employment (?:authorization|pass)|' +
+        'aufenthalts(?:titel|karte|erlaubnis)|(?:titre|carte) de sejour|verblijfs(?:titel|document|vergunning)|' +
+        'permesso di soggiorno|(?:permiso|titulo|tarjeta) de residencia|karta pobytu|uppehallstillstand|' +
+        'oleskelulupa|opholds(?:kort|tilladelse)|oppholdskort|povoleni k pobytu|elamisluba',
+      proofs: [
+        'type of permit|permit type|leave to (?:remain|enter)|resident since',
+        'residence permit',
+      ],
+      signs: [
+        'nationality',
+        'remarks',
+        'valid until|card expires',
+        BIRTH,
+        'uscis|home office|immigration',
+        'sponsor|category',
+      ],
+      machineCodes: 'IAC',
+    },
+    issuer: IMMIGRATION,
+    holder: HOLDER,
+    dated: ['issue', 'start'],
+    expiry: { not: 'passport' },
+    numberLabels: ['permit #', DOCUMENT_NUMBER, 'uscis(?: #)?|(?:file|id) #|fin|residence permit'],
+  },
+  {
+    id: 'visa',
+    label: 'Visa',
+    aliases: ['visa', 'evisa', 'e-visa', 'eta'],
+    numberLabel: 'Visa number',
+    paperSize: 'passport',
+    renewable: true,
+    evidence: {
+      titles:
+        '(?:e |tourist |visitor |visit |business |student |schengen )?visa(?: grant notice)?|visum|visado|entry (?:permit|clearance)|electronic travel authori[sz]ation',
+      proofs: [
+        'visa (?:grant )?(?:#|type|class|category|conditions)|type of visa',
+        '(?:#|multiple|single) (?:of )?(?:entries|entry)|^entries',
+        '(?:duration|length|period) of stay',
+      ],
+      signs: [
+        'passport',
+        'nationality',
+        'issuing post|embassy|consulate|immigration',
+        'annotation|remarks',
+      ],
+      against: ['credit limit|minimum (?:payment|amount)|debit|valid thru', 'premium|sum insured'],
+      machineCodes: 'V',
+    },
+    issuer: IMMIGRATION,
+    holder: [...HOLDER, ...nameOf('visa holder|traveller|visitor'), ...ADDRESSED],
+    dated: [{ label: 'date of grant|grant date' }, 'issue', 'start'],
+    expiry: {
+      labels:
+        'must not arrive after|(?:enter|entry) (?:before|by)|last date (?:to|of) (?:arrive|entry)|^until',
+      not: 'passport',
+    },
+    numberLabels: [
+      '(?:e )?visa (?:grant )?#|(?:eta|entry permit|permit|grant) #',
+      DOCUMENT_NUMBER,
+      'visa',
+      'control #',
+    ],
+  },
+  {
+    id: 'ration_card',
+    label: 'Ration Card',
+    aliases: ['ration card', 'ration', 'pds'],
+    numberLabel: 'Card number',
+    evidence: {
+      titles: 'ration card|(?:smart )?family card|food security card|household (?:supply )?card',
+      proofs: [
+        'fair price shop|fps',
+        'civil supplies|public distribution|food (?:and|&) supplies',
+        'राशन कार्ड|शिधापत्रिका',
+      ],
+      signs: [
+        'head of (?:the )?(?:family|household)',
+        'food security|nfsa',
+        'priority household|phh|aay|apl|bpl|antyodaya',
+      ],
+    },
+    issuer: GOVERNMENT,
+    holder: [...nameOf('head of (?:the )?(?:family|household)|family head|hof|card holder'), NAME],
+    expiry: {},
+    numberLabels: ['(?:ration card|card|rc) (?:#|id)', '#'],
+  },
+  {
+    id: 'birth_certificate',
+    label: 'Birth Certificate',
+    aliases: ['birth certificate', 'birth'],
+    numberLabel: 'Registration number',
+    evidence: {
+      titles:
+        'birth certificate|(?:certificate|certification|record|extract) of (?:live )?birth|entry of birth',
+      proofs: [
+        'births? (?:and|&) deaths?|vital (?:records|statistics)',
+        'record of birth|register of births',
+      ],
+      signs: [
+        'place of birth',
+        'mother',
+        'father',
+        'registrar',
+        'date of registration',
+        'informant|child',
+      ],
+      against: ['date of death|deceased'],
+    },
+    issuer: [COUNCIL, ...GOVERNMENT, LETTERHEAD],
+    holder: [...nameOf('child|baby'), NAME, CERTIFIED, CHILD_OF],
+    dated: [{ label: 'date (?:and (?:place|time) )?of birth|birth date|dob|born' }, 'issue'],
+    numberLabels: [REGISTRATION_NUMBER, CERTIFICATE_NUMBER],
+  },
+  {
+    id: 'marriage_certificate',
+    label: 'Marriage Certificate',
+    aliases: ['marriage certificate', 'marriage', 'wedding', 'nikahnama'],
+    numberLabel: 'Registration number',
+    evidence: {
+      titles:
+        'marriage (?:registration )?certificate|certificate of (?:registration of )?marriage|entry of marriage|nikah nama',
+      proofs: [
+        'marriages? (?:registration )?(?:act|officer|registrar)|(?:registrar|register|registration) of marriages?',
+        'solemni[sz]ed|(?:date|place) of marriage|(?:joined|united) in (?:marriage|matrimony)',
+      ],
+      signs: ['husband|groom|bridegroom', 'wife|bride', 'witness|witnesses'],
+    },
+    issuer: [COUNCIL, ...GOVERNMENT, LETTERHEAD],
+    holder: [
+      ...nameOf('husband|groom|bridegroom|wife|bride'),
+      { after: 'marriage (?:of|between)|between' },
+      NAME,
+      CERTIFIED,
+      CHILD_OF,
+    ],
+    dated: ['issue', { label: 'date of registration|registered on' }, 'latest'],
+    numberLabels: [REGISTRATION_NUMBER, CERTIFICATE_NUMBER, 'serial #'],
+  },
+]);

@@ -1,0 +1,143 @@
+import {
+  ADDRESSED,
+  CERTIFICATE_NUMBER,
+  CERTIFIED,
+  GOVERNMENT,
+  LETTERHEAD,
+  NAME,
+  nameOf,
+} from './common';
+import { family } from './kind';
+
+const PATIENT = [
+  ...nameOf('patient|pt'),
+  NAME,
+  { label: 'for|prescribed (?:for|to)' },
+  ...ADDRESSED,
+];
+const HOSPITAL = {
+  named:
+    'hospitals?|clinics?|polyclinic|nursing home|(?:medical|health|care) (?:centre|center|college|group|practice)|health care|institute|infirmary|dispensary',
+};
+
+export const MEDICAL_KINDS = family('medical', [
+  {
+    id: 'prescription',
+    label: 'Prescription',
+    aliases: ['prescription', 'rx', 'medicines', 'doctor'],
+    evidence: {
+      titles: '(?:e |medical )?prescription|^rx',
+      proofs: [
+        '(?:tab|cap|syp|syr|inj)\\.? [a-z]{4,}|tablets?|capsules?',
+        '[01]-[01]-[01]|(?:once|twice|thrice|times) (?:a day|daily)|(?:after|before) (?:food|meals?)',
+      ],
+      signs: [
+        'm b b s|bds|bams|m d',
+        '\\d+ mg',
+        'follow up|review after|refills?',
+        'clinic',
+        'patient|pt',
+        'advice|diagnosis|complaints|sig',
+      ],
+      against: ['discharged?', 'invoice|mrp'],
+    },
+    issuer: [HOSPITAL, LETTERHEAD],
+    holder: PATIENT,
+    dated: ['issue', { label: 'visit|consultation|prescribed|prescription' }],
+  },
+  {
+    id: 'lab_report',
+    label: 'Lab Report',
+    aliases: ['lab report', 'blood test', 'test report', 'pathology', 'lab'],
+    evidence: {
+      titles:
+        '(?:lab|laboratory|pathology|test|diagnostic|investigation|radiology|patient) (?:test )?(?:report|results?)|complete blood count|ha?ematology|biochemistry',
+      proofs: [
+        '(?:reference|ref|normal) (?:range|interval|values?)',
+        'pathologist|radiologist|end of report',
+      ],
+      signs: [
+        'sample|specimen (?:type|id)',
+        'collected|collection',
+        'reported',
+        '(?:referred|ref) by|ordering physician',
+        'ha?emoglobin|cholesterol|glucose|creatinine|tsh',
+        'm?g/dl|mmol/l|ng/ml',
+        'serum|plasma|urine',
+      ],
+      against: ['discharge summary'],
+    },
+    issuer: [
+      { named: 'labs?|laboratory|laboratories|diagnostics?|path labs?|pathology|imaging|scans' },
+      HOSPITAL,
+      LETTERHEAD,
+    ],
+    holder: PATIENT,
+    detail: [
+      {
+        phrase:
+          'complete blood count|(?:lipid|thyroid|liver|kidney|renal) (?:profile|panel|function test)|hba1c',
+      },
+    ],
+    dated: [
+      { label: 'reported|(?:report|reporting) date|date of report|released' },
+      { label: 'collected|collection|received|registered' },
+      'issue',
+      'latest',
+    ],
+  },
+  {
+    id: 'discharge_summary',
+    label: 'Discharge Summary',
+    aliases: ['discharge summary', 'discharge', 'hospital'],
+    evidence: {
+      titles: 'discharge (?:summary|card|note|report|letter|certificate|instructions|ticket|slip)',
+      proofs: [
+        'date of discharge|discharge date|discharged|d o d',
+        'hospital course|course in (?:the )?hospital|(?:on|at) discharge',
+      ],
+      signs: [
+        'admission|admitted|d o a',
+        'diagnosis',
+        'uhid|ipd?|mrn',
+        'consultant|attending',
+        'ward|bed',
+      ],
+    },
+    issuer: [HOSPITAL, LETTERHEAD],
+    holder: PATIENT,
+    dated: [{ label: 'discharged?|d o d' }, 'issue', 'latest'],
+  },
+  {
+    id: 'vaccination_certificate',
+    label: 'Vaccination Certificate',
+    aliases: ['vaccination certificate', 'vaccination', 'vaccine', 'immunisation', 'cowin'],
+    numberLabel: 'Certificate number',
+    evidence: {
+      titles:
+        '(?:vaccination|immuni[sz]ation|vaccine|covid) (?:certificate|record|card|history)|(?:certificate|record) (?:of|for) (?:covid 19 )?(?:vaccination|immuni[sz]ation)',
+      proofs: ['vaccinated|vaccine'],
+      signs: [
+        'doses?',
+        'batch|lot',
+        'beneficiary',
+        'covid|bcg|polio|opv|mmr|hepatitis|yellow fever',
+      ],
+    },
+    issuer: [
+      { printed: 'ministry of health', means: 'Ministry of Health' },
+      HOSPITAL,
+      ...GOVERNMENT,
+      LETTERHEAD,
+    ],
+    holder: [...nameOf('beneficiary|child|recipient|traveller'), CERTIFIED, ...PATIENT],
+    detail: [
+      { printed: 'covid', means: 'COVID-19' },
+      { printed: 'yellow fever', means: 'Yellow Fever' },
+      { label: 'vaccine(?: name)?|name of (?:the )?vaccine' },
+    ],
+    dated: [{ label: 'issued?' }, 'latest'],
+    expiry: { not: 'batch|lot|vial|expiry|exp' },
+    numberLabels: [CERTIFICATE_NUMBER],
+  },
+]);

@@ -1,0 +1,254 @@
+import {
+  ACCOUNT_NUMBER,
+  ADDRESSED,
+  CERTIFICATE_NUMBER,
+  COMPANY,
+  COUNCIL,
+  GOVERNMENT,
+  LETTERHEAD,
+  NAME,
+  nameOf,
+  OWN_LINE,
+  PAID_ON,
+  RECEIPT_NUMBER,
+  RECEIVED_FROM,
+} from './common';
+import { family, type Source, type Wording } from './kind';
+
+/** A party to a deed: named in a table, or in a sentence that ends by giving their role. */
+const party = (roles: Wording): Source[] => [
+  ...nameOf(roles),
+  {
+    before: `(?:called|referred to as|known as|termed)[ a-z]{0,8}[\\s"']{0,3}(?:the )?"?(?:${roles})s?|\\((?:hereinafter )?"?(?:the )?"?(?:${roles})s?"?\\)`,
+  },
+];
+const EXECUTED = {
+  label:
+    'made|executed|entered into|date of (?:execution|agreement|registration)|(?:agreement|execution|registration) date|registered on',
+};
+
+export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
+  {
+    id: 'vehicle_registration',
+    label: 'Vehicle RC',
+    aliases: ['rc', 'rc book', 'registration certificate', 'vehicle registration', 'v5c'],
+    numberLabel: 'Registration number',
+    vehicleSlot: 'registration',
+    paperSize: 'card',
+    renewable: true,
+    evidence: {
+      titles:
+        'certificate of registration|registration (?:certificate|card)|vehicle (?:registration|licence|license)|registration of vehicles?|form 23 ?a?|v5c|zulassungsbescheinigung|certificat d immatriculation|kentekenbewijs',
+      needs:
+        'vehicle|chassis|vin|fuel|engine|plate|zulassungsbescheinigung|immatriculation|kentekenbewijs',
+      signs: [
+        'chassis|ch #|vin',
+        '(?:engine|motor|e) #',
+        'fuel',
+        'maker|make|mfr|manufacturer',
+        'vehicle class|body type|class of vehicle',
+        'unladen|wheel base|seating|cylinders?',
+        'registering authority|registration authority|rto|dmv',
+        'owner|keeper',
+        'colou?r',
+        'regn',
+      ],
+      against: ['premium'],
+    },
+    issuer: GOVERNMENT,
+    holder: [...nameOf('(?:registered |regd )?(?:owner|keeper)|registrant'), NAME, ...ADDRESSED],
+    detail: 'vehicle',
+    dated: [
+      {
+        label:
+          '(?:registration|regn|regd|reg) (?:date|dt)|date of (?:registration|regn|reg)|registered on',
+      },
+      'issue',
+      'start',
+    ],
+    expiry: {
+      labels: '(?:registration|regn|reg|fitness|rc) (?:up to|till)',
+      not: 'insurance|ins|policy|puc|pucc|tax|permit',
+    },
+  },
+  {
+    id: 'emission_certificate',
+    label: 'PUC Certificate',
+    aliases: ['puc', 'pucc', 'pollution', 'emission', 'emission certificate', 'smog'],
+    numberLabel: 'Certificate number',
+    vehicleSlot: 'emission',
+    renewable: true,
+    evidence: {
+      titles:
+        'pollution under control|(?:p u c|pucc|pollution)(?: check| test| control)? certificate|emissions? (?:test|testing|inspection|certificate|check|compliance)|smog check|form 59|mot test certificate',
+      proofs: [
+        'carbon monoxide|hydro carbons?|smoke density|ppm|opacity',
+        'pucc? (?:code|centre|center|operator)|idling|idle',
+      ],
+      signs: [
+        'emissions?',
+        'measured',
+        'lambda|rpm',
+        'fuel|petrol|diesel',
+        'test date|date of test|tested',
+        'hc',
+      ],
+    },
+    issuer: [...GOVERNMENT, LETTERHEAD],
+    holder: nameOf('(?:vehicle )?owner|customer'),
+    detail: 'vehicle',
+    dated: [
+      {
+        label:
+          '(?:test|testing|inspection) date|date of (?:test|testing|inspection|check)|tested on',
+      },
+      'issue',
+      'start',
+    ],
+    expiry: { not: 'insurance|licence|license|calibration|calibrated|authori[sz]ation' },
+    numberLabels: [CERTIFICATE_NUMBER, 'pucc? #'],
+  },
+  {
+    id: 'sale_deed',
+    label: 'Sale Deed',
+    aliases: ['sale deed', 'deed', 'conveyance', 'property papers', 'registry'],
+    numberLabel: 'Document number',
+    evidence: {
+      titles:
+        '(?:sale|conveyance|warranty|grant|transfer) deed|deed of (?:absolute )?(?:sale|conveyance|transfer)|agreement (?:for|of|to) (?:sale|sell)',
+      proofs: [
+        'vendee|grantee|sale consideration',
+        'this (?:sale deed|deed of (?:absolute )?(?:sale|conveyance)|indenture)',
+      ],
+      signs: [
+        'vendors?|seller|grantor',
+        'purchasers?|buyer',
+        'sub registrar',
+        'encumbrances?',
+        'hereinafter',
+        'possession',
+        'absolute|conveys?',
+      ],
+    },
+    issuer: [{ printed: 'sub registrar', means: 'Sub-Registrar' }],
+    holder: [
+      ...party('purchaser|vendee|buyer|grantee|transferee|claimant'),
+      { after: 'in favou?r of|^and$' },
+    ],
+    dated: [EXECUTED, 'issue', 'latest'],
+    numberLabels: ['(?:document|doc|deed|registration) #'],
+  },
+  {
+    id: 'rent_agreement',
+    label: 'Rent Agreement',
+    aliases: ['rent agreement', 'rental agreement', 'lease', 'tenancy', 'leave and licence'],
+    renewable: true,
+    evidence: {
+      titles:
+        '(?:rent|rental|lease|tenancy) (?:agreement|deed|contract)|leave (?:and|&) (?:licence|license)|(?:agreement|deed) of (?:lease|tenancy|rent)|residential lease',
+      proofs: ['landlord|lessor|licensor'],
+      signs: [
+        'tenant|lessee|licensee',
+        'rent',
+        'deposit',
+        'premises',
+        'hereinafter',
+        'sub let|vacate|vacant',
+      ],
+      against: ['rent receipt'],
+    },
+    issuer: [],
+    holder: [...party('tenant|lessee|licensee|second party'), { after: '^and$|between' }],
+    dated: [EXECUTED, 'start', 'issue'],
+    expiry: { not: 'lock in|notice' },
+  },
+  {
+    id: 'property_tax_receipt',
+    label: 'Property Tax',
+    aliases: ['property tax', 'house tax', 'council tax', 'municipal tax'],
+    numberLabel: 'Receipt number',
+    evidence: {
+      titles:
+        '(?:property|house|council|municipal|holding|building|real estate) tax(?: payment)?(?: receipt| bill| statement)?',
+      proofs: ['(?:property|house|council|general|holding) tax'],
+      signs: [
+        'municipal|corporation|nagar|palike|panchayat|county',
+        'ward|zone',
+        '(?:property|assessment|parcel) (?:#|id|code)|pid|upic|khata',
+        'cess',
+        'receipt',
+        '(?:rateable|annual|assessed) value',
+      ],
+      against: ['hereinafter'],
+    },
+    issuer: [COUNCIL, LETTERHEAD],
+    holder: [
+      ...nameOf('(?:property )?owner|assessee|tax payer|occupier'),
+      NAME,
+      RECEIVED_FROM,
+      ...ADDRESSED,
+    ],
+    dated: [PAID_ON, 'issue'],
+    numberLabels: [RECEIPT_NUMBER],
+  },
+  {
+    id: 'utility_bill',
+    label: 'Utility Bill',
+    aliases: [
+      'utility bill',
+      'electricity bill',
+      'light bill',
+      'water bill',
+      'gas bill',
+      'phone bill',
+      'bill',
+    ],
+    numberLabel: 'Consumer number',
+    evidence: {
+      titles:
+        '(?:electricity|electric|energy|power|water|gas|png|utility|telephone|phone|mobile|broadband|postpaid|internet|sewerage)(?: [a-z&]+){0,2}? (?:bill|statement|invoice)',
+      proofs: [
+        'meter (?:#|reading|read)|(?:previous|current|present|prev) (?:reading|read)',
+        'kwh|units consumed|therms|scm|energy charges?|(?:monthly|plan) rentals?|data usage',
+      ],
+      signs: [
+        'consumer|service (?:address|connection)',
+        '(?:bill|billing) (?:date|period|month|cycle)',
+        'due date|pay by',
+        'tariff|(?:sanctioned|connected) load',
+        'electricity|water|gas|broadband',
+        '(?:fixed|standing) charges?',
+        'consumption|usage',
+      ],
+    },
+    issuer: [
+      { listed: 'utilities' },
+      {
+        named:
+          'electricity|electric|power|energy|gas|water|jal|vidyut|vitran|telecom|broadband|utilities|fibre|fiber',
+      },
+      LETTERHEAD,
+      COMPANY,
+    ],
+    holder: [
+      ...nameOf('consumer|customer|account holder|subscriber'),
+      NAME,
+      { label: '(?:bill|billed) to|account name|service for' },
+      ...ADDRESSED,
+      OWN_LINE,
+    ],
+    detail: 'month',
+    dated: [
+      'end',
+      { label: '(?:bill|billing) month|month of|(?:bill|supply) for' },
+      { label: '(?:bill|billing|statement|invoice) date' },
+      'issue',
+      'latest',
+    ],
+    numberLabels: [
+      '(?:consumer|ca|k|service|connection) (?:#|id)',
+      ACCOUNT_NUMBER,
+      'customer (?:#|id)',
+    ],
+  },
+]);

@@ -1,0 +1,191 @@
+import {
+  AWARDED,
+  CERTIFICATE_NUMBER,
+  CERTIFIED,
+  CHILD_OF,
+  COUNCIL,
+  GOVERNMENT,
+  LETTERHEAD,
+  LICENCE_NUMBER,
+  NAME,
+  nameOf,
+  OWN_LINE,
+  REGISTRATION_NUMBER,
+} from './common';
+import { family, type KindEntry } from './kind';
+
+const LICENSEE = [
+  ...nameOf(
+    'licensee|licencee|(?:licence|license) holder|proprietor|owner|applicant|trader|holder',
+  ),
+  { label: '(?:issued|granted) to' },
+  NAME,
+  AWARDED,
+  CERTIFIED,
+  { before: 'proprietor|proprietress' },
+  CHILD_OF,
+];
+
+const LICENCE = {
+  numberLabel: 'Licence number',
+  renewable: true,
+  dated: ['issue', 'start'],
+  expiry: {},
+} satisfies Partial<KindEntry>;
+
+export const REGISTRATION_KINDS = family('registration', [
+  {
+    ...LICENCE,
+    id: 'driving_licence',
+    label: 'Driving Licence',
+    aliases: ['driving licence', 'driving license', 'dl', 'licence', 'license', "driver's license"],
+    paperSize: 'card',
+    evidence: {
+      titles:
+        '(?:driving|drivers?|learners?|operator) (?:licence|license|permit)|fuhrerschein|fuhrerausweis|permis de (?:conduire|conducere)|' +
+        'rijbewijs|patente di guida|(?:permiso|licencia) de (?:conduccion|conducir)|carta de conducao|prawo jazdy|korkort|' +
+        'korekort|forerkort|ajokortti|ridicsky prukaz|vodicsky preukaz|vezetoi engedely|vozacka dozvola|juhiluba',
+      proofs: [
+        'd l #|dln',
+        'mcwg|mcwog|(?:authori[sz]ation|authori[sz]ed|licen[cs]ed) to drive',
+        '^4 ?[ab]',
+      ],
+      signs: [
+        'lmv|cov',
+        'dob|date of birth',
+        'blood|bg|donor',
+        'non transport|nt',
+        'class',
+        'restrictions|endorsements|rstr|hgt|eyes',
+      ],
+      against: ['premium'],
+    },
+    issuer: [...GOVERNMENT, LETTERHEAD],
+    holder: [NAME, ...nameOf('(?:licence |license )?holder|driver'), OWN_LINE],
+    expiry: { labels: '^(?:nt|tr|non transport|transport)', not: 'hazardous|hill|badge' },
+    numberLabels: [`d l #|dln|${LICENCE_NUMBER}|driver #`, '^5(?=[. ])', 'dl|lic|4 ?d', '#|id'],
+    numberFormats: [{ mask: 'AA99 99999999999', where: 'india|indian|lmv|mcwg' }],
+  },
+  {
+    ...LICENCE,
+    id: 'gst_registration',
+    label: 'GST Registration',
+    aliases: ['gst', 'gstin', 'gst registration', 'gst certificate'],
+    numberLabel: 'GSTIN',
+    renewable: false,
+    evidence: {
+      titles:
+        'gst reg 06|(?:gst|vat) (?:registration )?certificate|registration certificate|certificate of registration',
+      needs: 'gst|gstin|vat|goods and services tax',
+      proofs: ['constitution of business', 'principal place of business', 'reg 06'],
+      signs: [
+        'legal name',
+        'trade name',
+        'date of liability',
+        'goods and services tax',
+        'type of registration',
+        'gstin',
+      ],
+    },
+    issuer: [
+      { printed: '(?:government|govt) of india', means: 'Government of India' },
+      { printed: 'gst|goods and services tax', means: 'GST Department' },
+      ...GOVERNMENT,
+    ],
+    holder: [{ label: 'legal name(?: of (?:the )?business)?' }, ...LICENSEE],
+    detail: [{ label: 'trade name(?:, if any)?' }],
+    numberLabels: [`gstin|${REGISTRATION_NUMBER}`],
+    numberFormats: [{ mask: '99AAAAA9999AXAX', check: 'gstin', where: 'india|gstin|reg 06' }],
+  },
+  {
+    ...LICENCE,
+    id: 'trade_licence',
+    label: 'Trade Licence',
+    aliases: ['trade licence', 'trade license', 'shop act', 'business licence', 'gumasta'],
+    evidence: {
+      titles:
+        '(?:trade|business|commercial|shop|trading) (?:licence|license|permit)|certificate of enlistment|shops? (?:and|&) (?:commercial )?establishments?',
+      proofs: [
+        '(?:nature|type|name|description) of (?:the )?(?:trade|establishment)|carry on the (?:trade|business)|establishments? act',
+      ],
+      signs: [
+        'municipal|corporation|nagar|city of',
+        LICENCE_NUMBER,
+        'trade|business',
+        'proprietor|licensee',
+        'ward|premises',
+        '(?:licence|license) fee',
+      ],
+    },
+    issuer: [COUNCIL, ...GOVERNMENT, LETTERHEAD],
+    holder: [...LICENSEE, ...nameOf('employer')],
+    numberLabels: [
+      LICENCE_NUMBER,
+      `${CERTIFICATE_NUMBER}|${REGISTRATION_NUMBER}|(?:c e|t l|permit|enlistment) #`,
+      '#',
+    ],
+  },
+  {
+    ...LICENCE,
+    id: 'food_licence',
+    label: 'Food Licence',
+    aliases: ['food licence', 'food license', 'fssai'],
+    evidence: {
+      titles:
+        'food safety and standards|(?:fssai|food(?: business| establishment| service)?) (?:licence|license|registration|permit)|under fss act',
+      proofs: ['food business', 'fss act|food safety and standards act'],
+      signs: ['fssai', 'kind of business', 'designated officer|registering authority', 'premises'],
+    },
+    issuer: [
+      { printed: 'fssai|food safety and standards|fss act', means: 'FSSAI' },
+      COUNCIL,
+      ...GOVERNMENT,
+      LETTERHEAD,
+    ],
+    holder: [
+      {
+        label:
+          'name (?:and|&) [a-z ]{0,24}address(?: of)?(?: the)?(?: licensee| food(?: business)?(?: operator)?)?',
+      },
+      ...nameOf('(?:food business )?operator|fbo'),
+      ...LICENSEE,
+    ],
+    numberLabels: [`${LICENCE_NUMBER}|${REGISTRATION_NUMBER}|(?:fssai|permit) #`],
+    numberFormats: [{ mask: '99999999999999', where: 'fssai|india' }],
+  },
+  {
+    ...LICENCE,
+    id: 'professional_registration',
+    label: 'Professional Registration',
+    aliases: ['professional registration', 'council registration', 'certificate of practice'],
+    numberLabel: 'Registration number',
+    evidence: {
+      titles:
+        'certificate of (?:[a-z]+ )?(?:registration|practice|enrolment|enrollment|membership)|(?:registration|practising|enrolment|membership) certificate|(?:licence|license) to practi[cs]e|(?:professional|nursing|medical) (?:licence|license)|registered (?:nurse|pharmacist)|professional engineer',
+      needs: 'council|institute|institution|board|college',
+      proofs: [
+        '(?:medical|bar|nursing|pharmacy|dental|veterinary|midwives|midwifery|engineering|teaching) council|council of|institute of (?:chartered|company|cost)|board of (?:nursing|pharmacy|accountancy|medicine)',
+      ],
+      signs: [
+        'qualifications?',
+        'practi[cs]e|practitioners?',
+        'advocate|nurse|pharmacist|architect|accountants?|engineers?|dentist|mbbs',
+        'registrar|secretary',
+        'register|roll',
+      ],
+    },
+    issuer: [{ named: 'council|institute|institution|board' }, LETTERHEAD],
+    holder: [
+      NAME,
+      ...nameOf('practitioner|member|registrant|advocate|doctor|nurse|pharmacist'),
+      ...LICENSEE,
+      OWN_LINE,
+    ],
+    dated: ['issue', { label: 'registration|registered|enrolment|enrolled' }, 'start', 'latest'],
+    numberLabels: [
+      `${REGISTRATION_NUMBER}|(?:enrolment|enrollment|membership|roll) #|${LICENCE_NUMBER}`,
+      CERTIFICATE_NUMBER,
+      'pin|#',
+    ],
+  },
+]);
