@@ -1,0 +1,6 @@
+// SEED
+import type { PropsWithChildren } from 'react';
+
+export function LockGate({ children }: PropsWithChildren) {
+  return children;
+}

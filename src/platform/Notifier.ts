@@ -1,0 +1,2 @@
+// SEED
+export type Notifier = object;

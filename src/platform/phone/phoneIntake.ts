@@ -1,0 +1,4 @@
+// SEED
+import type { Intake } from '../Intake';
+
+export const createPhoneIntake = (): Intake => ({});

@@ -1,0 +1,4 @@
+// SEED
+import type { NamingModel } from '../NamingModel';
+
+export const createPhoneNamingModel = (): NamingModel => ({});

@@ -1,0 +1,4 @@
+// SEED
+import type { Notifier } from '../Notifier';
+
+export const createPhoneNotifier = (): Notifier => ({});

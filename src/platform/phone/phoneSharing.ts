@@ -1,0 +1,4 @@
+// SEED
+import type { Sharing } from '../Sharing';
+
+export const createPhoneSharing = (): Sharing => ({});

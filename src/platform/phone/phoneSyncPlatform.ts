@@ -1,0 +1,4 @@
+// SEED
+import type { SyncPlatform } from '../SyncPlatform';
+
+export const createPhoneSyncPlatform = (): SyncPlatform => ({});

@@ -1,0 +1,4 @@
+// SEED
+import type { Widget } from '../Widget';
+
+export const createPhoneWidget = (): Widget => ({});

@@ -1,0 +1,4 @@
+// SEED
+import type { AppUpdates } from '../AppUpdates';
+
+export const createWebAppUpdates = (): AppUpdates => ({});

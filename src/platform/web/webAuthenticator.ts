@@ -1,0 +1,4 @@
+// SEED
+import type { Authenticator } from '../Authenticator';
+
+export const createWebAuthenticator = (): Authenticator => ({});

@@ -1,0 +1,4 @@
+// SEED
+import type { BackupFolders } from '../BackupFolders';
+
+export const createWebBackupFolders = (): BackupFolders => ({});

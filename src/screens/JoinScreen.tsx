@@ -1,0 +1,4 @@
+// SEED
+export function JoinScreen() {
+  return null;
+}

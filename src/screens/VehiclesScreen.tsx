@@ -1,0 +1,4 @@
+// SEED
+export function VehiclesScreen() {
+  return null;
+}

@@ -1,0 +1,164 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { JobOptions } from '../../platform/PageEngine';
+import type { Draft, DraftPage, DraftReading } from '../../types/draft';
+import type { PageText } from '../../types/page';
+import type { Unsubscribe, WorkOptions } from '../../types/work';
+import { coalesce } from '../../utils/coalesce';
+import { isCancelled, messageOf, throwIfCancelled } from '../../utils/errors';
+import { plainText } from '../../utils/plainText';
+import { deriveStore, nextChange, type ReadonlyStore } from '../../utils/store';
+import type { Core } from '../core';
+import { readPageText } from '../pages/pageService';
+import { readingKey, readPage, renderPage } from './pageWork';
+import {
+  nextStep,
+  NO_NOTES,
+  type ReadingNotes,
+  readingOf,
+  type Step,
+  wordsKey,
+} from './readingPlan';
+
+const UNREAD_PAGE: PageText = { width: 1, height: 1, words: [], source: 'ocr', turn: 0 };
+
+/**
+ * Reads, names and draws every draft in the background, one step at a time. Each step follows
+ * from what is stored, so the work resumes after a restart and two tabs never do it twice.
+ */
+export class DraftReader {
+  readonly readings: ReadonlyStore<ReadonlyMap<string, DraftReading>>;
+
+  private readonly notes = createStore<Record<string, ReadingNotes>>(() => ({}));
+  private readonly watched: { draftId: string }[] = [];
+  private running: { draftId: string; stop: AbortController } | undefined;
+
+  constructor(private readonly core: Core) {
+    this.readings = deriveStore(
+      [core.drafts, this.notes],
+      (drafts) =>
+        new Map([...drafts].map(([id, draft]) => [id, readingOf(draft, this.notesOn(id))])),
+    );
+    const work = coalesce(async () => {
+      while (this.pickStep()) await core.tabs.exclusive('reading', () => this.takeStep());
+    });
+    this.readings.subscribe(() => {
+      if (this.running && !core.drafts.getState().has(this.running.draftId))
+        this.running.stop.abort();
+      core.problems.watch(work());
+    });
+    core.problems.watch(work());
+  }
+
+  /** Puts a draft first for as long as somebody is looking at it. */
+  watch(draftId: string): Unsubscribe {
+    const watcher = { draftId };
+    this.watched.unshift(watcher);
+    return () => void this.watched.splice(this.watched.indexOf(watcher), 1);
+  }
+
+  /** Gives up on the unread pages, so that the draft can be named by hand and filed now. */
+  stop(draftId: string): void {
+    const pages = this.core.drafts.getState().get(draftId)?.pages ?? [];
+    this.giveUp(draftId, pages, 'Reading was stopped.');
+    if (this.running?.draftId === draftId) this.running.stop.abort();
+  }
+
+  retry(draftId: string): void {
+    this.note(draftId, { givenUp: new Set(), readProblem: null, storeProblem: null });
+  }
+
+  /** Waits until nothing is left to do for a draft. A failed write is tried again. */
+  async finish(draftId: string, { signal, onProgress }: WorkOptions = {}): Promise<void> {
+    if (this.notesOn(draftId).storeProblem !== null) this.note(draftId, { storeProblem: null });
+    const unwatch = this.watch(draftId);
+    try {
+      for (;;) {
+        throwIfCancelled(signal);
+        const draft = this.core.drafts.getState().get(draftId);
+        const notes = this.notesOn(draftId);
+        if (notes.storeProblem !== null) throw new Error(notes.storeProblem);
+        if (!draft || !nextStep(draft, notes)) return;
+        const done = draft.pages.filter(({ rendering }) => rendering).length;
+        onProgress?.({ done, total: draft.pages.length });
+        await nextChange(this.readings, signal);
+      }
+    } finally {
+      unwatch();
+    }
+  }
+
+  private notesOn(draftId: string): ReadingNotes {
+    return this.notes.getState()[draftId] ?? NO_NOTES;
+  }
+
+  private note(draftId: string, changes: Partial<ReadingNotes>): void {
+    const drafts = this.core.drafts.getState();
+    const all = { ...this.notes.getState(), [draftId]: { ...this.notesOn(draftId), ...changes } };
+    const current = Object.entries(all).filter(([id]) => drafts.has(id));
+    this.notes.setState(Object.fromEntries(current), true);
+  }
+
+  private giveUp(draftId: string, pages: DraftPage[], readProblem: string): void {
+    const givenUp = new Set([...this.notesOn(draftId).givenUp, ...pages.map(readingKey)]);
+    this.note(draftId, { givenUp, readProblem });
+  }
+
+  private pickStep(): { draft: Draft; step: Step } | undefined {
+    const drafts = this.core.drafts.getState();
+    const queue = [
+      ...this.watched.flatMap(({ draftId }) => drafts.get(draftId) ?? []),
+      ...[...drafts.values()].sort((a, b) => a.createdAt - b.createdAt),
+    ];
+    for (const draft of queue) {
+      const step = nextStep(draft, this.notesOn(draft.id));
+      if (step) return { draft, step };
+    }
+    return undefined;
+  }
+
+  private async takeStep(): Promise<void> {
+    await this.core.database.refresh();
+    const next = this.pickStep();
+    if (!next) return;
+    const { draft, step } = next;
+    const stop = new AbortController();
+    const background = !this.watched.some(({ draftId }) => draftId === draft.id);
+    this.running = { draftId: draft.id, stop };
+    try {
+      const options = { signal: stop.signal, background };
+      if (step.action === 'propose') await this.propose(draft, step.pages, options);
+      else if (step.action === 'read') await this.read(draft, step.page, options);
+      else await renderPage(this.core, draft, step.page, options);
+    } catch (error) {
+      if (!isCancelled(error)) this.note(draft.id, { storeProblem: messageOf(error) });
+    } finally {
+      this.running = undefined;
+    }
+  }
+
+  private async read(draft: Draft, page: DraftPage, options: JobOptions): Promise<void> {
+    // Always in the background: OCR is slow, and a preview should not wait behind it.
+    await readPage(this.core, draft, page, { ...options, background: true }).then(
+      (store) => store(),
+      (error: unknown) => {
+        if (!isCancelled(error)) this.giveUp(draft.id, [page], messageOf(error));
+      },
+    );
+  }
+
+  private async propose(draft: Draft, leading: DraftPage[], options: JobOptions): Promise<void> {
+    const { media, engine, region } = this.core;
+    const proposedFrom = wordsKey(leading);
+    try {
+      const pages = await Promise.all(
+        leading.map(async ({ wordsId }) => (wordsId ? readPageText(media, wordsId) : UNREAD_PAGE)),
+      );
+      const proposal = await engine.run('propose', { pages, region }, options);
+      this.note(draft.id, { proposedFrom, proposal, leadingText: pages.map(plainText).join('\n') });
+    } catch (error) {
+      if (isCancelled(error)) return;
+      this.note(draft.id, { proposedFrom, proposal: null, readProblem: messageOf(error) });
+    }
+  }
+}

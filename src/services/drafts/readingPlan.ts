@@ -1,0 +1,66 @@
+import { PAGES_FOR_FIRST_PROPOSAL, PAGES_FOR_PROPOSAL } from '../../constants/pages';
+import type { Draft, DraftPage, DraftReading } from '../../types/draft';
+import { isPresent } from '../../utils/collections';
+import { readingKey } from './pageWork';
+
+/** What the reader remembers of a draft. None of it is stored: it follows from the pages. */
+export interface ReadingNotes extends Omit<DraftReading, 'progress' | 'settled'> {
+  /** The ids of the words that the proposal came from. */
+  proposedFrom: string;
+  /** The reading keys of pages that failed, or that the user would not wait for. */
+  givenUp: ReadonlySet<string>;
+}
+
+export const NO_NOTES: ReadingNotes = {
+  proposal: null,
+  leadingText: '',
+  readProblem: null,
+  storeProblem: null,
+  proposedFrom: '',
+  givenUp: new Set(),
+};
+
+export type Step =
+  { action: 'propose'; pages: DraftPage[] } | { action: 'read' | 'render'; page: DraftPage };
+
+export const wordsKey = (pages: DraftPage[]) =>
+  pages
+    .map(({ wordsId }) => wordsId)
+    .filter(isPresent)
+    .join();
+
+const isUnread = (page: DraftPage, { givenUp }: ReadingNotes) =>
+  !page.wordsId && (givenUp.size === 0 || !givenUp.has(readingKey(page)));
+
+/** The pages that a proposal can be made from by now, if any. */
+function proposablePages(draft: Draft, notes: ReadingNotes): DraftPage[] | undefined {
+  return [PAGES_FOR_PROPOSAL, PAGES_FOR_FIRST_PROPOSAL]
+    .map((count) => draft.pages.slice(0, count))
+    .find((pages) => !pages.some((page) => isUnread(page, notes)));
+}
+
+/** The name comes first, then the first page's picture, then the rest. */
+export function nextStep(draft: Draft, notes: ReadingNotes): Step | undefined {
+  if (notes.storeProblem !== null) return undefined;
+  const pages = proposablePages(draft, notes);
+  if (pages && wordsKey(pages) !== notes.proposedFrom) return { action: 'propose', pages };
+
+  const unread = draft.pages.find((page) => isUnread(page, notes));
+  const undrawn = draft.pages.find(({ rendering }) => !rendering);
+  const coverIsDue = pages !== undefined && undrawn === draft.pages[0];
+  if (unread && !coverIsDue) return { action: 'read', page: unread };
+  return undrawn && { action: 'render', page: undrawn };
+}
+
+export function readingOf(draft: Draft, notes: ReadingNotes): DraftReading {
+  const { proposedFrom, givenUp, ...shown } = notes;
+  const leading = draft.pages.slice(0, PAGES_FOR_PROPOSAL);
+  const isProposed =
+    !leading.some((page) => isUnread(page, notes)) && wordsKey(leading) === proposedFrom;
+  const done = draft.pages.filter((page) => !isUnread(page, notes)).length;
+  return {
+    ...shown,
+    progress: { done, total: draft.pages.length },
+    settled: isProposed || notes.storeProblem !== null,
+  };
+}

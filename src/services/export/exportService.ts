@@ -1,0 +1,2 @@
+// SEED
+export const createExportService = (..._: unknown[]) => ({});

@@ -1,0 +1,2 @@
+// SEED
+export const createFolderService = (..._: unknown[]) => ({});

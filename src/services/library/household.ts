@@ -1,0 +1,82 @@
+import { BUILT_IN_FOLDER_NAMES } from '../../constants/folders';
+import { nameWords } from '../../reading/personNames';
+import { plateKey } from '../../reading/plates';
+import { BUILT_IN_FOLDER_KINDS } from '../../types/kind';
+import type { Folder, Person, Vehicle } from '../../types/library';
+import type {
+  AliasBody,
+  FolderBody,
+  LiveRecord,
+  PersonBody,
+  VehicleBody,
+} from '../../types/records';
+import { unique } from '../../utils/collections';
+import { mergeRecords } from './mergeRecords';
+
+/** Which drawers have a lock on this device, and which of them are open for now. */
+export interface DrawerLocks {
+  locked: ReadonlySet<string>;
+  revealed: ReadonlySet<string>;
+}
+
+/** Equal for two spellings that differ only in case, titles or word order. */
+export const personKey = (name: string) =>
+  [...nameWords(name), ...(name.match(/\d+/g) ?? [])].sort().join(' ');
+
+export const folderKey = (name: string) => name.normalize('NFKC').trim().toLowerCase();
+
+export function lockStateOf(personIds: string[], locks: DrawerLocks) {
+  const locked = personIds.some((id) => locks.locked.has(id));
+  return { locked, concealed: locked && !personIds.some((id) => locks.revealed.has(id)) };
+}
+
+export function viewPeople(
+  records: LiveRecord<PersonBody>[],
+  aliases: AliasBody[],
+  locks: DrawerLocks,
+): Person[] {
+  return mergeRecords(records, aliases, ({ displayName }) => personKey(displayName)).map(
+    ({ id, recordIds, body, bodies }) => ({
+      ...body,
+      ...lockStateOf(recordIds, locks),
+      id,
+      recordIds,
+      nameVariants: unique(bodies.flatMap((each) => [each.displayName, ...each.nameVariants])),
+    }),
+  );
+}
+
+export function viewFolders(records: LiveRecord<FolderBody>[], aliases: AliasBody[]): Folder[] {
+  const builtIn = BUILT_IN_FOLDER_KINDS.map((kind) => ({
+    id: kind,
+    recordIds: [kind],
+    name: BUILT_IN_FOLDER_NAMES[kind],
+    builtIn: true,
+    kind,
+  }));
+  const custom = mergeRecords(records, aliases, ({ name }) => folderKey(name)).map(
+    ({ id, recordIds, body }) => ({
+      id,
+      recordIds,
+      name: body.name,
+      builtIn: false,
+      kind: 'custom' as const,
+    }),
+  );
+  return [...builtIn, ...custom].map((folder, sortIndex) => ({ ...folder, sortIndex }));
+}
+
+export function viewVehicles(
+  records: LiveRecord<VehicleBody>[],
+  aliases: AliasBody[],
+  personOf: (id: string | null) => Person | undefined,
+): Vehicle[] {
+  return mergeRecords(records, aliases, ({ registrationNo }) => plateKey(registrationNo)).map(
+    ({ id, recordIds, body }) => ({
+      ...body,
+      id,
+      recordIds,
+      personId: personOf(body.personId)?.id ?? null,
+    }),
+  );
+}

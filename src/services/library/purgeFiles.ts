@@ -1,0 +1,30 @@
+import { PURGES } from '../../database/repositories/purgeRepository';
+import { documentBodyOf } from '../../database/repositories/recordRepository';
+import { coalesce } from '../../utils/coalesce';
+import { isPresent } from '../../utils/collections';
+import { mediaIdsOf } from '../../utils/documents';
+import type { Core } from '../core';
+
+/** Every file that a record or a draft names. */
+export function namedMediaIds({ records, drafts }: Pick<Core, 'records' | 'drafts'>): Set<string> {
+  const documents = [...records.getState().values()].map(documentBodyOf).filter(isPresent);
+  return new Set([...documents, ...drafts.getState().values()].flatMap(mediaIdsOf));
+}
+
+/** Deletes the files that were let go of, unless something still names them: now and from now on. */
+export async function startPurgingFiles(core: Core): Promise<void> {
+  const { database, media, problems } = core;
+  const pending = await database.load(PURGES);
+
+  const purge = coalesce(async () => {
+    const ids = [...pending.getState().keys()];
+    if (ids.length === 0) return;
+    await database.refresh();
+    const named = namedMediaIds(core);
+    for (const id of ids) if (!named.has(id)) await media.delete(id);
+    await database.write((transaction) => ids.forEach((id) => transaction.remove(PURGES, id)));
+  });
+
+  pending.subscribe(() => problems.watch(purge()));
+  await purge();
+}

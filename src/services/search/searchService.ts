@@ -1,0 +1,2 @@
+// SEED
+export const createSearchService = (..._: unknown[]) => ({});

@@ -1,0 +1,2 @@
+// SEED
+export const createVehicleService = (..._: unknown[]) => ({});
