@@ -6,15 +6,21 @@ export interface ReadonlyStore<Value> {
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
+type ValuesOf<Stores> = {
+  -readonly [Index in keyof Stores]: Stores[Index] extends ReadonlyStore<infer Value>
+    ? Value
+    : never;
+};
+
 /** A value worked out from other stores: on demand, and once for each change of them. */
-export function deriveStore<Inputs extends unknown[], Value>(
-  sources: { [Index in keyof Inputs]: ReadonlyStore<Inputs[Index]> },
-  compute: (...inputs: Inputs) => Value,
+export function deriveStore<const Stores extends readonly ReadonlyStore<unknown>[], Value>(
+  sources: Stores,
+  compute: (...inputs: ValuesOf<Stores>) => Value,
 ): ReadonlyStore<Value> {
-  let last: { inputs: Inputs; value: Value } | undefined;
+  let last: { inputs: ValuesOf<Stores>; value: Value } | undefined;
 
   function getState(): Value {
-    const inputs = sources.map((source) => source.getState()) as Inputs;
+    const inputs = sources.map((source) => source.getState()) as ValuesOf<Stores>;
     if (!last?.inputs.every((input, index) => input === inputs[index])) {
       last = { inputs, value: compute(...inputs) };
     }

@@ -25,7 +25,9 @@ export function viewLibrary(
   memberId: string,
   locks: DrawerLocks,
 ): Library {
-  const byType = groupBy(records, ({ type, body }) => (body ? type : 'deleted'));
+  const byType: Map<string, LiveRecord<unknown>[]> = groupBy(records, ({ type, body }) =>
+    body ? type : 'deleted',
+  );
   const live = <Type extends RecordType>(type: Type) =>
     (byType.get(type) ?? []) as LiveRecord<RecordBodies[Type]>[];
 
