@@ -1,10 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StatusBar } from 'expo-status-bar';
-import { createContext, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { createContext, useEffect, useMemo, type ComponentProps, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { toPaperTheme } from '../theme/libraryThemes';
+import { setSystemScheme } from '../theme/systemScheme';
 import { darkTheme, lightTheme } from '../theme/theme';
 
 interface Props {
@@ -25,6 +26,8 @@ export function ThemeProvider({ preference, children }: Props) {
   const scheme = preference === 'system' ? system : preference;
   const theme = scheme === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
+
+  useEffect(() => setSystemScheme(preference), [preference]);
 
   return (
     <ThemeContext value={theme}>

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import { Platform, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
 import { spacing } from '../../theme/spacing';
@@ -14,6 +14,8 @@ export function FormScroll({ padded = true, contentContainerStyle, ...rest }: Pr
   const { gutter } = useLayout();
   return (
     <ScrollView
+      // Lets a keyboard scroll a page that has no controls.
+      tabIndex={Platform.select({ web: 0 })}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { stage } from '../../theme/colors';
@@ -36,8 +36,14 @@ export function IconButton({
     selected: { ink: theme.colors.onAccent, tint: theme.colors.accent },
   }[selected ? 'selected' : variant];
 
+  // react-native-web has no prop for the browser's own tooltip.
+  const addTooltip = (node: unknown) => {
+    if (Platform.OS === 'web' && node instanceof HTMLElement) node.title = label;
+  };
+
   return (
     <Touchable
+      ref={addTooltip}
       aria-label={label}
       aria-pressed={selected}
       accessibilityState={{ selected }}

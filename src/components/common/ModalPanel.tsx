@@ -15,13 +15,22 @@ interface Props {
   docked?: boolean;
   maxWidth: number;
   onClose: () => void;
+  /** A dialog leaves this out, so that a stray tap loses nothing that was typed. */
+  onPressOutside?: () => void;
   children: ReactNode;
 }
 
 const ENTRANCE_MS = 180;
 
 /** The scrim and the raised card that Sheet and Dialog share. */
-export function ModalPanel({ label, docked = false, maxWidth, onClose, children }: Props) {
+export function ModalPanel({
+  label,
+  docked = false,
+  maxWidth,
+  onClose,
+  onPressOutside,
+  children,
+}: Props) {
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
@@ -66,7 +75,7 @@ export function ModalPanel({ label, docked = false, maxWidth, onClose, children 
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={onPressOutside}
           style={[StyleSheet.absoluteFill, styles.outside]}
         />
       </View>

@@ -42,7 +42,13 @@ export function Sheet({
 
   if (!visible) return null;
   return (
-    <ModalPanel label={title} docked={!isWide} maxWidth={isWide ? 480 : 640} onClose={onClose}>
+    <ModalPanel
+      label={title}
+      docked={!isWide}
+      maxWidth={isWide ? 480 : 640}
+      onClose={onClose}
+      onPressOutside={onClose}
+    >
       <View style={[styles.header, { borderColor: colors.divider }]}>
         {leading}
         <View style={styles.words}>

@@ -5,19 +5,19 @@ interface Props {
   children: ReactNode;
 }
 
-// react-native-web puts its modals at 9999.
-const ABOVE_MODALS: CSSProperties = {
+// The level of react-native-web's modals, so that whichever came last is on top.
+const LAYER: CSSProperties = {
   position: 'fixed',
   inset: 'auto 0 0',
-  zIndex: 10000,
+  zIndex: 9999,
   display: 'flex',
   flexDirection: 'column',
 };
 
-/** Draws along the foot of the window, over any open sheet or dialog. */
+/** Draws along the foot of the window, over any sheet or dialog that is already open. */
 export function TopLayer({ children }: Props) {
   return createPortal(
-    <section aria-label="Messages" style={ABOVE_MODALS}>
+    <section aria-label="Messages" style={LAYER}>
       {children}
     </section>,
     document.body,

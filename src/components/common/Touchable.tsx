@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -17,6 +17,7 @@ interface Props extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   /** Shrinks a little while pressed, as buttons do. */
   springy?: boolean;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
   children?: ReactNode;
 }
 
