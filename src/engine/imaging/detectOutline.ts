@@ -1,0 +1,45 @@
+import type { Quad } from '../../types/geometry';
+import { clamp } from './numbers';
+import { findCandidates } from './outline/candidates';
+import { isBeyondDoubt } from './outline/doubts';
+import { findEdges } from './outline/edges';
+import { findLines } from './outline/lines';
+import { findPrint } from './outline/print';
+import { ratePage } from './outline/rating';
+import { readScene } from './outline/scene';
+import { snapCorners } from './outline/snap';
+import { fitWithin, type Pixels } from './pixels';
+import { distance, inFractions, mapQuad, sidesOf, startingAt } from './quad';
+import { resize } from './warp';
+
+/** The long side to shrink an image to before `detectOutline`. */
+export const OUTLINE_SIDE = 480;
+
+/**
+ * The corners of the sheet or card in a photo, or `null` when the whole image should be kept.
+ * `textLines` are the lines that OCR found, where the page has been read.
+ */
+export function detectOutline(pixels: Pixels, textLines: Quad[] = []): Quad | null {
+  const scene = readScene(resize(pixels, fitWithin(pixels, OUTLINE_SIDE)));
+  const edges = findEdges(scene);
+  const marks = findPrint(scene, textLines);
+  const candidates = findCandidates(edges, findLines(edges));
+  const best =
+    candidates[indexOfHighest(candidates.map((quad) => ratePage(quad, scene, edges, marks)))];
+  if (!best || !isBeyondDoubt(best, scene, edges, marks)) return null;
+
+  const outline = inFractions(fromTopLeft(snapCorners(best, edges)), scene);
+  return mapQuad(outline, ({ x, y }) => ({ x: clamp(x, 0, 1), y: clamp(y, 0, 1) }));
+}
+
+/** Starts at the side that runs most nearly left to right, so that cropping turns the page least. */
+function fromTopLeft(quad: Quad): Quad {
+  return startingAt(
+    quad,
+    indexOfHighest(sidesOf(quad).map(([from, to]) => (to.x - from.x) / distance(from, to))),
+  );
+}
+
+function indexOfHighest(values: number[]): number {
+  return values.indexOf(Math.max(...values));
+}

@@ -1,0 +1,79 @@
+import type { Point, Quad } from '../../../types/geometry';
+import type { Colour } from '../colour';
+import { project, squareToQuad } from '../homography';
+import { spread } from '../numbers';
+import { distance, inPixels } from '../quad';
+import { type Scene, surfaceAt } from './scene';
+
+/** A spot of print, with the colour of what it is printed on. */
+export interface Mark {
+  point: Point;
+  ground: Colour;
+}
+
+const CELL = 8;
+const MOST_MARKS = 400;
+const INK_DEPTH = 0.15;
+/** Print lies on an even ground. In carpet, stone and wood the ground varies as much as the marks. */
+const ROUGHEST_GROUND = 0.25;
+/** A rule or a grain changes in one direction only; letters change in every direction. */
+const LEAST_ISOTROPY = 0.25;
+
+/** Where the text is: along the OCR detector's lines when there are any, else wherever ink is. */
+export function findPrint(scene: Scene, textLines: Quad[]): Mark[] {
+  const points =
+    textLines.length > 0
+      ? textLines.flatMap((line) => pointsAlong(inPixels(line, scene)))
+      : inkedCells(scene);
+  const stride = Math.ceil(points.length / MOST_MARKS);
+  return points
+    .filter((_, index) => index % stride === 0)
+    .map((point) => ({ point, ground: surfaceAt(scene, point) }));
+}
+
+function pointsAlong(line: Quad): Point[] {
+  const transform = squareToQuad(line);
+  const width = distance(line[0], line[1]);
+  const height = distance(line[0], line[3]);
+  if (width === 0 || height === 0) return [];
+  return spread(Math.ceil(Math.max(width, height) / CELL)).map((share) =>
+    project(transform, width > height ? { x: share, y: 0.5 } : { x: 0.5, y: share }),
+  );
+}
+
+function inkedCells(scene: Scene): Point[] {
+  const centres: Point[] = [];
+  for (let top = 1; top + CELL < scene.height; top += CELL) {
+    for (let left = 1; left + CELL < scene.width; left += CELL) {
+      if (holdsLetters(scene, left, top)) centres.push({ x: left + CELL / 2, y: top + CELL / 2 });
+    }
+  }
+  return centres;
+}
+
+function holdsLetters(
+  { width, surface, ink: { values: ink } }: Scene,
+  left: number,
+  top: number,
+): boolean {
+  let [deepest, lightest, darkest] = [0, -Infinity, Infinity];
+  let [xx, xy, yy] = [0, 0, 0];
+  for (let y = top; y < top + CELL; y++) {
+    for (let index = y * width + left; index < y * width + left + CELL; index++) {
+      deepest = Math.max(deepest, ink[index]!);
+      lightest = Math.max(lightest, surface.light.values[index]!);
+      darkest = Math.min(darkest, surface.light.values[index]!);
+      const across = ink[index + 1]! - ink[index - 1]!;
+      const down = ink[index + width]! - ink[index - width]!;
+      xx += across * across;
+      xy += across * down;
+      yy += down * down;
+    }
+  }
+  const isotropy = (4 * (xx * yy - xy * xy)) / (xx + yy) ** 2;
+  return (
+    deepest > INK_DEPTH &&
+    lightest - darkest < ROUGHEST_GROUND * deepest &&
+    isotropy > LEAST_ISOTROPY
+  );
+}
