@@ -33,4 +33,6 @@ export interface PageText extends Size {
   source: 'pdf' | 'ocr';
   /** The turn from the page as shown to this upright frame. 0 unless the user left it sideways. */
   turn: QuarterTurn;
+  /** Degrees clockwise by which the rows slope after that turn. The boxes have it taken out. */
+  skew?: number;
 }

@@ -1,0 +1,24 @@
+import type { Pixels } from '../imaging/pixels';
+import type { Grey } from './grey';
+
+/** A word or a character, between two columns of its strip. */
+export interface Piece {
+  text: string;
+  left: number;
+  right: number;
+  confidence: number;
+}
+
+export type Script = 'latin' | 'devanagari';
+
+/** The trained models behind the browser's OCR. Each runs on a thread of its own. */
+export interface OcrModels {
+  /** The belief, 0 to 255, that each pixel lies on the core of a line of print. */
+  mapText(pixels: Pixels): Promise<Grey>;
+  /** For each strip, the chance that it is upside down. */
+  upsideDown(strips: Grey[]): Promise<number[]>;
+  /** Tesseract: quick, and good at words and the spaces between them. */
+  readWords(strip: Grey, script: Script): Promise<Piece[]>;
+  /** PP-OCR: slower, and better at codes and at print on patterned paper. */
+  readCharacters(strip: Grey): Promise<Piece[]>;
+}

@@ -1,0 +1,30 @@
+import type { Point } from '../../types/geometry';
+
+/** A band around one line of print, in the image's pixels. */
+export interface TextLine {
+  centre: Point;
+  /** The way that it reads, in radians clockwise from left-to-right. */
+  angle: number;
+  length: number;
+  /** From the top of tall letters to the tails below the line. */
+  height: number;
+  /** On curled paper, how far the ends hang below the middle. */
+  bend: number;
+}
+
+/** `along` and `across` are pixels from the line's centre, rightwards and downwards as it reads. */
+export function pointOn(
+  { centre, angle, length, bend }: TextLine,
+  along: number,
+  across: number,
+): Point {
+  const down = across + bend * (((2 * along) / length) ** 2 - 1 / 3);
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return { x: centre.x + along * cos - down * sin, y: centre.y + along * sin + down * cos };
+}
+
+export const turnedOver = (line: TextLine): TextLine => ({
+  ...line,
+  angle: line.angle + Math.PI,
+  bend: -line.bend,
+});

@@ -1,0 +1,119 @@
+import { Mutex } from 'async-mutex';
+import { InferenceSession, Tensor } from 'onnxruntime-web/wasm';
+import { bytesToText } from '../../utils/bytes';
+import type { Pixels } from '../imaging/pixels';
+import { lazy } from '../lazy';
+import { createGrey, type Grey } from './grey';
+import type { OcrModels, Piece } from './OcrModels';
+
+export type PaddleModels = Omit<OcrModels, 'readWords'>;
+
+const DETECTOR_STRIDE = 32;
+const DETECTOR_MEANS = [0.485, 0.456, 0.406];
+const DETECTOR_DEVIATIONS = [0.229, 0.224, 0.225];
+const ANGLE_WIDTH = 192;
+const NARROWEST_INPUT = 64;
+
+export function createPaddleModels(load: (name: string) => Promise<ArrayBuffer>): PaddleModels {
+  const runtime = new Mutex();
+  function model(name: string) {
+    const session = lazy(async () =>
+      InferenceSession.create(await load(name), { logSeverityLevel: 3 }),
+    );
+    return (input: Tensor) =>
+      runtime.runExclusive(async () => {
+        const ready = await session();
+        const outputs = await ready.run({ [ready.inputNames[0]!]: input });
+        const { data, dims } = outputs[ready.outputNames[0]!]!;
+        return { values: data as Float32Array, dims };
+      });
+  }
+  const detect = model('detector.onnx');
+  const classify = model('angle.onnx');
+  const recognise = model('recogniser.onnx');
+  const alphabet = lazy(async () =>
+    latinClasses(bytesToText(new Uint8Array(await load('alphabet.txt')))),
+  );
+
+  return {
+    async mapText(pixels) {
+      const { values, dims } = await detect(pageTensor(pixels));
+      const map = createGrey(dims[3]!, dims[2]!);
+      for (let at = 0; at < values.length; at++) map.data[at] = values[at]! * 255;
+      return map;
+    },
+    upsideDown: (strips) =>
+      Promise.all(
+        strips.map(async (strip) => (await classify(stripTensor(strip, ANGLE_WIDTH))).values[1]!),
+      ),
+    async readCharacters(strip) {
+      const width = Math.max(NARROWEST_INPUT, 8 * Math.ceil(strip.width / 8));
+      const { values, dims } = await recognise(stripTensor(strip, width));
+      return decode(values, dims[1]!, width, await alphabet());
+    },
+  };
+}
+
+/** Blue, green and red planes, padded to the stride by repeating the last row and column. */
+function pageTensor({ data, width, height }: Pixels): Tensor {
+  const [wide, tall] = [width, height].map(
+    (side) => Math.ceil(side / DETECTOR_STRIDE) * DETECTOR_STRIDE,
+  ) as [number, number];
+  const values = new Float32Array(3 * wide * tall);
+  for (let plane = 0, to = 0; plane < 3; plane++) {
+    const gain = 1 / 255 / DETECTOR_DEVIATIONS[plane]!;
+    const offset = DETECTOR_MEANS[plane]! / DETECTOR_DEVIATIONS[plane]!;
+    for (let y = 0; y < tall; y++) {
+      const row = Math.min(y, height - 1) * width;
+      for (let x = 0; x < wide; x++) {
+        values[to++] = data[4 * (row + Math.min(x, width - 1)) + 2 - plane]! * gain - offset;
+      }
+    }
+  }
+  return new Tensor(values, [1, 3, tall, wide]);
+}
+
+function stripTensor({ data, width, height }: Grey, wide: number): Tensor {
+  const plane = wide * height;
+  const values = new Float32Array(3 * plane);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < Math.min(width, wide); x++)
+      values[y * wide + x] = data[y * width + x]! / 127.5 - 1;
+  }
+  values.copyWithin(plane, 0, plane).copyWithin(2 * plane, 0, plane);
+  return new Tensor(values, [1, 3, height, wide]);
+}
+
+type CharacterClass = [index: number, text: string];
+
+/** The model also knows 6,000 Chinese characters, which it would see in every smudge. */
+function latinClasses(alphabet: string): CharacterClass[] {
+  const classes = ['', ...alphabet.trimEnd().split(/\r?\n/), ' '];
+  return [...classes.entries()].filter(([, text]) => /^[ -~]?$/.test(text));
+}
+
+/** Takes the likeliest class at each step, and joins repeats that no blank divides. */
+function decode(
+  chances: Float32Array,
+  steps: number,
+  width: number,
+  classes: CharacterClass[],
+): Piece[] {
+  const classCount = chances.length / steps;
+  const pieces: Piece[] = [];
+  let previous = '';
+  for (let step = 0; step < steps; step++) {
+    const chanceOf = ([index]: CharacterClass) => chances[step * classCount + index]!;
+    const best = classes.reduce((a, b) => (chanceOf(b) > chanceOf(a) ? b : a));
+    const [text, confidence] = [best[1], chanceOf(best)];
+    const [left, right] = [(step * width) / steps, ((step + 1) * width) / steps];
+    const last = pieces.at(-1);
+    if (text && last && text === previous) {
+      Object.assign(last, { right, confidence: Math.max(last.confidence, confidence) });
+    } else if (text) {
+      pieces.push({ text, left, right, confidence });
+    }
+    previous = text;
+  }
+  return pieces;
+}

@@ -1,0 +1,64 @@
+import type { Point, QuarterTurn, Size } from '../../types/geometry';
+import type { PageText } from '../../types/page';
+import { rotateAbout } from '../../utils/boxes';
+import { framedSize, toFramed } from '../imaging/framing';
+import { distance, inPixels } from '../imaging/quad';
+import { moveWords, type PlacedWord } from './placedWords';
+import { weightedMedian } from './weightedMedian';
+
+const TURNS: QuarterTurn[] = [0, 90, 180, 270];
+/** Degrees. A smaller slope moves no word out of its row. */
+const SMALLEST_SKEW = 0.15;
+
+/** Degrees clockwise from left-to-right, in -180 to 180. */
+function slopeOf({ quad }: PlacedWord, size: Size): number {
+  const [from, to] = inPixels(quad, size);
+  return (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI;
+}
+
+const weightOf = ({ text, confidence }: PlacedWord) => text.length * confidence;
+
+/** The turn that sets most of the text upright. */
+export function uprightTurn(words: PlacedWord[], size: Size): QuarterTurn {
+  const votes = TURNS.map(() => 0);
+  for (const word of words)
+    votes[(4 - Math.round(slopeOf(word, size) / 90)) % 4]! += weightOf(word);
+  return TURNS[votes.indexOf(Math.max(...votes))] ?? 0;
+}
+
+/** Turns and levels the words of a page of this size, so that each printed row shares a height. */
+export function uprightText(
+  placed: PlacedWord[],
+  shown: Size,
+  source: PageText['source'],
+): PageText {
+  const turn = uprightTurn(placed, shown);
+  const framing = { crop: null, rotation: turn };
+  const { width, height } = framedSize(shown, framing);
+  const size = { width, height };
+  const turned = moveWords(placed, toFramed(framing));
+
+  const level = turned.filter((word) => Math.abs(slopeOf(word, size)) <= 45);
+  const slope = weightedMedian(level, (word) => slopeOf(word, size), weightOf) ?? 0;
+  const skew = Math.abs(slope) < SMALLEST_SKEW ? 0 : rounded(slope);
+  const deskew = (point: Point) => rotateAbout({ x: width / 2, y: height / 2 }, point, -skew);
+
+  const words = turned.map((word) => {
+    const [a, b, c, d] = inPixels(word.quad, size);
+    const centre = deskew({ x: (a.x + c.x) / 2, y: (a.y + c.y) / 2 });
+    const sideways = Math.round(slopeOf(word, size) / 90) % 2 !== 0;
+    const [wide, tall] = sideways
+      ? [distance(a, d), distance(a, b)]
+      : [distance(a, b), distance(a, d)];
+    const box = {
+      x: rounded(centre.x - wide / 2),
+      y: rounded(centre.y - tall / 2),
+      width: rounded(wide),
+      height: rounded(tall),
+    };
+    return { text: word.text, box, confidence: rounded(word.confidence) };
+  });
+  return { ...size, words, source, turn, skew };
+}
+
+const rounded = (value: number) => Math.round(value * 100) / 100;
