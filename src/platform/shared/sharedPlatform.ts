@@ -1,8 +1,8 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 
 import { systemClock } from '../Clock';
 import { appStateLifecycle } from './appStateLifecycle';
+import { createKeyValueStore } from './asyncKeyValueStore';
 import { expoCryptography } from './expoCryptography';
 
 const HOME_REGION = 'IN';
@@ -16,7 +16,7 @@ function deviceRegion(): string {
 
 /** The parts whose libraries serve phones and browsers alike. */
 export const createSharedPlatform = () => ({
-  storage: createAsyncStorage('paperkin'),
+  storage: createKeyValueStore(),
   clock: systemClock,
   crypto: expoCryptography,
   lifecycle: appStateLifecycle,
