@@ -1,21 +1,62 @@
 import type { PageText } from '../types/page';
 import type { Proposal } from '../types/proposal';
+import { classify } from './classify';
+import { monthOf, readDetail } from './fields/detail';
+import { readHolder } from './fields/holder';
+import { readNamingDate } from './fields/issueDate';
+import { readIssuer } from './fields/issuer';
+import { readOwnNumber, readPreviousPolicyNumber } from './fields/ownNumber';
+import { printedDates } from './fields/printedDates';
+import { readValidity } from './fields/validity';
+import { readPlate, readVehicleModel } from './fields/vehicle';
+import { cite } from './layout/findings';
+import { layOut } from './layout/paper';
+import { readMachineZone } from './machineZone';
 
-export function proposeDocument(_pages: PageText[], _region: string): Proposal {
+/**
+ * What a document says about itself, with the place where each value is printed.
+ * `region` is an ISO country code, the last resort for telling day from month.
+ */
+export function proposeDocument(pages: PageText[], region: string): Proposal {
+  const wholePaper = layOut(pages);
+  const anyZone = readMachineZone(wholePaper);
+  const { kind, docType } = classify(wholePaper, anyZone);
+  // With not even a title, it is a letter or a leaflet, and its names and dates are no one's.
+  const paper = docType ? wholePaper : layOut([]);
+  const zone = anyZone && kind.evidence.machineCodes?.includes(anyZone.code) ? anyZone : null;
+
+  const dates = printedDates(paper, region);
+  const validity = readValidity(paper, dates, kind.expiry);
+  const [expiry, ...otherExpiries] = zone?.expiry ? [zone.expiry] : validity.ends;
+  const dated = readNamingDate(paper, dates, kind, validity);
+
+  const holder = readHolder(paper, kind, zone);
+  const issuer = readIssuer(paper, kind, holder, zone);
+  const number = zone?.number ?? readOwnNumber(paper, kind);
+  const plate = kind.hasPlate ? readPlate(paper) : null;
+  const model = kind.detail === 'vehicle' ? readVehicleModel(paper) : null;
+
+  const detail = () => {
+    if (kind.detail === 'vehicle') return model?.doubtful ? (plate ?? model) : (model ?? plate);
+    return kind.detail === 'month'
+      ? monthOf(dated)
+      : readDetail(paper, kind.detail, { issuer, holder });
+  };
+
   return {
-    kind: 'unknown',
-    docType: null,
-    detail: null,
-    issuer: null,
-    year: null,
-    owner: null,
-    expiry: null,
-    otherExpiries: [],
-    issueDate: null,
-    idNumber: null,
-    policyNumber: null,
-    previousPolicyNumber: null,
-    registrationNo: null,
-    vehicleModel: null,
+    kind: kind.id,
+    docType: cite(paper, docType),
+    detail: cite(paper, detail()),
+    issuer: cite(paper, issuer),
+    year: cite(paper, dated && { ...dated, value: dated.year }),
+    owner: cite(paper, holder),
+    expiry: cite(paper, expiry),
+    otherExpiries: otherExpiries.flatMap((end) => cite(paper, end) ?? []),
+    issueDate: cite(paper, dated?.date ? { ...dated, value: dated.date } : null),
+    idNumber: kind.numberField === 'idNumber' ? cite(paper, number) : null,
+    policyNumber: kind.numberField === 'policyNumber' ? cite(paper, number) : null,
+    previousPolicyNumber: kind.isPolicy ? cite(paper, readPreviousPolicyNumber(paper)) : null,
+    registrationNo: cite(paper, plate),
+    vehicleModel: cite(paper, model),
   };
 }

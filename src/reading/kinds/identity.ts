@@ -17,7 +17,12 @@ const BIRTH = 'date of birth|dob|year of birth';
 const SEX = 'male|female|sex|gender';
 const DOCUMENT_NUMBER = '(?:document|doc|card) #|# (?:du|de|del|of) (?:document|documento|carte)';
 const HOLDER = [...nameOf('holder|bearer|card holder|applicant'), NAME];
-const NATION: readonly Source[] = [{ listed: 'countries' }, ...GOVERNMENT, LETTERHEAD];
+const NATION: readonly Source[] = [
+  { place: 'machineZone' },
+  { listed: 'countries' },
+  ...GOVERNMENT,
+  LETTERHEAD,
+];
 const IMMIGRATION: readonly Source[] = [{ listed: 'agencies' }, ...NATION];
 
 export const IDENTITY_KINDS = family('identity', [

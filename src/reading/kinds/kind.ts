@@ -13,6 +13,8 @@ export type NameList = 'agencies' | 'banks' | 'countries' | 'insurers' | 'states
 export type Source =
   /** Beside or under this label. */
   | { label: Wording }
+  /** A person's name in two labelled parts. */
+  | { surname: Wording; given: Wording }
   /** Where a sentence goes on after these words. */
   | { after: Wording }
   /** The last person named before these words. */
@@ -25,7 +27,7 @@ export type Source =
   | { listed: NameList }
   /** A fixed spelling for these printed words. */
   | { printed: Wording; means: string }
-  | { place: 'letterhead' | 'headings' | 'addressee' | 'ownLine' };
+  | { place: 'letterhead' | 'headings' | 'addressee' | 'ownLine' | 'machineZone' };
 
 /** A date: the start or end of the paper's period, its issue, its latest, or one with this label. */
 export type DateSource = 'start' | 'end' | 'issue' | 'latest' | { label: Wording };

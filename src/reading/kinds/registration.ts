@@ -61,7 +61,14 @@ export const REGISTRATION_KINDS = family('registration', [
       against: ['premium'],
     },
     issuer: [...GOVERNMENT, LETTERHEAD],
-    holder: [NAME, ...nameOf('(?:licence |license )?holder|driver'), OWN_LINE],
+    // Licences the world over number their fields: 1 and 2 are the name, and 5 the number.
+    holder: [
+      { surname: '^1(?!\\d)|ln', given: '^2(?!\\d)|fn' },
+      NAME,
+      ...nameOf('(?:licence |license )?holder|driver'),
+      { label: '^1(?:[ ,.]+2)?(?!\\d)' },
+      OWN_LINE,
+    ],
     expiry: { labels: '^(?:nt|tr|non transport|transport)', not: 'hazardous|hill|badge' },
     numberLabels: [`d l #|dln|${LICENCE_NUMBER}|driver #`, '^5(?=[. ])', 'dl|lic|4 ?d', '#|id'],
     numberFormats: [{ mask: 'AA99 99999999999', where: 'india|indian|lmv|mcwg' }],

@@ -1,0 +1,76 @@
+import type { NumberFormat } from '../kinds/kind';
+
+const AS_DIGIT: Record<string, string> = {
+  O: '0',
+  Q: '0',
+  D: '0',
+  I: '1',
+  L: '1',
+  Z: '2',
+  S: '5',
+  G: '6',
+  B: '8',
+};
+const AS_LETTER: Record<string, string> = {
+  0: 'O',
+  1: 'I',
+  2: 'Z',
+  4: 'A',
+  5: 'S',
+  6: 'G',
+  7: 'Z',
+  8: 'B',
+};
+
+const VERHOEFF_STEP = [1, 5, 7, 6, 2, 8, 3, 0, 9, 4];
+
+/** Multiplication in the dihedral group of order 10, on which Verhoeff's check is built. */
+function dihedral(a: number, b: number): number {
+  const turn = (a < 5 ? a + b : a - b + 10) % 5;
+  return a < 5 === b < 5 ? turn : turn + 5;
+}
+
+function verhoeff(digits: string): boolean {
+  const permuted = [...digits].reverse().map((digit, place) => {
+    let value = Number(digit);
+    for (let step = 0; step < place % 8; step++) value = VERHOEFF_STEP[value] ?? 0;
+    return value;
+  });
+  return permuted.reduce(dihedral, 0) === 0;
+}
+
+/** Luhn's check in any base: 10 for cards, 36 for a GSTIN. */
+const luhn = (base: number) => (characters: string) => {
+  const addends = [...characters].reverse().map((character, place) => {
+    const product = parseInt(character, base) * (1 + (place % 2));
+    return Math.floor(product / base) + (product % base);
+  });
+  return addends.reduce((sum, addend) => sum + addend, 0) % base === 0;
+};
+
+const CHECKS = { verhoeff, luhn: luhn(10), gstin: luhn(36) };
+
+export const squashed = (text: string) => text.toUpperCase().replace(/[^A-Z\d]/g, '');
+
+/** Fits characters to a mask, swapping lookalikes such as O and 0 where the mask calls for it. */
+export function fitMask(printed: string, mask: string): { value: string; repairs: number } | null {
+  const characters = [...squashed(printed)];
+  if (characters.length !== squashed(mask).length) return null;
+  let repairs = 0;
+  const value = mask.replace(/[A9X]/g, (slot) => {
+    const character = characters.shift() ?? '';
+    if (slot === 'X' || /\d/.test(character) === (slot === '9')) return character;
+    repairs += 1;
+    return (slot === '9' ? AS_DIGIT : AS_LETTER)[character] ?? '?';
+  });
+  return value.includes('?') ? null : { value, repairs };
+}
+
+export function fitFormat(printed: string, { mask, check }: NumberFormat) {
+  const fit = fitMask(printed, mask);
+  if (!fit || fit.repairs > 2) return null;
+  return {
+    value: fit.value,
+    isSound: check ? CHECKS[check](squashed(fit.value)) : fit.repairs === 0,
+  };
+}

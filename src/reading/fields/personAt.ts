@@ -1,0 +1,89 @@
+import type { Reading } from '../layout/findings';
+import { lineAbove, lineBelow } from '../layout/neighbours';
+import { cellsOf, type Paper } from '../layout/paper';
+import { isFormWord, ORGANISATION_WORDS } from '../lexicon/formWords';
+import { tidyName, TITLES } from '../personNames';
+import type { Run } from '../wording';
+
+export interface PrintedName extends Reading {
+  hasTitle: boolean;
+  isBusiness: boolean;
+}
+
+const MOST_WORDS = 7;
+const LEAD_IN = new RegExp(`^(?:\\d[.)] ?)?((?:(?:${TITLES}|m/s)(?:\\.? ?/ ?|\\.\\s?|\\s)){0,4})`);
+const WORD = /^\p{Lu}[\p{L}01]*(?:['’-]\p{L}+)*\.?/u;
+const PARTICLE =
+  /^(?:de|del|della|da|di|dos|du|la|le|van|von|der|den|ter|bin|binti|bint|al|el)[ -](?=\p{L})|^d['’](?=\p{Lu})/u;
+/** What may follow a name on its line with no comma between. */
+const NEXT_FIELD =
+  /^(?:[sdwc] ?\/ ?[odw]|(?:son|daughter|wife|aged?|dob|sex|gender|male|female|date|pan|has|have|having|is|was|who|and|of|for|on|in|with|bearing|resid[a-z]+)\b|[a-z .'/]{2,28}:|[a-z ]{2,20} (?:no|id|number)\b)/;
+/** Form words that are also common in names. */
+const ALSO_NAMES =
+  /^(?:will|do|he|an|ward|price|mark|bill|page|bond|long|good|head|house|banks|day|read|service|bonus|sir|non|van|dean|major|sales|fee|waters|street|marks|bride|child|son)$/;
+
+function wordAt(paper: Paper, at: number, end: number, isFirst: boolean) {
+  const text = paper.text.slice(at, Math.min(end, at + 40));
+  const [word] = PARTICLE.exec(text) ?? WORD.exec(text) ?? [];
+  if (!word || /^[\d@]/.test(text.slice(word.length)) || /\d.*\d|^.\d$/.test(word)) return null;
+  const rest = paper.plain.slice(at, at + 40);
+  const parts = rest.slice(0, word.length).match(/[a-z]+/g) ?? [];
+  const [plain = ''] = parts;
+  const endsLine = /^ *(?:[\r\n,]|$)/.test(rest.slice(word.length));
+  const isBusiness = !isFirst && ORGANISATION_WORDS.has(plain);
+  const isAlsoName = ALSO_NAMES.test(plain) && isFirst !== endsLine;
+  if (/^[sdwc] ?\/ ?[odw]\b/.test(rest) || /^ *:/.test(rest.slice(word.length))) return null;
+  if (plain.length > 1 && parts.some(isFormWord) && !isBusiness && !isAlsoName) return null;
+  return { length: word.length, isBusiness, endsSentence: /\p{L}{5}\.$/u.test(word) };
+}
+
+/** True where the line that ends at `offset` is part of a paragraph that goes on. */
+function wrapsAt(paper: Paper, offset: number): boolean {
+  const [cell] = cellsOf(paper, { start: offset - 1, end: offset });
+  const next = cell && lineBelow(paper, cell);
+  return (
+    next?.start === offset + 1 &&
+    cell !== undefined &&
+    cell.words.length > 6 &&
+    (cell.isProse || next.isProse || lineAbove(paper, cell)?.isProse === true)
+  );
+}
+
+const mendLetters = (name: string) =>
+  name.replace(/\p{L}[\p{L}01]+/gu, (word) =>
+    /^[\p{Lu}01l]{3,}$/u.test(word) && /\p{Lu}.*\p{Lu}/u.test(word)
+      ? word.replace(/0/g, 'O').replace(/[1l]/g, 'I')
+      : word.replace(/0/g, 'o').replace(/1/g, 'l'),
+  );
+
+/** The name that a run starts with, if it starts with one. */
+export function personAt(paper: Paper, run: Run): PrintedName | null {
+  const [leadIn = '', titles = ''] = LEAD_IN.exec(paper.plain.slice(run.start, run.end)) ?? [];
+  const start = run.start + leadIn.length;
+  let [at, end, count, isBusiness] = [start, start, 0, titles.startsWith('m/s')];
+  for (; count <= MOST_WORDS; count++) {
+    const word = wordAt(paper, at, run.end, count === 0);
+    if (!word) break;
+    end = at + word.length;
+    isBusiness ||= word.isBusiness;
+    // "SMITH, JOHN" is one name, but a comma after a full name ends it.
+    const gap =
+      count === 0 &&
+      /^, ?[a-z]+(?: [a-z]+\.?)? *(?:[\r\n]|$)/.test(paper.plain.slice(end, end + 40))
+        ? /^, ?/
+        : /^ */;
+    at = end + (gap.exec(paper.text.slice(end, end + 4))?.[0].length ?? 0);
+    if (word.endsSentence) at = run.end;
+    else if (paper.text[at] === '\n' && wrapsAt(paper, at)) at += 1;
+  }
+  const value = tidyName(mendLetters(paper.text.slice(start, end)).replace(/(\p{L}{3})\.$/u, '$1'));
+  const next = { text: paper.text.slice(at, run.end), plain: paper.plain.slice(at, run.end) };
+  // "Smart Wealth Plan" starts like a name, but runs straight on into a form word.
+  const runsOn =
+    /^\p{Lu}/u.test(next.text) &&
+    !NEXT_FIELD.test(next.plain) &&
+    paper.text[at - 1] !== '\n' &&
+    !titles;
+  if (count > MOST_WORDS || runsOn || !/\p{L}{3}|\p{L}{2} \p{L}{2}/u.test(value)) return null;
+  return { start, end, value, hasTitle: titles !== '', isBusiness };
+}

@@ -1,0 +1,168 @@
+import type { Wording } from '../kinds/kind';
+import { isFormWord, wordsIn } from '../lexicon/formWords';
+import { mentions, type Run, says } from '../wording';
+import { confidenceOf } from './findings';
+import {
+  above,
+  below,
+  columnOf,
+  halfBeside,
+  leftOf,
+  lineAbove,
+  lineBelow,
+  rightOf,
+} from './neighbours';
+import { type Cell, type Paper, plainOf } from './paper';
+import { heightOf } from './rows';
+
+/** Where a label's value may start. The field's own parser decides whether it does. */
+export interface Slot extends Run {
+  /** The rest of the label, which may make it someone else's: "Previous" in "Previous Policy No". */
+  qualifier?: string;
+  labelCell?: Cell;
+}
+
+interface Label extends Run {
+  /** The cells in which it starts and ends. They differ when it wraps. */
+  first: Cell;
+  last: Cell;
+  isOneWord: boolean;
+}
+
+/** Translations and remarks between a label and its value: "/ Nom (1) :", "& Date -", "is". */
+const LABEL_TAIL =
+  /^[ .*]*(?:(?:[/(,&]|and |or )[^:\d]{0,60}:|(?:\([^)]{0,40}\)?[ .]*|(?:[/&]|and |or )(?:[ .'°/]*[a-z]+(?![a-z]*[\d-]))*[ .°]*)*)[ .:;=#>|-]*(?:is:? )?/;
+
+const isLabelOnly = (cell: Cell) => !cell.isProse && !/\d{3}|:./.test(cell.plain);
+
+function labelsIn(paper: Paper, first: Cell, wording: Wording): Label[] {
+  const second = isLabelOnly(first) ? lineBelow(paper, first) : undefined;
+  const lines = second ? `${first.plain}\n${second.plain}` : first.plain;
+  const wrapped = mentions(lines, wording, first.start).flatMap(({ start, end }) =>
+    second && start < first.end && end > first.end + 1
+      ? [{ start, end: second.start + end - first.end - 1, first, last: second, isOneWord: false }]
+      : [],
+  );
+  const whole = mentions(first.plain, wording, first.start).map((run) => {
+    const isOneWord =
+      /^[a-z]+$/.test(plainOf(paper, run)) &&
+      (isFormWord(plainOf(paper, run)) || run.end - run.start < 7);
+    return { ...run, first, last: first, isOneWord: isOneWord || run.end - run.start < 3 };
+  });
+  return [...wrapped, ...whole];
+}
+
+/** The words of the same label that come before the match. */
+function leadOf(paper: Paper, { first, start }: Label): string {
+  const before = paper.plain.slice(first.start, start);
+  const upper = before ? undefined : lineAbove(paper, first);
+  const isFirstHalf =
+    upper?.words.length === 1 && !/[\d:]/.test(upper.plain) && !hasValueBeside(paper, upper);
+  return isFirstHalf ? `${upper.plain}/` : (/[^:;,\d]{0,32}$/.exec(before)?.[0] ?? '');
+}
+
+function hasValueBeside(paper: Paper, cell: Cell): boolean {
+  const next = rightOf(paper, cell);
+  return next !== undefined && !(isLabelOnly(next) && wordsIn(next.plain).some(isFormWord));
+}
+
+function besideSlot(paper: Paper, cell: Cell): Run[] {
+  return halfBeside(paper, cell, 'right')
+    .slice(0, 1)
+    .map(({ start, end, plain }) => ({
+      start: start + (/^[ .:;=>|-]*/.exec(plain)?.[0].length ?? 0),
+      end,
+    }));
+}
+
+function underSlot(paper: Paper, label: Label): Run[] {
+  const column = columnOf(paper, label.last, label);
+  let cell = below(paper, label.last, column) ?? below(paper, label.last);
+  const isRestOfLabel = (line: Cell) =>
+    line === lineBelow(paper, label.last) &&
+    isLabelOnly(line) &&
+    /^(?:[(/&]|(?:of|and|the) )/.test(line.plain);
+  if (cell && isRestOfLabel(cell)) cell = below(paper, cell);
+  if (!cell) return [];
+  // Where OCR ran a row's values together, this one starts under its own label.
+  const neighbour = label.start > label.first.start + 4 ? label.first : leftOf(paper, label.last);
+  const isShared =
+    neighbour &&
+    cell.left < Math.min(neighbour.right, column.left - 4 * heightOf(cell)) &&
+    !/\/ *$/.test(paper.plain.slice(label.first.start, label.start));
+  const word = isShared
+    ? cell.words.find(({ left, right }) => (left + right) / 2 > column.left)
+    : undefined;
+  return [
+    {
+      start: word?.start ?? cell.start + (/^[ :]*/.exec(cell.plain)?.[0].length ?? 0),
+      end: cell.end,
+    },
+  ];
+}
+
+function neighbouringSlots(paper: Paper, label: Label): Run[] {
+  const { first, last } = label;
+  const beside = [...new Set([first, last])].flatMap((cell) => besideSlot(paper, cell));
+  const under = underSlot(paper, label);
+  const next = rightOf(paper, first);
+  const lower = below(paper, last);
+  const nextBelow = lower && rightOf(paper, lower);
+  const isFar =
+    next && next.left - first.right > 10 * heightOf(first) && !next.plain.startsWith(':');
+  const isInTable = next && nextBelow && Math.abs(next.left - nextBelow.left) < heightOf(next);
+  return isFar && !isInTable ? [...under, ...beside] : [...beside, ...under];
+}
+
+function slotsOf(paper: Paper, label: Label): Slot[] {
+  const { first, last } = label;
+  const lead = leadOf(paper, label);
+  const [tail = ''] = LABEL_TAIL.exec(paper.plain.slice(label.end, last.end)) ?? [];
+  const rest = { start: label.end + tail.length, end: last.end };
+  const restText = plainOf(paper, rest);
+  // What OCR makes of a script that it cannot read is no value.
+  const endsCell = !/\d/.test(restText) && (restText.length < 3 || confidenceOf(paper, rest) < 0.5);
+  const wordBefore = /([a-z]{2,})[ .'-]*$/.exec(lead)?.[1];
+  if (wordBefore && label.isOneWord) {
+    const isOwnLabel =
+      !isFormWord(wordBefore) && (tail.includes(':') || (endsCell && !first.isProse));
+    if (!isOwnLabel) return [];
+  }
+  const nextLine = first.isProse ? lineBelow(paper, last) : undefined;
+  const elsewhere =
+    nextLine && !rightOf(paper, last) ? [nextLine] : neighbouringSlots(paper, label);
+  return (endsCell ? [...elsewhere, rest] : [rest])
+    .filter(({ start, end }) => end > start)
+    .map(({ start, end }) => ({ start, end, qualifier: `${lead} ${tail}`, labelCell: first }));
+}
+
+/** Where the values of a label may be: after it, beside it or under it. Sentences come last. */
+export function labelled(paper: Paper, wording: Wording): Slot[] {
+  const cells = paper.cells.filter((cell) => isLabelOnly(cell) || says(cell.plain, wording));
+  return [...cells.filter((cell) => !cell.isProse), ...cells.filter((cell) => cell.isProse)]
+    .flatMap((cell) => labelsIn(paper, cell, wording))
+    .flatMap((label) => slotsOf(paper, label));
+}
+
+/** Where a sentence goes on after these words, which may be on its next line. */
+export function following(paper: Paper, wording: Wording): Slot[] {
+  return mentions(paper.plain, wording).map((run) => {
+    const start =
+      run.end + (/^[\s:,."'-]*/.exec(paper.plain.slice(run.end, run.end + 8))?.[0].length ?? 0);
+    return { start, end: Math.min(paper.plain.length, start + 120) };
+  });
+}
+
+/** The label that a run is the value of, or the words that lead up to it. */
+export function captionOf(paper: Paper, cell: Cell, run: Run): string {
+  const before = paper.plain.slice(Math.max(cell.start, run.start - 48), run.start);
+  if (/[a-z]/.test(before)) return before;
+  const left = leftOf(paper, cell);
+  const label = left && isLabelOnly(left) ? left : above(paper, cell);
+  return label &&
+    isLabelOnly(label) &&
+    label.size < 1.3 * cell.size &&
+    (label === left || !hasValueBeside(paper, label))
+    ? label.plain
+    : '';
+}

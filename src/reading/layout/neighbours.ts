@@ -1,0 +1,99 @@
+import type { Run } from '../wording';
+import { type Cell, type Paper, wordsOf } from './paper';
+import { type Bounds, heightOf, sharedWidth } from './rows';
+
+/** In text heights. A line in another script may lie between a label and its value. */
+const REACH = 3.2;
+const ROWS_IN_REACH = 5;
+
+export const rowOf = (paper: Paper, cell: Cell) => paper.rows[cell.row] ?? [];
+
+function beside(paper: Paper, cell: Cell, step: number): Cell | undefined {
+  const row = rowOf(paper, cell);
+  return row[row.indexOf(cell) + step];
+}
+
+export const leftOf = (paper: Paper, cell: Cell) => beside(paper, cell, -1);
+export const rightOf = (paper: Paper, cell: Cell) => beside(paper, cell, 1);
+
+/** The clear space between two lines, in text heights. */
+export const lineGap = (a: Bounds, b: Bounds) =>
+  Math.max(a.top - b.bottom, b.top - a.bottom) / Math.max(heightOf(a), heightOf(b));
+
+function inColumn(paper: Paper, cell: Cell, step: number, column: Bounds): Cell | undefined {
+  for (let distance = 1; distance <= ROWS_IN_REACH; distance++) {
+    const [nearest] = (paper.rows[cell.row + step * distance] ?? [])
+      .filter((other) => other.page === cell.page && sharedWidth(other, column) > 0)
+      .sort((a, b) => sharedWidth(b, column) - sharedWidth(a, column));
+    if (nearest) return lineGap(cell, nearest) <= REACH ? nearest : undefined;
+  }
+  return undefined;
+}
+
+export const above = (paper: Paper, cell: Cell, column: Bounds = cell) =>
+  inColumn(paper, cell, -1, column);
+export const below = (paper: Paper, cell: Cell, column: Bounds = cell) =>
+  inColumn(paper, cell, 1, column);
+
+/** Two lines of one paragraph, heading or table cell. */
+export function isWrapped(upper: Cell, lower: Cell): boolean {
+  const slack = 1.5 * heightOf(upper);
+  const isAligned =
+    Math.abs(upper.left - lower.left) < slack ||
+    Math.abs(upper.right - lower.right) < slack ||
+    Math.abs(upper.left + upper.right - lower.left - lower.right) < 2 * slack;
+  const isSameType = Math.max(upper.size, lower.size) < 1.45 * Math.min(upper.size, lower.size);
+  return isAligned && isSameType && lineGap(upper, lower) < 0.85;
+}
+
+export function lineAbove(paper: Paper, cell: Cell): Cell | undefined {
+  const upper = above(paper, cell);
+  return upper && isWrapped(upper, cell) ? upper : undefined;
+}
+
+export function lineBelow(paper: Paper, cell: Cell): Cell | undefined {
+  const lower = below(paper, cell);
+  return lower && isWrapped(cell, lower) ? lower : undefined;
+}
+
+/** A value set midway beside a label of two lines is level with neither of them. */
+export function halfBeside(paper: Paper, cell: Cell, side: 'left' | 'right'): Cell[] {
+  const gapTo = (other: Cell) =>
+    side === 'left' ? cell.left - other.right : other.left - cell.right;
+  const near = paper.rows
+    .slice(Math.max(0, cell.row - 2), cell.row + 3)
+    .flat()
+    .filter(
+      (other) =>
+        other.page === cell.page &&
+        gapTo(other) > 0 &&
+        (other.row === cell.row || lineGap(cell, other) < -0.1),
+    );
+  const [nearest] = [...near].sort((a, b) => gapTo(a) - gapTo(b));
+  const stack = nearest ? near.filter((other) => sharedWidth(other, nearest) > 0) : [];
+  const level = stack.filter(({ row }) => row === cell.row);
+  return level.length > 0 ? level : stack;
+}
+
+/** The part of a cell's width that a run takes up. */
+export function columnOf(paper: Paper, cell: Cell, run: Run): Bounds {
+  const words = wordsOf(paper, {
+    start: Math.max(run.start, cell.start),
+    end: Math.min(run.end, cell.end),
+  });
+  return { ...cell, left: words[0]?.left ?? cell.left, right: words.at(-1)?.right ?? cell.right };
+}
+
+/** The nearest heading over a cell, such as "Nominee details", within a few rows. */
+export function sectionOf(paper: Paper, cell: Cell, depth: number): string {
+  const isHeading = (other: Cell) =>
+    !other.isProse &&
+    other.words.length <= 7 &&
+    !/\d|:./.test(other.plain) &&
+    (rowOf(paper, other).length === 1 || /details|information|particulars/.test(other.plain));
+  const rows = paper.rows.slice(Math.max(0, cell.row - depth), cell.row).reverse();
+  const headings = rows.flatMap((row) =>
+    row.filter((other) => row.length === 1 || other.left <= cell.right).slice(-1),
+  );
+  return headings.find((other) => other.page === cell.page && isHeading(other))?.plain ?? '';
+}

@@ -1,0 +1,114 @@
+import type { Word } from '../../types/page';
+
+/** Edges on a page whose slant has been taken out. */
+export interface Bounds {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+export type LevelWord = Word & Bounds;
+
+/** Words that run on with no wide gap: a label, a value, a heading or a line of prose. */
+export interface WordGroup extends Bounds {
+  words: LevelWord[];
+}
+
+/** A gap of this many text heights parts two cells. A space is about a third of one. */
+const CELL_GAP = 1.15;
+
+export const heightOf = ({ top, bottom }: Bounds) => bottom - top;
+const middleOf = ({ top, bottom }: Bounds) => (top + bottom) / 2;
+
+export const sharedWidth = (a: Bounds, b: Bounds) =>
+  Math.min(a.right, b.right) - Math.max(a.left, b.left);
+
+export const median = (values: number[]) =>
+  [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
+
+/** 1 where the shorter lies wholly beside the taller, and 0 or less on different lines. */
+function levelness(a: Bounds, b: Bounds): number {
+  const shared = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+  const [short, tall] = [Math.min(heightOf(a), heightOf(b)), Math.max(heightOf(a), heightOf(b))];
+  return shared / Math.max(short, tall / 2.5);
+}
+
+/** The slope of a crooked scan, from the lines that the source gave in order. */
+function slantOf(words: Word[]): number {
+  const slopes = words.flatMap(({ box: first }, index) => {
+    const boxes = words.slice(index, index + 4).map(({ box }) => box);
+    const last = boxes[3];
+    const isLine = boxes.every((box, at) => {
+      const previous = boxes[at - 1];
+      return !previous || (box.x > previous.x && Math.abs(box.y - previous.y) < box.height / 2);
+    });
+    if (!last || !isLine) return [];
+    const rise = last.y + last.height / 2 - first.y - first.height / 2;
+    return [rise / (last.x + last.width / 2 - first.x - first.width / 2)];
+  });
+  return slopes.length < 8 ? 0 : median(slopes) || 0;
+}
+
+function level(words: Word[]): LevelWord[] {
+  const slant = slantOf(words);
+  return words.map((word) => {
+    const { x, y, width, height } = word.box;
+    const top = y - slant * (x + width / 2);
+    return { ...word, left: x, right: x + width, top, bottom: top + height };
+  });
+}
+
+function fit(group: WordGroup, word: LevelWord): number {
+  const height = Math.max(heightOf(group), heightOf(word));
+  const gap = word.left - group.right;
+  if (gap > CELL_GAP * height || gap < -height) return 0;
+  const isMark = !/[\p{L}\d]/u.test(word.text);
+  const isWithin = middleOf(word) > group.top && middleOf(word) < group.bottom;
+  return isMark && isWithin ? 1 : levelness(group, word);
+}
+
+function extend(group: WordGroup, word: LevelWord) {
+  group.words.push(word);
+  const recent = group.words.slice(-5).filter(({ text }) => /[\p{L}\d]/u.test(text));
+  const [tallest = word] = recent
+    .sort((a, b) => heightOf(b) - heightOf(a))
+    .slice(recent.length > 2 ? 1 : 0);
+  Object.assign(group, { right: word.right, top: tallest.top, bottom: tallest.bottom });
+}
+
+function groupWords(words: LevelWord[]): WordGroup[] {
+  const groups: WordGroup[] = [];
+  let open: WordGroup[] = [];
+  for (const word of [...words].sort((a, b) => a.left - b.left)) {
+    open = open.filter((group) => word.left - group.right < 3 * heightOf(group)).slice(-200);
+    const [best] = open
+      .filter((group) => fit(group, word) > 0.55)
+      .sort((a, b) => fit(b, word) - fit(a, word));
+    if (best) {
+      extend(best, word);
+    } else {
+      const { left, right, top, bottom } = word;
+      const group = { left, right, top, bottom, words: [word] };
+      groups.push(group);
+      open.push(group);
+    }
+  }
+  return groups;
+}
+
+/** A page's words as rows of cells, by position alone: the source's order need not be the reader's. */
+export function rowsOf(words: Word[]): WordGroup[][] {
+  const rows: WordGroup[][] = [];
+  for (const group of groupWords(level(words)).sort((a, b) => middleOf(a) - middleOf(b))) {
+    const isBeside = (other: WordGroup) =>
+      levelness(other, group) > 0.4 && sharedWidth(other, group) < heightOf(group);
+    const row = rows
+      .slice(-2)
+      .reverse()
+      .find((cells) => cells.slice(-20).every(isBeside));
+    if (row) row.push(group);
+    else rows.push([group]);
+  }
+  return rows.map((row) => row.sort((a, b) => a.left - b.left));
+}

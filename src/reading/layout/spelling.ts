@@ -1,0 +1,105 @@
+import { distance } from 'fastest-levenshtein';
+
+import { foldAccents } from '../letters';
+import { MONTHS } from '../lexicon/calendarWords';
+import { FORM_WORDS, isFormWord, JOINING_WORDS, ORGANISATION_WORDS } from '../lexicon/formWords';
+
+const PLAIN_FORMS: Record<string, string> = {
+  '‘': "'",
+  '’': "'",
+  '`': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '—': '-',
+  '‐': '-',
+  '−': '-',
+  _: ' ',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ß: 's',
+  ı: 'i',
+  æ: 'a',
+  þ: 't',
+  ð: 'd',
+};
+
+const VOCABULARY = [
+  ...new Set([
+    ...JOINING_WORDS,
+    ...FORM_WORDS,
+    ...ORGANISATION_WORDS,
+    ...MONTHS.flatMap((names) => names.split('|').slice(0, 2)),
+  ]),
+];
+
+/** Labels that decide a value, and that no common word or name is one letter away from. */
+const KEY_WORDS = (
+  'aadhaar account address certificate commencement department election expiration expiry ' +
+  'government identity insurance invoice licence license nominee number passport period ' +
+  'permanent policy policyholder premium previous receipt registration schedule statement ' +
+  'surname university validity vehicle'
+).split(' ');
+const NEAR_MISSES = new Set([
+  'police',
+  'polity',
+  'expire',
+  'precious',
+  'selection',
+  'electron',
+  'licensed',
+  'licenced',
+  'licencee',
+  'licencia',
+  'nummer',
+  'passeport',
+  'certificat',
+  'validite',
+  'universite',
+  'lumber',
+]);
+
+/** The same for letters that OCR takes for each other. */
+const shapeOf = (word: string) =>
+  word
+    .replace(/rn/g, 'm')
+    .replace(/[l1|!]/g, 'i')
+    .replace(/0/g, 'o')
+    .replace(/5/g, 's')
+    .replace(/c/g, 'e');
+
+const WORDS_BY_SHAPE = new Map(VOCABULARY.map((word) => [shapeOf(word), word]));
+
+function mendWord(word: string): string {
+  if (/^\d+$/.test(word) || isFormWord(word)) return word;
+  if (/^(?=.*\d)[\doil|]+$/.test(word)) return word.replace(/o/g, '0').replace(/[il|]/g, '1');
+  const lookalike = word.length > 3 || /\d/.test(word) ? WORDS_BY_SHAPE.get(shapeOf(word)) : null;
+  if (lookalike) return lookalike;
+  if (word.length < 5 || NEAR_MISSES.has(word) || /\d$/.test(word)) return word;
+  return (
+    KEY_WORDS.find((key) => Math.abs(key.length - word.length) < 2 && distance(key, word) === 1) ??
+    word
+  );
+}
+
+function plainCharacter(character: string): string {
+  const lower = foldAccents(character).toLowerCase().charAt(0) || ' ';
+  return PLAIN_FORMS[lower] ?? lower;
+}
+
+/**
+ * A word as printed, and as wordings match it: lower case, no accents, OCR slips mended.
+ * Spaces pad the two to one length, so that an offset means the same in both.
+ */
+export function spell(printed: string): { text: string; plain: string } {
+  const folded = printed.replace(/[^a-z\d]/g, plainCharacter).replace(/'s(?![a-z])/g, '  ');
+  let text = '';
+  let plain = '';
+  for (const { 0: piece, index } of folded.matchAll(/[a-z\d]+(?:[|!][a-z\d]+)*|[^a-z\d]+/g)) {
+    const mended = /^[a-z\d]/.test(piece) ? mendWord(piece) : piece;
+    text += printed.slice(index, index + piece.length).padEnd(mended.length);
+    plain += mended.padEnd(piece.length);
+  }
+  return { text, plain };
+}

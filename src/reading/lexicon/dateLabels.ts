@@ -1,0 +1,54 @@
+import type { Wording } from '../kinds/kind';
+
+const UNTIL = 'to|till|til|until|up to|thru|through';
+
+/** Says by itself that something ends on the date. */
+export const ENDS: Wording =
+  `expiry|expires?|expired|expiring|expiration|exp|valid (?:${UNTIL}|date)|validity|` +
+  `(?:valid|in force|in effect|effective|good|covered|cover|coverage|insured|protected|active|renewed)(?: [a-z]+){0,5}? (?:till|until|up to|thru|through)|` +
+  '(?:cover|coverage|effective|insured|period|policy|insurance) to|' +
+  'ends?|ending|ceases?|ceasing|cessation|terminates?|termination|lapses on|d o e|' +
+  'gultig bis|ablaufdatum|valable jusqu|validite|geldig tot|scadenza|caducidad|vencimiento|' +
+  'valid[oa] (?:hasta|ate)|validez|validade|expiracion|waznosci|platnost do|giltigt? (?:till|t o m)|gyldig til';
+
+/** An end only where a start goes with it. */
+export const CLOSES: Wording = `${UNTIL}|au|bis|hasta`;
+
+export const STARTS: Wording =
+  'from|starts?|starting|begins?|beginning|commence[a-z]*|commencing|inception|effective|eff|' +
+  'w e f|d o c|gultig ab';
+
+export const ISSUED: Wording =
+  'issued?|issuance|issuing|iss|d o i|granted|awarded|conferred|given|delivrance|delivre|' +
+  'ausstellungsdatum|ausgestellt|afgifte|rilascio|emissione|expedicion|emision|emissao|wydania';
+
+export const DATED: Wording =
+  '^[^a-z]*(?:dated?|dt|datum|fecha)(?: (?:and|&|/) time)?[^a-z]*$|dated|[\\d,/&] date|(?:place|#) (?:and|&) date';
+
+export const PRINTED: Wording = 'printed|print|generated|downloaded|download|digitally signed';
+
+export const PERIOD: Wording =
+  'period|term|tenure|tenancy|duration|valid|validity|cover|coverage|covered|effective|in force|' +
+  'insurance|policy|risk|(?:travel|trip) dates|own damage|od|third party|tp|liability|warranty|lease';
+
+/** Dates that are neither a paper's issue nor its end, however the rest of the label reads. */
+export const OTHER_DATES: Wording =
+  'birth|born|d o b|yob|age|naissance|geburtsdatum|geburtstag|nacimiento|due|payable|pay by|' +
+  'maturity|matures|vesting|next|follow up|review|founded|established|estd|mfg|manufactur[a-z]+|since';
+
+/** Things that end while the paper itself goes on, or never was in force. */
+export const OTHER_ENDS: Wording =
+  'lock in|free look|cooling off|grace|waiting|revival|moratorium|(?:premium|payment) (?:paying|payment|term|end|ceas[a-z]+|cessation)|' +
+  'paid (?:up to|till|until)|last premium|riders?|road side|rsa|break down|add on|accredit[a-z]+|nabl|nabh|iso|' +
+  '(?:credit|debit|payment) card|card ending|mandate|(?:agent|broker|agency|intermediary|irdai?|posp) (?:licence|license|registration|regn)|' +
+  'stamp (?:duty|paper)|quote|quotation|idv|year \\d(?!\\d)|first (?:policy|inception|enrol[a-z]+)|original inception';
+
+export const OFFERS: Wording =
+  'offers?|vouchers?|coupons?|discounts?|promo[a-z]*|cash back|complimentary|\\d+%? off|scheme valid|' +
+  'refer a|rewards?|gift|use code|save up to|free (?!look|zone)|campaign|redeem';
+
+/** How a sentence speaks of the paper that it is on. */
+export const ITSELF: Wording =
+  'policy|cover|covered|coverage|insurance|insured|indemnify|certificate|certification|licence|license|' +
+  'licensed|registration|permit|permission|visa|passport|agreement|lease|tenancy|term|period|months|' +
+  'warranty|warranted|guarantee|membership|card|plan|credential|in force|(?:is|be|remains?) valid';

@@ -1,0 +1,37 @@
+import type { Wording } from '../kinds/kind';
+
+/** People on a paper who are not its holder. */
+export const OTHER_PEOPLE: Wording =
+  '(?:father|mother|parent|guardian|spouse|husband|wife|nominee|appointee|beneficiary|agent|broker|' +
+  'intermediary|advis[eo]r|doctor|physician|consultant|officer|signatory|dealer|producer|sponsor|' +
+  'informant|attendant|dependant|dependent)s?|nomination|beneficiaries|witness(?:es)?|posp|' +
+  'emergency|next of kin|co (?:applicant|borrower)|^co-|joint|second|[sdwc]/o|s/[dw]/[dw]';
+
+/** An earlier paper, or another that this one quotes. */
+export const EARLIER: Wording =
+  'previous|prev|prior|preceding|expiring (?!on)|old|earlier|existing|former|last (?:year|policy)|' +
+  'ported|porting|replaces|renewal of|renewed from|in lieu of';
+
+/** Organisations on a paper that did not issue it. */
+export const OTHER_BODIES: Wording =
+  `${EARLIER}|brokers?|broking|agent|agency name|intermediary|producer|affiliated|affiliation|` +
+  'accredited|recogni[sz]ed|regulated|regulatory|ombudsman|hypothecat[a-z]+|financier|financed|' +
+  'mortgagee|lien holder|drawn on|(?:paid|payment|sourced) (?:by|through|via)|payer|tpa|referred|' +
+  'qualifications?|insured with|nationality|birth|employer bank';
+
+export const ADDRESS: Wording =
+  'address|road|rd|street|lane|ln|avenue|ave|drive|marg|nagar|colony|sector|plot|flat|floor|apt|' +
+  'apartments?|suite|house #|h no|p o box|box \\d+|village|dist|near|opp|layout|enclave|vihar|' +
+  'salai|(?<=[a-z][ ,-]{1,3})\\d{3}[ ]?\\d{2,3}(?![\\d/-])|^#?[a-z]?-?\\d{1,5}[a-z]?(?:[/-]\\d+)*,?[ ]+[a-z]{3,}[ ,]+[a-z]{2,}';
+
+export const LEGAL_FORM: Wording =
+  '(?:company|co|private|pvt|pty|pte|public|\\(p\\)) (?:limited|ltd)|limited|ltd|company|llp|l l c|' +
+  'inc|incorporated|plc|gmbh|p j s c|p s c|n\\.a|s\\.a|b\\.v|fze|fzco|berhad';
+
+export const SURNAME: Wording =
+  'surnames?|(?:last|family) names?|nom|apellidos?|apelidos?|cognome|nachname|familienname|naam|' +
+  'nazwisko|efternamn|etternavn|efternavn|sukunimi|prijmeni';
+
+export const GIVEN_NAMES: Wording =
+  '(?:given|first|fore|other|christian) (?:(?:and|&) middle )?names?|prenoms?|nombres?|nomes?|vornamen?|voornamen|imiona|' +
+  'fornamn|fornavne?|etunimet|jmeno';

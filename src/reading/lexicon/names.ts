@@ -1,0 +1,79 @@
+import type { NameList, Wording } from '../kinds/kind';
+import { foldAccents } from '../letters';
+import { COUNTRIES } from './countries';
+
+export interface ListedName {
+  name: string;
+  wording: Wording;
+}
+
+/** Entries end with `;`. Each is a short name, then after `=` the ways it is printed, if others. */
+function list(entries: string): ListedName[] {
+  return entries.split(';').map((entry) => {
+    const [name = '', printed] = entry.split('=').map((part) => part.trim());
+    return { name, wording: printed ?? foldAccents(name).toLowerCase() };
+  });
+}
+
+const INSURERS = list(`
+  HDFC ERGO; ICICI Lombard; Bajaj Allianz Life; Bajaj Allianz; Tata AIG; Tata AIA; New India Assurance;
+  Oriental Insurance; United India Insurance; National Insurance = national insurance (?:company|co);
+  Reliance General; SBI General; IFFCO Tokio; Royal Sundaram; Cholamandalam MS = chola(?:mandalam)? ms;
+  Future Generali; Go Digit = go digit|digit insurance; Acko; Zuno; Universal Sompo; Shriram General;
+  Liberty General; Magma HDI; Zurich Kotak; Raheja QBE; Navi General; Bharti AXA; Star Health;
+  Niva Bupa; Max Bupa; Care Health; Religare Health; ManipalCigna = manipal cigna; Apollo Munich;
+  Aditya Birla Health; Aditya Birla Sun Life; LIC = life insurance corporation(?: of india)?|lic of india|^lic(?! #);
+  HDFC Life = hdfc (?:standard )?life; ICICI Prudential = icici pru(?:dential)?; SBI Life; Axis Max Life;
+  Max Life; Kotak Life = kotak (?:mahindra )?life; PNB MetLife; Canara HSBC Life; Reliance Nippon Life;
+  IndiaFirst Life = india first life; Postal Life Insurance; GEICO; State Farm; Allstate; USAA; Aviva;
+  Admiral; Direct Line; Legal & General; Allianz; AXA; Bupa; Cigna; Aetna
+`);
+
+const BANKS = list(`
+  State Bank of India = state bank of india|sbin0\\d+; SBI Card; SBI; HDFC Bank = hdfc bank|hdfc0\\d+;
+  ICICI Bank = icici bank|icic0\\d+; Axis Bank = axis bank|utib0\\d+; Kotak Mahindra Bank = kotak|kkbk0\\d+;
+  Punjab National Bank = punjab national bank|punb0\\d+; Bank of Baroda = bank of baroda|barb0[a-z]+;
+  Canara Bank = canara bank|cnrb0\\d+; India Post = india post|department of posts; American Express;
+  HSBC; Citibank; Standard Chartered; Barclays; NatWest; Lloyds; Santander; Monzo; Revolut; Chase;
+  Wells Fargo; Capital One
+`);
+
+const UTILITIES = list(`
+  MSEDCL = msedcl|mahavitaran|maharashtra state electricity distribution; Tata Power; Adani Electricity;
+  BESCOM = bescom|bangalore electricity supply; BSES Rajdhani; BSES Yamuna; Torrent Power; CESC;
+  TANGEDCO = tangedco|tamil nadu generation and distribution; KSEB = kseb|kerala state electricity board;
+  TSSPDCL; TGSPDCL; APSPDCL; UPPCL; PSPCL; WBSEDCL; JVVNL; DHBVN; UHBVN; BWSSB; Delhi Jal Board;
+  Mahanagar Gas; Indraprastha Gas; Gujarat Gas; Airtel; Jio; BSNL = bsnl|bharat sanchar nigam; MTNL;
+  Vodafone; ACT Fibernet; British Gas; Thames Water; PG&E; DEWA
+`);
+
+const AGENCIES = list(`
+  DVLA = dvla|driver (?:and|&) vehicle licensing agency; Home Office = home office|uk visas (?:and|&) immigration;
+  HMRC = hmrc|hm revenue; IRS = internal revenue service; RTA Dubai = rta dubai|roads (?:and|&) transport authority
+`);
+
+const STATES = list(`
+  Andhra Pradesh; Arunachal Pradesh; Assam; Bihar; Chhattisgarh; Goa; Gujarat; Haryana;
+  Himachal Pradesh; Jharkhand; Karnataka; Kerala; Madhya Pradesh; Maharashtra; Manipur; Meghalaya;
+  Mizoram; Nagaland; Odisha = odisha|orissa; Punjab; Rajasthan; Sikkim; Tamil Nadu; Telangana; Tripura;
+  Uttar Pradesh; Uttarakhand; West Bengal; Delhi; Chandigarh; Puducherry; Ladakh;
+  Jammu and Kashmir = jammu (?:and|&) kashmir;
+  Alabama; Alaska; Arizona; Arkansas; California; Colorado; Connecticut; Delaware; Florida; Georgia;
+  Hawaii; Idaho; Illinois; Indiana; Iowa; Kansas; Kentucky; Louisiana; Maine; Maryland; Massachusetts;
+  Michigan; Minnesota; Mississippi; Missouri; Montana; Nebraska; Nevada; New Hampshire; New Jersey;
+  New Mexico; New York; North Carolina; North Dakota; Ohio; Oklahoma; Oregon; Pennsylvania;
+  Rhode Island; South Carolina; South Dakota; Tennessee; Texas; Utah; Vermont; West Virginia; Virginia;
+  District of Columbia; Washington; Wisconsin; Wyoming;
+  Ontario; Québec; British Columbia; Alberta; Manitoba; Saskatchewan; Nova Scotia; New Brunswick;
+  New South Wales; Victoria; Queensland; Western Australia; South Australia; Tasmania
+`);
+
+/** A list gives a name its usual short form. An issuer need not be on one to be found. */
+export const NAME_LISTS: Record<NameList, readonly ListedName[]> = {
+  agencies: AGENCIES,
+  banks: BANKS,
+  countries: COUNTRIES,
+  insurers: INSURERS,
+  states: STATES,
+  utilities: UTILITIES,
+};
