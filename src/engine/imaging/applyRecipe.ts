@@ -1,20 +1,24 @@
-import type { PageRecipe } from '../../types/page';
+import type { PageFilter, PageRecipe } from '../../types/page';
+import { cleanPage } from './clean/cleanPage';
 import { framedSize, framedToSource } from './framing';
-import { project } from './homography';
-import { createPixels, fitWithin, type Pixels } from './pixels';
+import { fitWithin, luma, type Pixels } from './pixels';
+import { warp } from './warp';
 
+/** Each changes the page in place. */
+const FILTERS: Record<Exclude<PageFilter, 'original'>, (page: Pixels) => void> = {
+  grey: removeColour,
+  bw: cleanPage,
+};
+
+/** Draws the page that a recipe describes, at most `maxSide` long. The source is left as it is. */
 export function applyRecipe(source: Pixels, recipe: PageRecipe, maxSide: number): Pixels {
-  const page = createPixels(fitWithin(framedSize(source, recipe), maxSide));
-  const transform = framedToSource(recipe);
-  const from = new Uint32Array(source.data.buffer, source.data.byteOffset, source.data.length / 4);
-  const to = new Uint32Array(page.data.buffer);
-  for (let y = 0; y < page.height; y++) {
-    for (let x = 0; x < page.width; x++) {
-      const at = project(transform, { x: (x + 0.5) / page.width, y: (y + 0.5) / page.height });
-      const index =
-        Math.floor(at.y * source.height) * source.width + Math.floor(at.x * source.width);
-      to[y * page.width + x] = from[index] ?? 0;
-    }
-  }
+  const page = warp(source, framedToSource(recipe), fitWithin(framedSize(source, recipe), maxSide));
+  if (recipe.filter !== 'original') FILTERS[recipe.filter](page);
   return page;
+}
+
+function removeColour({ data }: Pixels): void {
+  for (let at = 0; at < data.length; at += 4) {
+    data[at] = data[at + 1] = data[at + 2] = luma(data[at]!, data[at + 1]!, data[at + 2]!);
+  }
 }

@@ -22,6 +22,10 @@ export function logLevel(level: number): number {
   return LOG_LEVELS[level | 0]!;
 }
 
+export function fromLogLevel(light: number): number {
+  return Math.exp(light) * (255 + BLACK_LEVEL) - BLACK_LEVEL;
+}
+
 export function toColourPlanes(red: Plane, green: Plane, blue: Plane): Colour<Plane> {
   const light = createPlane(red);
   const redness = createPlane(red);

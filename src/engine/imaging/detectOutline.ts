@@ -6,21 +6,22 @@ import { findEdges } from './outline/edges';
 import { findLines } from './outline/lines';
 import { findPrint } from './outline/print';
 import { ratePage } from './outline/rating';
-import { readScene } from './outline/scene';
 import { snapCorners } from './outline/snap';
 import { fitWithin, type Pixels } from './pixels';
 import { distance, inFractions, mapQuad, sidesOf, startingAt } from './quad';
+import { readScene } from './scene';
 import { resize } from './warp';
 
 /** The long side to shrink an image to before `detectOutline`. */
 export const OUTLINE_SIDE = 480;
+const STROKE_RADIUS = 3;
 
 /**
  * The corners of the sheet or card in a photo, or `null` when the whole image should be kept.
  * `textLines` are the lines that OCR found, where the page has been read.
  */
 export function detectOutline(pixels: Pixels, textLines: Quad[] = []): Quad | null {
-  const scene = readScene(resize(pixels, fitWithin(pixels, OUTLINE_SIDE)));
+  const scene = readScene(resize(pixels, fitWithin(pixels, OUTLINE_SIDE)), STROKE_RADIUS);
   const edges = findEdges(scene);
   const marks = findPrint(scene, textLines);
   const candidates = findCandidates(edges, findLines(edges));

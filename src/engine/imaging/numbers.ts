@@ -28,3 +28,8 @@ export function median(values: ArrayLike<number>): number {
 export function spread(count: number, from = 0, to = 1): number[] {
   return Array.from({ length: count }, (_, part) => from + ((to - from) * (part + 0.5)) / count);
 }
+
+/** At most `count` of the items, evenly spaced. */
+export function thinned<T>(items: T[], count: number): T[] {
+  return items.length > count ? spread(count, 0, items.length).map((at) => items[at | 0]!) : items;
+}

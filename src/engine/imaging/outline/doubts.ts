@@ -15,7 +15,7 @@ import {
 } from './margins';
 import type { Mark } from './print';
 import { sideSupport } from './rating';
-import type { Scene } from './scene';
+import type { Scene } from '../scene';
 
 const LARGEST_AREA = 0.93;
 const LEAST_SUPPORT = { side: 0.3, mean: 0.5 };

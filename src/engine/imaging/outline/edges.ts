@@ -1,7 +1,7 @@
 import type { Size } from '../../../types/geometry';
 import { blur, type Plane, planeOf } from '../plane';
 import { distance, type Side } from '../quad';
-import type { Scene } from './scene';
+import type { Scene } from '../scene';
 
 export interface Edges extends Size {
   /** The size of the step in colour at each pixel, on the log scale. */

@@ -3,7 +3,7 @@ import { type Colour, medianColour, tintGap } from '../colour';
 import { project, squareToQuad } from '../homography';
 import { mean, ramp, spread } from '../numbers';
 import { pointAlong, type Side } from '../quad';
-import { type Scene, surfaceAt } from './scene';
+import { type Scene, surfaceAt } from '../scene';
 
 /** The share of a side, at each end, that a card's rounded corner may take. */
 export const CORNER_SHARE = 0.05;

@@ -1,9 +1,9 @@
 import type { Point, Quad } from '../../../types/geometry';
 import type { Colour } from '../colour';
 import { project, squareToQuad } from '../homography';
-import { spread } from '../numbers';
+import { spread, thinned } from '../numbers';
 import { distance, inPixels } from '../quad';
-import { type Scene, surfaceAt } from './scene';
+import { type Scene, surfaceAt } from '../scene';
 
 /** A spot of print, with the colour of what it is printed on. */
 export interface Mark {
@@ -25,10 +25,7 @@ export function findPrint(scene: Scene, textLines: Quad[]): Mark[] {
     textLines.length > 0
       ? textLines.flatMap((line) => pointsAlong(inPixels(line, scene)))
       : inkedCells(scene);
-  const stride = Math.ceil(points.length / MOST_MARKS);
-  return points
-    .filter((_, index) => index % stride === 0)
-    .map((point) => ({ point, ground: surfaceAt(scene, point) }));
+  return thinned(points, MOST_MARKS).map((point) => ({ point, ground: surfaceAt(scene, point) }));
 }
 
 function pointsAlong(line: Quad): Point[] {

@@ -14,7 +14,7 @@ import {
   stepAcross,
 } from './margins';
 import type { Mark } from './print';
-import type { Scene } from './scene';
+import type { Scene } from '../scene';
 
 /** What each sign, measured from 0 to 1, counts for or against a quad being the page. */
 const WEIGHTS = {

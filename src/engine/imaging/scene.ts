@@ -1,8 +1,8 @@
-import type { Point, Size } from '../../../types/geometry';
-import { type Colour, colourAt, logLevel, toColourPlanes } from '../colour';
-import { close } from '../morphology';
-import { luma, type Pixels } from '../pixels';
-import { channelOf, createPlane, indexAt, type Plane } from '../plane';
+import type { Point, Size } from '../../types/geometry';
+import { type Colour, colourAt, logLevel, toColourPlanes } from './colour';
+import { close } from './morphology';
+import { luma, type Pixels } from './pixels';
+import { channelOf, createPlane, indexAt, type Plane } from './plane';
 
 /** A photo parted into the things in it and the thin, dark marks on them. */
 export interface Scene extends Size {
@@ -12,11 +12,10 @@ export interface Scene extends Size {
   ink: Plane;
 }
 
-const STROKE_RADIUS = 3;
-
-export function readScene(pixels: Pixels): Scene {
+/** Marks up to twice `strokeRadius` thick count as ink. */
+export function readScene(pixels: Pixels, strokeRadius: number): Scene {
   const { data, width, height } = pixels;
-  const wiped = (channel: number) => close(channelOf(pixels, channel), STROKE_RADIUS);
+  const wiped = (channel: number) => close(channelOf(pixels, channel), strokeRadius);
   const surface = toColourPlanes(wiped(0), wiped(1), wiped(2));
   const ink = createPlane(pixels);
   for (let index = 0; index < ink.values.length; index++) {
