@@ -10,7 +10,7 @@ export function useDraftReading(draftId: string) {
 
   return {
     reading: useStoreValue(reader.readings).get(draftId),
-    stop: () => reader.stop(draftId),
-    retry: () => reader.retry(draftId),
+    stop: () => reader.stop([draftId]),
+    retry: () => reader.retry([draftId]),
   };
 }

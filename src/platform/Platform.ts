@@ -33,7 +33,7 @@ export interface CorePlatform {
 /** Everything that differs between a phone and a browser. An entry point hands one to the app. */
 export interface Platform extends CorePlatform {
   intake: Intake;
-  namingModel: NamingModel;
+  namingModel: NamingModel | null;
   sharing: Sharing;
   backupFolders: BackupFolders;
   authenticator: Authenticator;

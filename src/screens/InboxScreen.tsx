@@ -1,4 +1,79 @@
-// SEED
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../components/common/Button';
+import { EmptyState } from '../components/common/EmptyState';
+import { Screen } from '../components/common/Screen';
+import { InboxActions } from '../components/inbox/InboxActions';
+import { InboxRow } from '../components/inbox/InboxRow';
+import { InboxStatus } from '../components/inbox/InboxStatus';
+import { useCaptureSheet } from '../hooks/useCaptureSheet';
+import { useInbox } from '../hooks/useInbox';
+import { spacing } from '../theme/spacing';
+import { countOf } from '../utils/format';
+
 export function InboxScreen() {
-  return null;
+  const inbox = useInbox();
+  const captureSheet = useCaptureSheet();
+  // In the order of picking, which is the order of pages when they are joined.
+  const [picked, setPicked] = useState<string[] | null>(null);
+  const { items } = inbox;
+
+  if (items.length === 0) {
+    return (
+      <Screen title="Inbox">
+        <EmptyState
+          icon="file-tray-outline"
+          title="Everything is filed"
+          message="Add a whole pile of files at once, and they wait here while they are read and named."
+          action={{ label: 'Add documents', onPress: () => captureSheet.open() }}
+        />
+      </Screen>
+    );
+  }
+
+  const handlePress = (draftId: string) => {
+    if (!picked) inbox.open(draftId);
+    else
+      setPicked(
+        picked.includes(draftId) ? picked.filter((id) => id !== draftId) : [...picked, draftId],
+      );
+  };
+
+  return (
+    <Screen
+      title="Inbox"
+      caption={`${countOf(items.length, 'document')} to file`}
+      scroll={false}
+      actions={
+        <Button
+          label={picked ? 'Done' : 'Select'}
+          variant="text"
+          onPress={() => setPicked(picked ? null : [])}
+        />
+      }
+      footer={<InboxActions inbox={inbox} picked={picked} onUsePicked={() => setPicked(null)} />}
+    >
+      <FlashList
+        data={items}
+        extraData={picked}
+        keyExtractor={({ draft }) => draft.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={<InboxStatus inbox={inbox} />}
+        renderItem={({ item }) => (
+          <InboxRow
+            item={item}
+            selected={picked?.includes(item.draft.id)}
+            onPress={() => handlePress(item.draft.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingVertical: spacing.lg },
+});

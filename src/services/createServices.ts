@@ -6,6 +6,7 @@ import { DraftReader } from './drafts/DraftReader';
 import { createDraftService } from './drafts/draftService';
 import { createExportService } from './export/exportService';
 import { createFilingService } from './filing/filingService';
+import { createInboxService } from './filing/inboxService';
 import { createIntakeService } from './intake/intakeService';
 import { createBinService } from './library/binService';
 import { createDocumentService } from './library/documentService';
@@ -28,6 +29,7 @@ export async function createServices(platform: Platform) {
 
   const drafts = createDraftService(core);
   const reader = new DraftReader(core);
+  const filing = createFilingService(core, platform.namingModel, reader);
   const locks = await createLockService(core, platform.authenticator);
 
   return {
@@ -42,7 +44,8 @@ export async function createServices(platform: Platform) {
     pages: createPageService(core),
     intake: createIntakeService(core, platform.intake, drafts),
     capture: createCaptureService(core, drafts),
-    filing: createFilingService(core, platform.namingModel, drafts, reader),
+    filing,
+    inbox: createInboxService(core, drafts, reader, filing),
     documents: createDocumentService(core),
     people: createPersonService(core),
     folders: createFolderService(core),

@@ -8,6 +8,17 @@ export interface IncomingFile {
   name: string;
   byteSize: number;
   read: () => Promise<Uint8Array>;
+  /** Called once the file is stored, to remove any temporary copy. */
+  release?: () => void;
+}
+
+/** How a batch of incoming files ended. */
+export interface Arrival {
+  /** The new drafts. None when the files went into a draft that is already open. */
+  draftIds: string[];
+  refusals: { name: string; reason: string }[];
+  /** Takes in the refused files again. */
+  retry: () => Promise<void>;
 }
 
 export type DraftPurpose =
@@ -23,6 +34,8 @@ export type Choice = { id: string } | 'new' | 'none';
 
 /** Everything that Review lets the user set. Text stays as typed until it is saved. */
 export interface FilingForm {
+  /** A `KindFacts` id. */
+  kind: string;
   docType: string;
   detail: string;
   issuer: string;

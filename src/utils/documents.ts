@@ -32,6 +32,8 @@ export const fieldValue = ({ fields }: Pick<DocumentBody, 'fields'>, kind: Field
 /** A number as it is compared: without case, spaces or punctuation. */
 export const numberKey = (number = '') => number.toUpperCase().replace(/[^\p{L}\p{N}]/gu, '');
 
+export const isReceiptKind = (kind: string) => kind === 'premium_receipt';
+
 export const needsPassword = (file: SourceFile) => file.lock === 'user' && !file.unlockedId;
 
 export function pageRefOf({ files }: Paged, page: DraftPage): PageRef {

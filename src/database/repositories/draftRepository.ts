@@ -1,4 +1,5 @@
 import type { Draft } from '../../types/draft';
+import type { Paged } from '../../utils/documents';
 import type { Database } from '../Database';
 import { draftSchema } from '../schemas/draft';
 import type { Table } from '../table';
@@ -27,8 +28,9 @@ export async function openDraftRepository(database: Database) {
       transaction.put(DRAFTS, draft.id, draft);
     },
 
-    remove(transaction: Transaction, id: string): void {
-      purgeDropped(transaction, get(transaction, id), null);
+    /** Its files go too, but for those of the document that it has become. */
+    remove(transaction: Transaction, id: string, filedAs?: Paged): void {
+      purgeDropped(transaction, get(transaction, id), filedAs);
       transaction.remove(DRAFTS, id);
     },
   };

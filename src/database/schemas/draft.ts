@@ -6,6 +6,7 @@ import { idSchema, pageSchema, renderingSchema, sourceFileSchema } from './page'
 const choice = z.union([z.object({ id: idSchema }), z.enum(['new', 'none'])]);
 
 const form = z.object({
+  kind: z.string(),
   docType: z.string(),
   detail: z.string(),
   issuer: z.string(),

@@ -1,4 +1,4 @@
-// SEED
 import type { NamingModel } from '../NamingModel';
 
-export const createPhoneNamingModel = (): NamingModel => ({});
+/** Android's model reports itself ready before it is there, so Android names by the rules alone. */
+export const createPhoneNamingModel = (): NamingModel | null => null;

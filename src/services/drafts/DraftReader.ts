@@ -57,15 +57,17 @@ export class DraftReader {
     return () => void this.watched.splice(this.watched.indexOf(watcher), 1);
   }
 
-  /** Gives up on the unread pages, so that the draft can be named by hand and filed now. */
-  stop(draftId: string): void {
-    const pages = this.core.drafts.getState().get(draftId)?.pages ?? [];
-    this.giveUp(draftId, pages, 'Reading was stopped.');
-    if (this.running?.draftId === draftId) this.running.stop.abort();
+  /** Gives up on the unread pages, so that the drafts can be named by hand and filed now. */
+  stop(draftIds: string[]): void {
+    this.noteEach(draftIds, ({ pages }) => ({
+      givenUp: new Set(pages.map(readingKey)),
+      readProblem: 'Reading was stopped.',
+    }));
+    if (this.running && draftIds.includes(this.running.draftId)) this.running.stop.abort();
   }
 
-  retry(draftId: string): void {
-    this.note(draftId, { givenUp: new Set(), readProblem: null, storeProblem: null });
+  retry(draftIds: string[]): void {
+    this.noteEach(draftIds, () => ({ givenUp: new Set(), readProblem: null, storeProblem: null }));
   }
 
   /** Waits until nothing is left to do for a draft. A failed write is tried again. */
@@ -93,15 +95,16 @@ export class DraftReader {
   }
 
   private note(draftId: string, changes: Partial<ReadingNotes>): void {
-    const drafts = this.core.drafts.getState();
-    const all = { ...this.notes.getState(), [draftId]: { ...this.notesOn(draftId), ...changes } };
-    const current = Object.entries(all).filter(([id]) => drafts.has(id));
-    this.notes.setState(Object.fromEntries(current), true);
+    this.noteEach([draftId], () => changes);
   }
 
-  private giveUp(draftId: string, pages: DraftPage[], readProblem: string): void {
-    const givenUp = new Set([...this.notesOn(draftId).givenUp, ...pages.map(readingKey)]);
-    this.note(draftId, { givenUp, readProblem });
+  /** Also forgets the drafts that are gone. */
+  private noteEach(draftIds: string[], changesOf: (draft: Draft) => Partial<ReadingNotes>): void {
+    const all = [...this.core.drafts.getState()].map(([id, draft]): [string, ReadingNotes] => [
+      id,
+      draftIds.includes(id) ? { ...this.notesOn(id), ...changesOf(draft) } : this.notesOn(id),
+    ]);
+    this.notes.setState(Object.fromEntries(all), true);
   }
 
   private pickStep(): { draft: Draft; step: Step } | undefined {
@@ -142,7 +145,9 @@ export class DraftReader {
     await readPage(this.core, draft, page, { ...options, background: true }).then(
       (store) => store(),
       (error: unknown) => {
-        if (!isCancelled(error)) this.giveUp(draft.id, [page], messageOf(error));
+        if (isCancelled(error)) return;
+        const givenUp = new Set(this.notesOn(draft.id).givenUp).add(readingKey(page));
+        this.note(draft.id, { givenUp, readProblem: messageOf(error) });
       },
     );
   }

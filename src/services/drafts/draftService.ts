@@ -1,4 +1,5 @@
 import { UNTOUCHED } from '../../constants/pages';
+import { documentBodyOf } from '../../database/repositories/recordRepository';
 import type { Draft, DraftPage, IncomingFile } from '../../types/draft';
 import type { Library } from '../../types/library';
 import type { SourceFile } from '../../types/records';
@@ -22,7 +23,7 @@ function isConcealed({ purpose }: Draft, library: Library): boolean {
 }
 
 export function createDraftService(core: Core) {
-  const { database, drafts, library, crypto, clock } = core;
+  const { database, drafts, records, library, crypto, clock, problems } = core;
 
   const blank = (start: DraftStart): Draft => ({
     ...start,
@@ -48,6 +49,18 @@ export function createDraftService(core: Core) {
       drafts.put(transaction, changeOf(drafts.require(transaction, draftId))),
     );
 
+  const discard = (draftIds: string[]) =>
+    database.write((transaction) => draftIds.forEach((id) => drafts.remove(transaction, id)));
+
+  // An unfinished edit must not keep the files of a document that was deleted for good.
+  records.subscribe(() => {
+    const orphans = [...drafts.getState().values()].filter(
+      ({ purpose }) =>
+        purpose.type === 'edit' && records.getState().get(purpose.documentId)?.body === null,
+    );
+    if (orphans.length > 0) problems.watch(discard(orphans.map(({ id }) => id)));
+  });
+
   return {
     /** Oldest first, without those that belong to a shut drawer. */
     visible: deriveStore([drafts, library.whole], (rows, whole) =>
@@ -71,6 +84,7 @@ export function createDraftService(core: Core) {
             pages: [...draft.pages, ...pages],
           });
         });
+        incoming.release?.();
         return pages;
       }),
 
@@ -127,7 +141,16 @@ export function createDraftService(core: Core) {
         return id;
       }),
 
-    discard: (draftIds: string[]) =>
-      database.write((transaction) => draftIds.forEach((id) => drafts.remove(transaction, id))),
+    /** An edit that was opened and left as it was is nothing to resume. */
+    dropIfUnchanged: (draftId: string) =>
+      database.write((transaction) => {
+        const draft = drafts.get(transaction, draftId);
+        if (draft?.purpose.type !== 'edit' || Object.keys(draft.edits).length > 0) return;
+        const saved = documentBodyOf(records.get(transaction, draft.purpose.documentId));
+        if (JSON.stringify(saved?.pages) === JSON.stringify(draft.pages))
+          drafts.remove(transaction, draftId);
+      }),
+
+    discard,
   };
 }

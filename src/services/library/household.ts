@@ -1,16 +1,18 @@
 import { BUILT_IN_FOLDER_NAMES } from '../../constants/folders';
 import { nameWords } from '../../reading/personNames';
-import { plateKey } from '../../reading/plates';
+import { formatPlate, plateKey } from '../../reading/plates';
 import { BUILT_IN_FOLDER_KINDS } from '../../types/kind';
 import type { Folder, Person, Vehicle } from '../../types/library';
 import type {
   AliasBody,
+  DocumentBody,
   FolderBody,
   LiveRecord,
   PersonBody,
   VehicleBody,
 } from '../../types/records';
-import { unique } from '../../utils/collections';
+import { groupBy, unique } from '../../utils/collections';
+import { fieldValue } from '../../utils/documents';
 import { mergeRecords } from './mergeRecords';
 
 /** Which drawers have a lock on this device, and which of them are open for now. */
@@ -30,18 +32,27 @@ export function lockStateOf(personIds: string[], locks: DrawerLocks) {
   return { locked, concealed: locked && !personIds.some((id) => locks.revealed.has(id)) };
 }
 
+/** A name counts as a person's variant for as long as a paper that prints it is filed under them. */
 export function viewPeople(
   records: LiveRecord<PersonBody>[],
   aliases: AliasBody[],
+  documents: LiveRecord<DocumentBody>[],
   locks: DrawerLocks,
 ): Person[] {
+  const byHolder = groupBy(documents, ({ body }) => body.personId);
+  const printedNames = (personId: string) =>
+    (byHolder.get(personId) ?? []).flatMap(({ body }) => fieldValue(body, 'name') ?? []);
+
   return mergeRecords(records, aliases, ({ displayName }) => personKey(displayName)).map(
     ({ id, recordIds, body, bodies }) => ({
       ...body,
       ...lockStateOf(recordIds, locks),
       id,
       recordIds,
-      nameVariants: unique(bodies.flatMap((each) => [each.displayName, ...each.nameVariants])),
+      nameVariants: unique([
+        ...bodies.flatMap((each) => [each.displayName, ...each.nameVariants]),
+        ...recordIds.flatMap(printedNames),
+      ]),
     }),
   );
 }
@@ -76,6 +87,7 @@ export function viewVehicles(
       ...body,
       id,
       recordIds,
+      label: body.label || formatPlate(plateKey(body.registrationNo)),
       personId: personOf(body.personId)?.id ?? null,
     }),
   );

@@ -11,8 +11,6 @@ const EARLY_PAYMENT_DAYS = 45;
 
 type Receipt = Pick<DocumentBody, 'fields' | 'year'>;
 
-export const isReceiptKind = (kind: string) => kind === 'premium_receipt';
-
 const policyKey = (document: Receipt) => numberKey(fieldValue(document, 'policy_number'));
 
 const startOf = (document: Receipt, dayIfOnlyYear: string): CalendarDate | undefined =>

@@ -2,10 +2,10 @@ import { FALLBACK_FOLDER_ID } from '../../constants/folders';
 import { kindFacts } from '../../reading/catalogue';
 import type { Library, LibraryDocument } from '../../types/library';
 import type { DocumentBody, LiveRecord } from '../../types/records';
-import { fieldValue, generateName, shownName } from '../../utils/documents';
+import { fieldValue, generateName, isReceiptKind, shownName } from '../../utils/documents';
 import { traceEditions } from './editions';
 import { type DrawerLocks, lockStateOf } from './household';
-import { createPolicyFinder, isReceiptKind } from './receipts';
+import { createPolicyFinder } from './receipts';
 
 interface Surroundings extends Pick<Library, 'person' | 'folder' | 'vehicle'> {
   memberId: string;

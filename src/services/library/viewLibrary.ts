@@ -32,7 +32,7 @@ export function viewLibrary(
     (byType.get(type) ?? []) as LiveRecord<RecordBodies[Type]>[];
 
   const aliases = live('alias').flatMap(({ body, conflictOf }) => (conflictOf ? [] : body));
-  const people = viewPeople(live('person'), aliases, locks);
+  const people = viewPeople(live('person'), aliases, live('document'), locks);
   const person = finder(people);
   const folders = viewFolders(live('folder'), aliases);
   const vehicles = viewVehicles(live('vehicle'), aliases, person);

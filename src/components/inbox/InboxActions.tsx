@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Inbox } from '../../hooks/useInbox';
+import { spacing } from '../../theme/spacing';
+import { countOf } from '../../utils/format';
+import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
+import { ProgressCard } from '../common/ProgressCard';
+
+interface Props {
+  inbox: Inbox;
+  /** `null` unless the user is selecting. */
+  picked: string[] | null;
+  onUsePicked: () => void;
+}
+
+export function InboxActions({ inbox, picked, onUsePicked }: Props) {
+  const { saving, sureCount, items } = inbox;
+
+  if (picked) {
+    const withPicked = (act: (draftIds: string[]) => void) => () => {
+      act(picked);
+      onUsePicked();
+    };
+    return (
+      <View style={styles.row}>
+        <Button
+          label="Discard"
+          variant="outlined"
+          disabled={picked.length === 0}
+          style={styles.half}
+          onPress={withPicked(inbox.discard)}
+        />
+        <Button
+          label="Join as one"
+          icon="link-outline"
+          disabled={picked.length < 2}
+          style={styles.half}
+          onPress={withPicked(inbox.join)}
+        />
+      </View>
+    );
+  }
+  if (saving.busy)
+    return <ProgressCard label="Saving" progress={saving.progress} onCancel={saving.cancel} />;
+
+  const next = items.find(({ reading }) => reading.settled);
+  return (
+    <>
+      {saving.error !== null && (
+        <Banner tone="danger" title="Not all were saved" message={saving.error} />
+      )}
+      {sureCount > 0 ? (
+        <Button
+          label={`Save ${countOf(sureCount, 'ready document')}`}
+          icon="checkmark-done"
+          size="large"
+          onPress={inbox.saveSure}
+        />
+      ) : (
+        <Button
+          label="Review one by one"
+          variant="grey"
+          size="large"
+          disabled={!next}
+          onPress={() => next && inbox.open(next.draft.id)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  half: { flex: 1 },
+});

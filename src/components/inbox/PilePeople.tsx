@@ -1,0 +1,86 @@
+import { useState } from 'react';
+
+import { useLibrary } from '../../hooks/useLibrary';
+import type { PileChoice, PilePerson } from '../../types/filing';
+import { countOf } from '../../utils/format';
+import { Avatar } from '../common/Avatar';
+import { Button } from '../common/Button';
+import { ListRow } from '../common/ListRow';
+import { PickerSheet } from '../common/PickerSheet';
+import { RowGroup } from '../common/RowGroup';
+
+interface Props {
+  pile: PilePerson[];
+  onConfirm: (choices: ReadonlyMap<string, PileChoice>) => void;
+}
+
+/** Everybody whom the pile names, to be confirmed once for all of their papers. */
+export function PilePeople({ pile, onConfirm }: Props) {
+  const { people } = useLibrary();
+  const [changed, setChanged] = useState<ReadonlyMap<string, PileChoice>>(new Map());
+  const [asked, setAsked] = useState<PilePerson>();
+
+  const choiceFor = ({ name, personId }: PilePerson): PileChoice =>
+    changed.get(name) ?? (personId ? { id: personId } : 'new');
+
+  function pickerFor(person: PilePerson) {
+    const newcomers = pile.filter(
+      (other) => other.name !== person.name && choiceFor(other) === 'new',
+    );
+    const options: { value: PileChoice; label: string }[] = [
+      ...people.map(({ id, displayName }) => ({ value: { id }, label: `Same as ${displayName}` })),
+      ...newcomers.map(({ name }) => ({ value: { sameAs: name }, label: `Same as ${name}` })),
+      { value: 'new', label: 'New person' },
+      { value: 'none', label: 'Not in the family' },
+    ];
+    const current = JSON.stringify(choiceFor(person));
+    return { options, chosen: options.find(({ value }) => JSON.stringify(value) === current) };
+  }
+
+  function captionFor(person: PilePerson): string {
+    const others = person.spellings.filter((spelling) => spelling !== person.name);
+    return [
+      pickerFor(person).chosen?.label,
+      countOf(person.draftIds.length, 'document'),
+      others.length > 0 && `also printed as ${others.join(', ')}`,
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  const picker = asked && pickerFor(asked);
+
+  return (
+    <>
+      <RowGroup
+        label="People in these documents"
+        footnote="Tap a name if two are one person, or if somebody is not family."
+      >
+        {pile.map((person) => (
+          <ListRow
+            key={person.name}
+            leading={<Avatar name={person.name} size={36} />}
+            title={person.name}
+            caption={captionFor(person)}
+            onPress={() => setAsked(person)}
+          />
+        ))}
+      </RowGroup>
+      <Button
+        label="Confirm people"
+        icon="people-outline"
+        onPress={() => onConfirm(new Map(pile.map((each) => [each.name, choiceFor(each)])))}
+      />
+      {asked && picker && (
+        <PickerSheet
+          visible
+          title={`Who is ${asked.name}?`}
+          options={picker.options}
+          value={picker.chosen?.value}
+          onChange={(choice) => setChanged(new Map(changed).set(asked.name, choice))}
+          onClose={() => setAsked(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { kindFacts } from '../../reading/catalogue';
+import type { Duplicate } from '../../types/filing';
+import type { Library } from '../../types/library';
+import { fieldValue, numberKey, type Paged } from '../../utils/documents';
+import { indexOf } from './libraryIndex';
+import { ownNumberOf, type Paper } from './paperFacts';
+
+type Trait = (paper: Paper) => string | number | null | undefined;
+
+const expiry: Trait = (paper) => paper.expiryDate;
+const issuer: Trait = (paper) => numberKey(paper.issuer);
+const detail: Trait = (paper) => numberKey(paper.detail);
+const year: Trait = (paper) => paper.year;
+const issueDate: Trait = (paper) => fieldValue(paper, 'issue_date');
+const quotedPolicy: Trait = (paper) => numberKey(fieldValue(paper, 'policy_number'));
+const vehicle: Trait = (paper) => paper.vehicleId;
+
+export const fingerprintsOf = ({ pages }: Paged) =>
+  pages.map(({ rendering }) => rendering?.fingerprint).join();
+
+const share = (one: Paper, other: Paper, traits: Trait[]) =>
+  traits.every((of) => of(one) && of(one) === of(other));
+
+const differ = (one: Paper, other: Paper, traits: Trait[]) =>
+  traits.some((of) => of(one) && of(other) && of(one) !== of(other));
+
+function hasSameNumber(paper: Paper, other: Paper): boolean {
+  // Each month's bill prints the same account number, while an ID may be reprinted any year.
+  const period = kindFacts(paper.kind).folder === 'identity' ? [] : [year, detail, issueDate];
+  return share(paper, other, [ownNumberOf]) && !differ(paper, other, [expiry, ...period]);
+}
+
+/** Catches a paper with no number that comes again as another photo, cropped or filtered. */
+const readsTheSame = (paper: Paper, other: Paper) =>
+  paper.docType === other.docType &&
+  share(paper, other, [issuer, year]) &&
+  (share(paper, other, [issueDate]) || share(paper, other, [detail])) &&
+  !differ(paper, other, [ownNumberOf, quotedPolicy, vehicle, expiry, detail, issueDate]);
+
+export function findDuplicate(draft: Paged, paper: Paper, library: Library): Duplicate | null {
+  const index = indexOf(library);
+  const peers = index.ofKind(paper.kind).filter(({ personId }) => personId === paper.personId);
+  const matches = {
+    file: draft.files.flatMap(({ sha256 }) => index.withFile(sha256)),
+    pages: index
+      .withFirstPage(draft.pages[0]?.rendering?.fingerprint ?? '')
+      .filter((other) => fingerprintsOf(other) === fingerprintsOf(draft)),
+    number: peers.filter((other) => hasSameNumber(paper, other)),
+    details: peers.filter((other) => readsTheSame(paper, other)),
+  };
+  const found = (['file', 'pages', 'number', 'details'] as const).flatMap((sameBy) =>
+    matches[sameBy].map((document) => ({ document, sameBy })),
+  );
+  return found.find(({ document }) => document.status !== 'binned') ?? found[0] ?? null;
+}
