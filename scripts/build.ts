@@ -4,15 +4,12 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { buildSync } from 'esbuild';
-import { getManifest } from 'workbox-build';
-
 import { assertOnlyProductCode, largestParts, sourceMapsUnder } from './bundles';
 import { contentSecurityPolicy } from './contentSecurityPolicy';
 import { ROOT, runExpo } from './expo';
+import { SERVICE_WORKER, writeServiceWorker } from './serviceWorker';
 
 const DIST = join(ROOT, 'dist');
-const SERVICE_WORKER = '/service-worker.js';
 const HOME_SCRIPT_BUDGET = 1_200_000;
 
 const kilobytes = (bytes: number) => `${Math.round(bytes / 1000)} kB`;
@@ -32,29 +29,11 @@ function writePages(page: string): void {
   const released = page.replace(
     '<title>',
     `<meta http-equiv="Content-Security-Policy" content="${contentSecurityPolicy([])}" />
-    <meta name="service-worker" content="${SERVICE_WORKER}" />
+    <meta name="service-worker" content="/${SERVICE_WORKER}" />
     <title>`,
   );
   // Hosts with no rewrite rule answer a link to an inner screen with 404.html.
   for (const name of ['index.html', '404.html']) writeFileSync(join(DIST, name), released);
-}
-
-async function writeServiceWorker(): Promise<void> {
-  const { manifestEntries, count, size } = await getManifest({
-    globDirectory: DIST,
-    globPatterns: ['**/*'],
-    globIgnores: ['404.html'],
-    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
-    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
-  });
-  buildSync({
-    entryPoints: [join(ROOT, 'src/platform/web/serviceWorker.ts')],
-    outfile: join(DIST, SERVICE_WORKER),
-    bundle: true,
-    minify: true,
-    define: { APP_FILES: JSON.stringify(manifestEntries) },
-  });
-  console.log(`\n${count} files (${kilobytes(size)}) are kept for use offline.`);
 }
 
 async function build(): Promise<void> {
@@ -64,7 +43,7 @@ async function build(): Promise<void> {
   checkScriptBudget(page);
   for (const path of [...sourceMapsUnder(DIST), join(DIST, 'metadata.json')]) rmSync(path);
   writePages(page);
-  await writeServiceWorker();
+  console.log(`\n${kilobytes(await writeServiceWorker(DIST))} is kept for use offline.`);
 }
 
 void build();

@@ -11,14 +11,18 @@ export const mainNavigation = (page: Page) => page.getByRole('navigation', { nam
 export const goTo = (page: Page, destination: string) =>
   mainNavigation(page).getByRole('button', { name: destination }).click();
 
-/** Opens a fresh install and goes through Onboarding to Home. */
-export async function openApp(page: Page) {
-  await page.goto('/');
+export async function passOnboarding(page: Page) {
   const onward = page.getByRole('button', { name: /^(Continue|Next|Not now|Skip|Get started)$/ });
   const start = page.getByRole('button', { name: 'Get started' });
   await onward.last().waitFor();
   while (!(await start.isVisible())) await onward.last().click();
   await start.click();
+}
+
+/** Opens a fresh install and goes on to Home. */
+export async function openApp(page: Page) {
+  await page.goto('/');
+  await passOnboarding(page);
   await expect(mainNavigation(page)).toBeVisible();
 }
 

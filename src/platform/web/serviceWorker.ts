@@ -1,4 +1,4 @@
-// Its own bundle, built by scripts/build.ts.
+// Its own bundle, built by scripts/serviceWorker.ts.
 import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
