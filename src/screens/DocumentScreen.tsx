@@ -1,4 +1,72 @@
-// SEED
-export function DocumentScreen() {
-  return null;
+import { BinButtons } from '../components/bin/BinButtons';
+import { AppText } from '../components/common/AppText';
+import { EmptyState } from '../components/common/EmptyState';
+import { Screen } from '../components/common/Screen';
+import { DocumentButtons } from '../components/documents/DocumentButtons';
+import { DocumentView } from '../components/documents/DocumentView';
+import { OwnerButtons } from '../components/documents/OwnerButtons';
+import { useGoBack } from '../hooks/useGoBack';
+import { useLayout } from '../hooks/useLayout';
+import { useLibrary } from '../hooks/useLibrary';
+import type { ScreenProps } from '../types/navigation';
+
+export function DocumentScreen({ navigation, route: { params } }: ScreenProps<'Document'>) {
+  const { isWide } = useLayout();
+  const goBack = useGoBack();
+  const document = useLibrary().document(params.documentId);
+
+  // The same for a locked document as for none, so that a link does not tell them apart.
+  if (!document) {
+    return (
+      <Screen title="Document">
+        <EmptyState
+          icon="document-outline"
+          tone="neutral"
+          title="This document is not available"
+          message="It may have been deleted, or it may be in a locked drawer."
+          action={{
+            label: 'Go to Home',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  const isBinned = document.status === 'binned';
+  const buttons = isBinned ? (
+    document.editable && <BinButtons document={document} onDeleted={goBack} />
+  ) : (
+    <DocumentButtons document={document} />
+  );
+  // A phone's header has no room for a whole name.
+  const heading = !isWide && (
+    <AppText selectable variant="heading" heading={2}>
+      {document.displayName}
+    </AppText>
+  );
+
+  return (
+    <Screen
+      title={isWide ? document.displayName : 'Document'}
+      pageTitle="Document"
+      width="full"
+      scroll={false}
+      actions={
+        <>
+          {isWide && buttons}
+          {!isBinned && <OwnerButtons document={document} onDeleted={goBack} />}
+        </>
+      }
+      footer={!isWide && buttons}
+    >
+      <DocumentView
+        key={document.id}
+        document={document}
+        pageIndex={params.page ? Number(params.page) - 1 : undefined}
+        sideBySide={isWide}
+        heading={heading}
+      />
+    </Screen>
+  );
 }

@@ -1,4 +1,44 @@
-// SEED
-export function FoldersScreen() {
-  return null;
+import { Button } from '../components/common/Button';
+import { ListRow } from '../components/common/ListRow';
+import { RowGroup } from '../components/common/RowGroup';
+import { Screen } from '../components/common/Screen';
+import { folderLook } from '../components/documents/folderLook';
+import { FolderMenu } from '../components/folders/FolderMenu';
+import { useDocumentCounts } from '../hooks/useDocumentCounts';
+import { useFolderActions } from '../hooks/useFolderActions';
+import { useLibrary } from '../hooks/useLibrary';
+import type { Folder } from '../types/library';
+import type { ScreenProps } from '../types/navigation';
+import { countOf } from '../utils/format';
+
+export function FoldersScreen({ navigation }: ScreenProps<'Folders'>) {
+  const { folders } = useLibrary();
+  const countIn = useDocumentCounts('folderId');
+  const { add } = useFolderActions();
+  const own = folders.filter(({ builtIn }) => !builtIn);
+
+  const renderRow = (folder: Folder) => (
+    <ListRow
+      key={folder.id}
+      {...folderLook(folder.id)}
+      title={folder.name}
+      caption={countOf(countIn(folder.id), 'document')}
+      onPress={() =>
+        navigation.popTo('Tabs', { screen: 'Library', params: { folderId: folder.id } })
+      }
+      trailing={!folder.builtIn && <FolderMenu folder={folder} />}
+    />
+  );
+
+  return (
+    <Screen
+      title="Folders"
+      actions={<Button label="New folder" icon="add" size="small" onPress={add} />}
+    >
+      {own.length > 0 && <RowGroup label="Your folders">{own.map(renderRow)}</RowGroup>}
+      <RowGroup label="Built in" footnote="New documents are sorted into these by what they are.">
+        {folders.filter(({ builtIn }) => builtIn).map(renderRow)}
+      </RowGroup>
+    </Screen>
+  );
 }

@@ -1,4 +1,50 @@
-// SEED
+import Constants from 'expo-constants';
+
+import { AppText } from '../components/common/AppText';
+import { RowGroup } from '../components/common/RowGroup';
+import { Screen } from '../components/common/Screen';
+import { Disclaimer } from '../components/settings/Disclaimer';
+import { LibraryRows } from '../components/settings/LibraryRows';
+import { LinkRow } from '../components/settings/LinkRow';
+import { SafetyRows } from '../components/settings/SafetyRows';
+import { StorageRow } from '../components/settings/StorageRow';
+import { ThemeRow } from '../components/settings/ThemeRow';
+import { useSettings } from '../hooks/useSettings';
+import { countOf } from '../utils/format';
+
+const describeLead = (days: number) => (days > 0 ? `${countOf(days, 'day')} before` : 'on the day');
+
 export function SettingsScreen() {
-  return null;
+  const { policyLeadDays, otherLeadDays } = useSettings();
+
+  return (
+    <Screen title="Settings">
+      <RowGroup label="Preferences">
+        <LinkRow
+          to="Reminders"
+          title="Reminders"
+          caption={`Policies ${describeLead(policyLeadDays)}, others ${describeLead(otherLeadDays)}`}
+          icon="notifications"
+          tone="amber"
+        />
+        <ThemeRow />
+      </RowGroup>
+      <SafetyRows />
+      <LibraryRows />
+      <RowGroup label="About">
+        <LinkRow
+          to="Privacy"
+          title="Privacy"
+          caption="No account, no ads, no tracking"
+          icon="shield-checkmark"
+          tone="green"
+        />
+        <StorageRow />
+      </RowGroup>
+      <Disclaimer />
+      <AppText variant="caption" color="secondary" align="center">
+        Paperkin {Constants.expoConfig?.version}
+      </AppText>
+    </Screen>
+  );
 }

@@ -1,0 +1,28 @@
+import { useDocumentActions } from '../../hooks/useDocumentActions';
+import { useEditDocument } from '../../hooks/useEditDocument';
+import type { LibraryDocument } from '../../types/library';
+import { IconButton } from '../common/IconButton';
+
+interface Props {
+  document: LibraryDocument;
+  onDeleted?: () => void;
+}
+
+/** What only the member who added a document may do with it. */
+export function OwnerButtons({ document, onDeleted }: Props) {
+  const edit = useEditDocument();
+  const { moveToBin } = useDocumentActions(onDeleted);
+
+  if (!document.editable) return null;
+  return (
+    <>
+      <IconButton icon="create-outline" label="Edit" onPress={() => edit(document.id)} />
+      <IconButton
+        icon="trash-outline"
+        label="Delete"
+        color="danger"
+        onPress={() => moveToBin([document])}
+      />
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useDocumentCounts } from '../../hooks/useDocumentCounts';
+import { useLayout } from '../../hooks/useLayout';
+import { useLibrary } from '../../hooks/useLibrary';
+import { usePersonActions } from '../../hooks/usePersonActions';
+import { spacing } from '../../theme/spacing';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { RowContent } from '../common/RowContent';
+import { describeDrawer } from '../people/describeDrawer';
+import { PersonAvatar } from '../people/PersonAvatar';
+import { Grid } from './Grid';
+import { HomeSection } from './HomeSection';
+
+interface Props {
+  /** When wide. On a phone the drawers are one row that scrolls. */
+  columns: number;
+}
+
+export function Drawers({ columns }: Props) {
+  const navigation = useNavigation();
+  const { isWide, gutter } = useLayout();
+  const { people } = useLibrary();
+  const countIn = useDocumentCounts('personId');
+  const { add } = usePersonActions();
+
+  if (people.length === 0) {
+    return (
+      <HomeSection title="Family">
+        <Card dashed padded={false} onPress={add}>
+          <RowContent
+            icon="person-add-outline"
+            title="Add a person"
+            caption="No one yet. A drawer is also made for the name on each document."
+          />
+        </Card>
+      </HomeSection>
+    );
+  }
+
+  const tiles = people.map((person) => (
+    <Card
+      key={person.id}
+      onPress={() => navigation.navigate('Person', { personId: person.id })}
+      style={!isWide && styles.inStrip}
+      contentStyle={styles.tile}
+    >
+      <PersonAvatar person={person} size={40} />
+      <View style={styles.words}>
+        <AppText variant="label" numberOfLines={1}>
+          {person.displayName}
+        </AppText>
+        <AppText variant="caption" color="secondary" numberOfLines={1}>
+          {describeDrawer(person, countIn(person.id))}
+        </AppText>
+      </View>
+    </Card>
+  ));
+
+  return (
+    <HomeSection
+      title="Family"
+      action={{
+        label: 'Manage',
+        accessibilityLabel: 'Manage people',
+        onPress: () => navigation.navigate('People'),
+      }}
+    >
+      {isWide ? (
+        <Grid columns={columns}>{tiles}</Grid>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={{ marginHorizontal: -gutter }}
+          contentContainerStyle={[styles.strip, { paddingHorizontal: gutter }]}
+        >
+          {tiles}
+        </ScrollView>
+      )}
+    </HomeSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: spacing.sm },
+  inStrip: { maxWidth: 220 },
+  tile: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,33 @@
+import { useCameraPermissions } from 'expo-camera';
+
+import { useFeedback } from '../../hooks/useFeedback';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { RowGroup } from '../common/RowGroup';
+import { PermissionRow } from './PermissionRow';
+
+export function Permissions() {
+  const { attempt } = useFeedback();
+  const [camera, requestCamera] = useCameraPermissions();
+  const notifications = useNotificationPermission();
+
+  return (
+    <RowGroup label="Allow now, or skip">
+      <PermissionRow
+        icon="camera"
+        tone="sky"
+        title="Camera"
+        caption="To scan papers and cards"
+        status={camera?.status ?? 'undetermined'}
+        onRequest={() => attempt(requestCamera)}
+      />
+      <PermissionRow
+        icon="notifications"
+        tone="amber"
+        title="Notifications"
+        caption="To remind you before something expires"
+        status={notifications.status}
+        onRequest={notifications.request}
+      />
+    </RowGroup>
+  );
+}

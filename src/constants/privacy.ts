@@ -1,0 +1,38 @@
+export const PRIVACY_STATEMENT = [
+  {
+    icon: 'phone-portrait',
+    tone: 'indigo',
+    title: 'Your documents stay with you',
+    text: 'Pages are read, named and searched on this device. There is no account, no advertising and no analytics. With sync off, Paperkin sends us nothing about you or your documents. A document leaves only when you share it, export it or back it up.',
+  },
+  {
+    icon: 'cloud',
+    tone: 'sky',
+    title: 'Sync is encrypted end to end',
+    text: 'If you turn sync on, this device signs in to Google Firebase under a random ID and encrypts everything before it is sent. The server sees IDs, sizes, times and your network address. It cannot read a name, a word or a page, and we cannot recover your library for you.',
+  },
+  {
+    icon: 'people',
+    tone: 'pink',
+    title: 'Family members see the whole library',
+    text: 'Anyone you invite can read every document, including those in a drawer that is locked on your device. Only the member who added a document can change or delete it.',
+  },
+  {
+    icon: 'lock-closed',
+    tone: 'violet',
+    title: 'Locks hide screens',
+    text: 'A lock keeps out someone who picks up this device. It does not encrypt the files, so someone who can read the device’s storage or your browser profile can read them. Keep a screen lock on your phone and a password on your computer.',
+  },
+  {
+    icon: 'save',
+    tone: 'green',
+    title: 'Backups are ordinary files',
+    text: 'Backups and exports are plain PDFs and pictures, which anyone with the folder can open. Removing the app, or clearing this site’s data in your browser, erases the library on this device, so keep a backup.',
+  },
+  {
+    icon: 'logo-android',
+    tone: 'amber',
+    title: 'Reading text on Android',
+    text: 'The Android app reads text with Google’s ML Kit, on the phone. ML Kit is built to send Google usage figures, with device details and an installation ID, but never pictures or text. We remove the part that sends them. Google offers no official way to do that, so we cannot promise that none are sent. The iPhone and browser apps do not use ML Kit.',
+  },
+] as const;
