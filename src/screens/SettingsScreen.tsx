@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { AppText } from '../components/common/AppText';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
+import { NamingHelperRow } from '../components/filing/NamingHelperRow';
 import { Disclaimer } from '../components/settings/Disclaimer';
 import { LibraryRows } from '../components/settings/LibraryRows';
 import { LinkRow } from '../components/settings/LinkRow';
@@ -27,6 +28,7 @@ export function SettingsScreen() {
           icon="notifications"
           tone="amber"
         />
+        <NamingHelperRow />
         <ThemeRow />
       </RowGroup>
       <SafetyRows />
