@@ -4,7 +4,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppHosts } from './components/app/AppHosts';
 import { LaunchView } from './components/app/LaunchView';
-import { FeedbackProvider } from './components/common/FeedbackProvider';
 import { LockGate } from './components/locks/LockGate';
 import { ServicesContext } from './context/ServicesContext';
 import { ThemeProvider } from './context/ThemeContext';
@@ -43,16 +42,14 @@ function OpenApp({ hosts }: Pick<AppProps, 'hosts'>) {
 
   return (
     <ThemeProvider preference={theme}>
-      <FeedbackProvider>
-        <LockGate>
-          <AppNavigator>
-            <AppHosts />
-          </AppNavigator>
-        </LockGate>
-        {hosts.map((Host, index) => (
-          <Host key={index} />
-        ))}
-      </FeedbackProvider>
+      <LockGate>
+        <AppNavigator>
+          <AppHosts />
+        </AppNavigator>
+      </LockGate>
+      {hosts.map((Host, index) => (
+        <Host key={index} />
+      ))}
     </ThemeProvider>
   );
 }

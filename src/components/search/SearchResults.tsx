@@ -1,0 +1,65 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useSearch } from '../../hooks/useSearch';
+import { spacing } from '../../theme/spacing';
+import type { LibraryDocument } from '../../types/library';
+import { countOf } from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { EmptyState } from '../common/EmptyState';
+import { ErrorState } from '../common/ErrorState';
+import { LoadingState } from '../common/LoadingState';
+import { SearchResult } from './SearchResult';
+
+interface Props {
+  typed: string;
+}
+
+export function SearchResults({ typed }: Props) {
+  const { query, searcher, documents, error, retry } = useSearch(typed);
+  const list = useRef<FlashListRef<LibraryDocument>>(null);
+  useEffect(() => list.current?.scrollToTop(), [query]);
+
+  if (error !== null) return <ErrorState message={error} onRetry={retry} />;
+  if (!query) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="Find any printed word"
+        message="Try a name, a number plate or a word from the small print. Type “Aadhaar” or “PAN” to copy a number."
+      />
+    );
+  }
+  if (!searcher) return <LoadingState label="Searching" />;
+  if (documents.length === 0) {
+    return (
+      <EmptyState
+        icon="file-tray-outline"
+        title="No results"
+        message={`Nothing has all of “${query}”. Try fewer words, or the last digits of a number.`}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={documents}
+      keyExtractor={({ id }) => id}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <AppText role="status" variant="captionStrong" color="secondary">
+          {countOf(documents.length, 'result')} for “{query}”
+        </AppText>
+      }
+      renderItem={({ item }) => <SearchResult document={item} query={query} searcher={searcher} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: spacing.sm, paddingBottom: spacing.xxl },
+});
