@@ -1,2 +1,4 @@
 // SEED
-export const createSyncService = (..._: unknown[]) => ({});
+import { createStore } from 'zustand/vanilla';
+
+export const createSyncService = (..._: unknown[]) => ({ arrivals: createStore(() => 0) });
