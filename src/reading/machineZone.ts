@@ -12,8 +12,8 @@ export interface MachineZone extends Run {
   /** P for a passport, V for a visa, and I, A or C for a card. */
   code: string;
   country: Reading | null;
-  /** Given names, then the surname, in capitals with no accents. */
-  name: Reading<string[]> | null;
+  /** As OCR read it, fillers and all: no check digit covers the name. */
+  name: Reading | null;
   number: Reading | null;
   expiry: Reading<CalendarDate> | null;
 }
@@ -23,7 +23,9 @@ type Line = Reading;
 const NO_LINE: Line = { start: 0, end: 0, value: '' };
 const DIGIT = '[\\dOISBZG]';
 const DATES = `[\\dOISBZG<]{7}[MFXHNE<]${DIGIT}{7}`;
-const BOOKLET_DATA = new RegExp(`[A-Z\\d<]{9}${DIGIT}[A-Z01<]{3}${DATES}.*`);
+const BOOKLET_DATA = new RegExp(
+  `([A-Z\\d<]{9}${DIGIT})(?:[A-Z01<]{3}|(?<=^.{10}).{1,5})(${DATES})`,
+);
 const CARD_DATA = new RegExp(`(?<=^.{0,2})${DATES}[A-Z01<]{3}.*`);
 const LOOKALIKES: Record<string, string> = {
   O: '0',
@@ -54,16 +56,9 @@ function linesOf(paper: Paper): Line[] {
   });
 }
 
-function nameIn(line: Line, from: number): Reading<string[]> | null {
-  // OCR reads the filler as runs of K, C, L, E or S.
-  const [surname, given] = line.value
-    .slice(from)
-    .replace(/<<<.*|[KCL<]{5,}[KCLES<]*$/, '')
-    .replace(/0/g, 'O')
-    .replace(/1/g, 'I')
-    .split('<<');
-  const value = `${given ?? ''}<${surname}`.split('<').filter((word) => /^[A-Z]+$/.test(word));
-  return value.length > 0 && line.value.includes('<<') ? { ...line, value } : null;
+function nameIn(line: Line, from: number): Line | null {
+  const value = line.value.slice(from).replace(/0/g, 'O').replace(/1/g, 'I').replace(/5/g, 'S');
+  return value.includes('<') ? { ...line, value } : null;
 }
 
 const fieldsOf = (lines: string[], width: number) =>
@@ -92,7 +87,8 @@ function zoneAround(lines: Line[], index: number): MachineZone | null {
     lines[index + 1],
   ];
   const [card] = CARD_DATA.exec(data.value) ?? [];
-  const [booklet] = BOOKLET_DATA.exec(data.value) ?? [];
+  // OCR often adds or drops a character, so the checked parts are set back in their places.
+  const booklet = BOOKLET_DATA.exec(data.value)?.slice(1).join('<<<');
   const readings = card
     ? respellings(head.value, 5).map((line) => fieldsOf([line, card, foot.value], 30))
     : respellings(booklet ?? '', 0).map((line) => fieldsOf([head.value, line], 44));

@@ -10,7 +10,7 @@ import { printedDates } from './fields/printedDates';
 import { readValidity } from './fields/validity';
 import { readPlate, readVehicleModel } from './fields/vehicle';
 import { cite } from './layout/findings';
-import { layOut } from './layout/paper';
+import { layOut } from './layout/layOut';
 import { readMachineZone } from './machineZone';
 
 /**

@@ -29,7 +29,8 @@ function issueDate(dates: PrintedDate[], kind: Kind): PrintedDate | undefined {
       ({ role, isInSentence, label }) => role === 'dated' && !isInSentence && !says(label, QUOTED),
     ) ??
     own.find(({ role, label }) => role === 'issued' && !says(label, QUOTED)) ??
-    own.find((date) => isAlone(date) && date.date !== null) ??
+    // On a card, a date with no label is the holder's birth.
+    own.find((date) => kind.paperSize === 'sheet' && isAlone(date) && date.date !== null) ??
     own.find(({ role, label }) => role === 'dated' && !says(label.slice(-40), QUOTED))
   );
 }

@@ -1,6 +1,6 @@
 import type { Kind, NameList, Source, Wording } from '../kinds/kind';
-import { confidenceOf, doubted, firstOf, type Reading } from '../layout/findings';
-import { captionOf, following, labelled } from '../layout/labelled';
+import { confidenceOf, doubted, firstOf, meaningOf, type Reading } from '../layout/findings';
+import { captionOf, slotsFor } from '../layout/labelled';
 import { rowOf } from '../layout/neighbours';
 import { type Cell, cellsOf, type Paper, plainOf, textOf } from '../layout/paper';
 import { isGeneric, ORGANISATION_WORDS, wordsIn } from '../lexicon/formWords';
@@ -135,26 +135,17 @@ function readSource(paper: Paper, kind: Kind, source: Source, holder: Run | null
   if ('listed' in source) return listedName(paper, source.listed, holder);
   if ('named' in source) return named(paper, source.named, holder);
   if ('place' in source) return letterhead(paper, kind, holder);
-  if ('printed' in source) {
-    const [run] = mentions(paper.plain, source.printed);
-    return run ? { ...run, value: source.means, doubtful: false } : null;
-  }
-  const slots =
-    'label' in source
-      ? labelled(paper, source.label)
-      : 'after' in source
-        ? following(paper, source.after)
-        : [];
-  const own = slots.filter(
-    ({ qualifier = '', labelCell }) => !says(qualifier, OTHER_BODIES) && !labelCell?.isProse,
-  );
-  return firstOf(own, (slot) => {
-    const isLoose =
-      slot.labelCell && slot.start < slot.labelCell.end && !slot.qualifier?.includes(':');
-    return !isLoose && /^\p{Lu}/u.test(textOf(paper, slot)) && !overlaps(slot, holder)
-      ? nameAt(paper, slot)
-      : null;
-  });
+  if ('printed' in source) return meaningOf(paper, source);
+  const slots = slotsFor(paper, source)
+    .filter(
+      ({ qualifier = '', labelCell, isLoose }) =>
+        !says(qualifier, OTHER_BODIES) && !labelCell?.isProse && !isLoose,
+    )
+    .filter(
+      (slot) =>
+        /^\p{Lu}/u.test(textOf(paper, slot)) && !overlaps({ ...slot, end: slot.start + 1 }, holder),
+    );
+  return firstOf(slots, (slot) => nameAt(paper, slot));
 }
 
 /** Who issued the paper, by the short name that people use. A sure name beats an earlier doubtful one. */

@@ -17,6 +17,10 @@ const LINKS = /^(?:of|and|&|for|de|the)$/;
 const PAPER_WORDS =
   /^(?:policy|schedule|certificate|statement|receipt|invoice|bill|report|summary|slip|payslip|plan|form|name|no|number|date|details|page|welcome|dear|issued|branch|office|trustees|regents|senate|chancellor|members|registrar|licen[cs]e|period|cum|account|code|id|address|gstin|cin|tel|phone|email|regd|registered|examination|warranty)$/;
 
+/** Laws and officials borrow an organisation's words: "Insurance Act", "Municipal Commissioner". */
+const NOT_A_BODY =
+  'act|rules|regulations|law|commissioner|officer|ombudsman|premium|assured|insured';
+
 const bare = (paper: Paper, word: PlacedWord) => plainOf(paper, word).replace(/[^a-z&\d]/g, '');
 
 /** "THE ORIENTAL INSURANCE COMPANY LIMITED" becomes "Oriental Insurance". */
@@ -124,6 +128,6 @@ export function organisationsNamed(paper: Paper, keywords: Wording): Organisatio
       !isGeneric(others) ||
       /\bindian?\b/.test(others) ||
       (name.hasLegalForm && says(others, 'national|union|standard|new|first'));
-    return isNamed ? [name] : [];
+    return isNamed && !says(others, NOT_A_BODY) ? [name] : [];
   });
 }

@@ -12,7 +12,7 @@ import { fitFormat } from './numberFormats';
 const NOT_OWN = `${EARLIER}|${OTHER_PEOPLE}|master|irdai?|company|vat|gst|tax(?! invoice)|vehicle|centre|center|tp|third party|vid|mobile|phone`;
 /** Groups of capitals and digits. After a space, the next group must have a digit in it. */
 const NUMBER =
-  /^(?:[A-Z]{1,5}[ .-]{1,2}){0,2}[A-Za-z\d][A-Za-z\d/.,-]*(?: ?[/-] ?[A-Z\d][A-Z\d/-]*| (?:[A-Z]{1,3} )?[A-Z]{0,4}\d[A-Z\d/-]*(?![a-z:.,]\w)| [A-Z]$)*/;
+  /^(?:[A-Z]{1,5}[ .-]{1,2}){0,2}[A-Za-z\d][A-Za-z\d/.,-]*(?:(?: ?[/-]\s?|(?<=[/-])\s)(?![A-Z]{4}|\d{4}20\d\d\b)[A-Z\d][A-Z\d/-]*|\n\d[\d/-]*$| (?:[A-Z]{1,3} )?[A-Z]{0,4}\d[A-Z\d/-]*(?![a-z:.,]\w)| [A-Z]$)*/;
 
 /** Between digits, O and I can only be 0 and 1. */
 const mendDigits = (number: string) =>

@@ -1,6 +1,5 @@
 import type { Reading } from '../layout/findings';
-import { lineAbove, lineBelow } from '../layout/neighbours';
-import { cellsOf, type Paper } from '../layout/paper';
+import { cellOf, type Paper } from '../layout/paper';
 import { isFormWord, ORGANISATION_WORDS } from '../lexicon/formWords';
 import { tidyName, TITLES } from '../personNames';
 import type { Run } from '../wording';
@@ -11,7 +10,9 @@ export interface PrintedName extends Reading {
 }
 
 const MOST_WORDS = 7;
-const LEAD_IN = new RegExp(`^(?:\\d[.)] ?)?((?:(?:${TITLES}|m/s)(?:\\.? ?/ ?|\\.\\s?|\\s)){0,4})`);
+const LEAD_IN = new RegExp(
+  `^(?:\\d[.)] ?)?((?:(?:${TITLES}|m/s)(?:\\.? ?[/:] ?|\\.\\s?|\\s)){0,4})`,
+);
 const WORD = /^\p{Lu}[\p{L}01]*(?:['’-]\p{L}+)*\.?/u;
 const PARTICLE =
   /^(?:de|del|della|da|di|dos|du|la|le|van|von|der|den|ter|bin|binti|bint|al|el)[ -](?=\p{L})|^d['’](?=\p{Lu})/u;
@@ -35,18 +36,6 @@ function wordAt(paper: Paper, at: number, end: number, isFirst: boolean) {
   if (/^[sdwc] ?\/ ?[odw]\b/.test(rest) || /^ *:/.test(rest.slice(word.length))) return null;
   if (plain.length > 1 && parts.some(isFormWord) && !isBusiness && !isAlsoName) return null;
   return { length: word.length, isBusiness, endsSentence: /\p{L}{5}\.$/u.test(word) };
-}
-
-/** True where the line that ends at `offset` is part of a paragraph that goes on. */
-function wrapsAt(paper: Paper, offset: number): boolean {
-  const [cell] = cellsOf(paper, { start: offset - 1, end: offset });
-  const next = cell && lineBelow(paper, cell);
-  return (
-    next?.start === offset + 1 &&
-    cell !== undefined &&
-    cell.words.length > 6 &&
-    (cell.isProse || next.isProse || lineAbove(paper, cell)?.isProse === true)
-  );
 }
 
 const mendLetters = (name: string) =>
@@ -74,14 +63,14 @@ export function personAt(paper: Paper, run: Run): PrintedName | null {
         : /^ */;
     at = end + (gap.exec(paper.text.slice(end, end + 4))?.[0].length ?? 0);
     if (word.endsSentence) at = run.end;
-    else if (paper.text[at] === '\n' && wrapsAt(paper, at)) at += 1;
+    else if (paper.text[at] === '\n' && cellOf(paper, { start: at - 1 })?.runsInto) at += 1;
   }
   const value = tidyName(mendLetters(paper.text.slice(start, end)).replace(/(\p{L}{3})\.$/u, '$1'));
   const next = { text: paper.text.slice(at, run.end), plain: paper.plain.slice(at, run.end) };
   // "Smart Wealth Plan" starts like a name, but runs straight on into a form word.
   const runsOn =
     /^\p{Lu}/u.test(next.text) &&
-    !NEXT_FIELD.test(next.plain) &&
+    !(count > 1 ? NEXT_FIELD : /^[sdwc] ?\/|:/).test(next.plain) &&
     paper.text[at - 1] !== '\n' &&
     !titles;
   if (count > MOST_WORDS || runsOn || !/\p{L}{3}|\p{L}{2} \p{L}{2}/u.test(value)) return null;

@@ -11,7 +11,7 @@ import { fitMask, squashed } from './numberFormats';
 import { wordRuns } from './ownNumber';
 
 const PLATE_LABEL =
-  '(?:registration|regn|regd|reg) (?:#|mark|plate)|(?:vehicle|veh|car|bike|plate|tag) #|' +
+  '(?:registration|regn|regd|reg) (?:#|mark|plate)(?: of (?:the )?(?:insured )?vehicle)?|(?:vehicle|veh|car|bike|plate|tag) #|' +
   '(?:licence|license|number) plate|(?:vehicle |car )?(?:registration|reg)|plate|vrm|vehicle';
 const PLATE_MASKS = ['AA99AA9999', 'AA99A9999', 'AA99AAA9999', '99AA9999A', '99AA9999AA'];
 const MODEL_LABEL =

@@ -16,7 +16,7 @@ export const CERTIFIED: Source = { after: '(?:certify|certified|certifies|confir
 export const AWARDED: Source = {
   after: '(?:awarded|presented|granted|issued|given) to|(?:confers?|conferred|bestowed) (?:up)?on',
 };
-export const RECEIVED_FROM: Source = { after: 'received (?:with thanks )?from' };
+export const RECEIVED_FROM: Source = { after: 'received[^\\r]{0,80}?from' };
 export const ADDRESSED: readonly Source[] = [{ place: 'addressee' }, { after: 'dear|hi|hello' }];
 export const OWN_LINE: Source = { place: 'ownLine' };
 /** "Asha Rao, daughter of …" */

@@ -34,9 +34,10 @@ export const IDENTITY_KINDS = family('identity', [
     paperSize: 'card',
     evidence: {
       titles: 'unique identification authority|your aadhaar #|e aadhaar|mera aadhaar',
+      needs: 'aadhaar|uidai|unique identification|male|female|\\d{4} \\d{4} \\d{4}',
       proofs: [
         'aadhaar is (?:a )?proof',
-        'uidai',
+        'uidai|^government of india$',
         '(?:मेरा|माझे) आधार|मेरी पहचान|माझी ओळख|आदमी का अधिकार|माणसाचा अधिकार',
         '^\\d{4} \\d{4} \\d{4}$|^x{4} x{4} \\d{4}$',
       ],

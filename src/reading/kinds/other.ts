@@ -69,7 +69,7 @@ export const UNKNOWN_KIND = defineKind('other', {
     NAME,
     CERTIFIED,
   ],
-  expiry: { not: 'quote|quotation|estimate|prices?|sale' },
+  expiry: { not: 'estimate|prices?|sale|policy|insurance|passport|visa|your' },
   numberLabels: [
     `(?:membership|member|permit|pass|licence|license) (?:#|id)|${CERTIFICATE_NUMBER}`,
   ],

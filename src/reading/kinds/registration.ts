@@ -16,7 +16,7 @@ import { family, type KindEntry } from './kind';
 
 const LICENSEE = [
   ...nameOf(
-    'licensee|licencee|(?:licence|license) holder|proprietor|owner|applicant|trader|holder',
+    'licensee|licencee|(?:licence|license) holder|proprietor|(?:trade |business |shop )?owner|applicant|trader|holder',
   ),
   { label: '(?:issued|granted) to' },
   NAME,
@@ -48,10 +48,11 @@ export const REGISTRATION_KINDS = family('registration', [
       proofs: [
         'd l #|dln',
         'mcwg|mcwog|(?:authori[sz]ation|authori[sz]ed|licen[cs]ed) to drive',
-        '^4 ?[ab]',
+        '^4 ?a',
+        '(?<![\\d/])4 ?b(?=[ .)]+(?:\\d|exp))',
       ],
       signs: [
-        'lmv|cov',
+        'lmv|cov|dvla|4 ?[cd]',
         'dob|date of birth',
         'blood|bg|donor',
         'non transport|nt',

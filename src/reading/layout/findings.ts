@@ -1,6 +1,7 @@
 import type { Finding, Span } from '../../types/proposal';
 import { boundsOf, cornersOf, shownBox } from '../../utils/boxes';
-import type { Run } from '../wording';
+import type { Wording } from '../kinds/kind';
+import { mentions, type Run } from '../wording';
 import { cellsOf, type Paper, wordsOf } from './paper';
 
 /** A value and the run that prints it. */
@@ -37,6 +38,15 @@ export function cite<Value>(
 
 export const doubted = <Value>(reading: Reading<Value>, isDoubtful = true): Reading<Value> =>
   isDoubtful ? { ...reading, doubtful: true } : reading;
+
+/** A fixed spelling, cited where the words that it stands for are printed. */
+export function meaningOf(
+  paper: Paper,
+  source: { printed: Wording; means: string },
+): Reading | null {
+  const [run] = mentions(paper.plain, source.printed);
+  return run ? { ...run, value: source.means, doubtful: false } : null;
+}
 
 /** The first thing that can be read from any of the items, trying no more of them than it must. */
 export function firstOf<Item, Result>(

@@ -1,7 +1,7 @@
-import type { Wording } from '../kinds/kind';
+import type { Source, Wording } from '../kinds/kind';
 import { isFormWord, wordsIn } from '../lexicon/formWords';
 import { mentions, type Run, says } from '../wording';
-import { confidenceOf } from './findings';
+import { isNoise } from './noise';
 import {
   above,
   below,
@@ -12,7 +12,7 @@ import {
   lineBelow,
   rightOf,
 } from './neighbours';
-import { type Cell, type Paper, plainOf } from './paper';
+import { type Cell, type Paper, plainOf, reachOf, wordsOf } from './paper';
 import { heightOf } from './rows';
 
 /** Where a label's value may start. The field's own parser decides whether it does. */
@@ -20,6 +20,8 @@ export interface Slot extends Run {
   /** The rest of the label, which may make it someone else's: "Previous" in "Previous Policy No". */
   qualifier?: string;
   labelCell?: Cell;
+  /** It follows its label with no colon or gap, so it may only be more of a phrase. */
+  isLoose?: boolean;
 }
 
 interface Label extends Run {
@@ -66,13 +68,13 @@ function hasValueBeside(paper: Paper, cell: Cell): boolean {
   return next !== undefined && !(isLabelOnly(next) && wordsIn(next.plain).some(isFormWord));
 }
 
+const valueIn = (cell: Cell): Run => ({
+  start: cell.start + (/^[ .:;=>|'"-]*/.exec(cell.plain)?.[0].length ?? 0),
+  end: reachOf(cell),
+});
+
 function besideSlot(paper: Paper, cell: Cell): Run[] {
-  return halfBeside(paper, cell, 'right')
-    .slice(0, 1)
-    .map(({ start, end, plain }) => ({
-      start: start + (/^[ .:;=>|-]*/.exec(plain)?.[0].length ?? 0),
-      end,
-    }));
+  return halfBeside(paper, cell, 'right').slice(0, 1).map(valueIn);
 }
 
 function underSlot(paper: Paper, label: Label): Run[] {
@@ -93,12 +95,7 @@ function underSlot(paper: Paper, label: Label): Run[] {
   const word = isShared
     ? cell.words.find(({ left, right }) => (left + right) / 2 > column.left)
     : undefined;
-  return [
-    {
-      start: word?.start ?? cell.start + (/^[ :]*/.exec(cell.plain)?.[0].length ?? 0),
-      end: cell.end,
-    },
-  ];
+  return [word ? { start: word.start, end: cell.end } : valueIn(cell)];
 }
 
 function neighbouringSlots(paper: Paper, label: Label): Run[] {
@@ -121,19 +118,23 @@ function slotsOf(paper: Paper, label: Label): Slot[] {
   const rest = { start: label.end + tail.length, end: last.end };
   const restText = plainOf(paper, rest);
   // What OCR makes of a script that it cannot read is no value.
-  const endsCell = !/\d/.test(restText) && (restText.length < 3 || confidenceOf(paper, rest) < 0.5);
+  const endsCell = /^\D{0,2}$/.test(restText) || wordsOf(paper, rest).every(isNoise);
   const wordBefore = /([a-z]{2,})[ .'-]*$/.exec(lead)?.[1];
   if (wordBefore && label.isOneWord) {
     const isOwnLabel =
       !isFormWord(wordBefore) && (tail.includes(':') || (endsCell && !first.isProse));
     if (!isOwnLabel) return [];
   }
-  const nextLine = first.isProse ? lineBelow(paper, last) : undefined;
-  const elsewhere =
-    nextLine && !rightOf(paper, last) ? [nextLine] : neighbouringSlots(paper, label);
-  return (endsCell ? [...elsewhere, rest] : [rest])
-    .filter(({ start, end }) => end > start)
-    .map(({ start, end }) => ({ start, end, qualifier: `${lead} ${tail}`, labelCell: first }));
+  const inline = restText
+    ? [{ start: rest.start, end: reachOf(last), isLoose: !/[:.#-]/.test(tail) }]
+    : [];
+  const elsewhere = () =>
+    first.isProse && last.runsInto ? [valueIn(last.runsInto)] : neighbouringSlots(paper, label);
+  return [...(endsCell ? elsewhere() : []), ...inline].map((slot) => ({
+    ...slot,
+    qualifier: `${lead} ${tail}`,
+    labelCell: first,
+  }));
 }
 
 /** Where the values of a label may be: after it, beside it or under it. Sentences come last. */
@@ -151,6 +152,11 @@ export function following(paper: Paper, wording: Wording): Slot[] {
       run.end + (/^[\s:,."'-]*/.exec(paper.plain.slice(run.end, run.end + 8))?.[0].length ?? 0);
     return { start, end: Math.min(paper.plain.length, start + 120) };
   });
+}
+
+export function slotsFor(paper: Paper, source: Source): Slot[] {
+  if ('label' in source) return labelled(paper, source.label);
+  return 'after' in source ? following(paper, source.after) : [];
 }
 
 /** The label that a run is the value of, or the words that lead up to it. */

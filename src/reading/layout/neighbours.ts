@@ -1,28 +1,28 @@
 import type { Run } from '../wording';
-import { type Cell, type Paper, wordsOf } from './paper';
+import { type Cell, type Grid, type Paper, wordsOf } from './paper';
 import { type Bounds, heightOf, sharedWidth } from './rows';
 
 /** In text heights. A line in another script may lie between a label and its value. */
 const REACH = 3.2;
 const ROWS_IN_REACH = 5;
 
-export const rowOf = (paper: Paper, cell: Cell) => paper.rows[cell.row] ?? [];
+export const rowOf = (grid: Grid, cell: Cell) => grid.rows[cell.row] ?? [];
 
-function beside(paper: Paper, cell: Cell, step: number): Cell | undefined {
-  const row = rowOf(paper, cell);
+function beside(grid: Grid, cell: Cell, step: number): Cell | undefined {
+  const row = rowOf(grid, cell);
   return row[row.indexOf(cell) + step];
 }
 
-export const leftOf = (paper: Paper, cell: Cell) => beside(paper, cell, -1);
-export const rightOf = (paper: Paper, cell: Cell) => beside(paper, cell, 1);
+export const leftOf = (grid: Grid, cell: Cell) => beside(grid, cell, -1);
+export const rightOf = (grid: Grid, cell: Cell) => beside(grid, cell, 1);
 
 /** The clear space between two lines, in text heights. */
 export const lineGap = (a: Bounds, b: Bounds) =>
   Math.max(a.top - b.bottom, b.top - a.bottom) / Math.max(heightOf(a), heightOf(b));
 
-function inColumn(paper: Paper, cell: Cell, step: number, column: Bounds): Cell | undefined {
+function inColumn(grid: Grid, cell: Cell, step: number, column: Bounds): Cell | undefined {
   for (let distance = 1; distance <= ROWS_IN_REACH; distance++) {
-    const [nearest] = (paper.rows[cell.row + step * distance] ?? [])
+    const [nearest] = (grid.rows[cell.row + step * distance] ?? [])
       .filter((other) => other.page === cell.page && sharedWidth(other, column) > 0)
       .sort((a, b) => sharedWidth(b, column) - sharedWidth(a, column));
     if (nearest) return lineGap(cell, nearest) <= REACH ? nearest : undefined;
@@ -30,10 +30,10 @@ function inColumn(paper: Paper, cell: Cell, step: number, column: Bounds): Cell 
   return undefined;
 }
 
-export const above = (paper: Paper, cell: Cell, column: Bounds = cell) =>
-  inColumn(paper, cell, -1, column);
-export const below = (paper: Paper, cell: Cell, column: Bounds = cell) =>
-  inColumn(paper, cell, 1, column);
+export const above = (grid: Grid, cell: Cell, column: Bounds = cell) =>
+  inColumn(grid, cell, -1, column);
+export const below = (grid: Grid, cell: Cell, column: Bounds = cell) =>
+  inColumn(grid, cell, 1, column);
 
 /** Two lines of one paragraph, heading or table cell. */
 export function isWrapped(upper: Cell, lower: Cell): boolean {
@@ -46,21 +46,21 @@ export function isWrapped(upper: Cell, lower: Cell): boolean {
   return isAligned && isSameType && lineGap(upper, lower) < 0.85;
 }
 
-export function lineAbove(paper: Paper, cell: Cell): Cell | undefined {
-  const upper = above(paper, cell);
+export function lineAbove(grid: Grid, cell: Cell): Cell | undefined {
+  const upper = above(grid, cell);
   return upper && isWrapped(upper, cell) ? upper : undefined;
 }
 
-export function lineBelow(paper: Paper, cell: Cell): Cell | undefined {
-  const lower = below(paper, cell);
+export function lineBelow(grid: Grid, cell: Cell): Cell | undefined {
+  const lower = below(grid, cell);
   return lower && isWrapped(cell, lower) ? lower : undefined;
 }
 
 /** A value set midway beside a label of two lines is level with neither of them. */
-export function halfBeside(paper: Paper, cell: Cell, side: 'left' | 'right'): Cell[] {
+export function halfBeside(grid: Grid, cell: Cell, side: 'left' | 'right'): Cell[] {
   const gapTo = (other: Cell) =>
     side === 'left' ? cell.left - other.right : other.left - cell.right;
-  const near = paper.rows
+  const near = grid.rows
     .slice(Math.max(0, cell.row - 2), cell.row + 3)
     .flat()
     .filter(
@@ -85,13 +85,13 @@ export function columnOf(paper: Paper, cell: Cell, run: Run): Bounds {
 }
 
 /** The nearest heading over a cell, such as "Nominee details", within a few rows. */
-export function sectionOf(paper: Paper, cell: Cell, depth: number): string {
+export function sectionOf(grid: Grid, cell: Cell, depth: number): string {
   const isHeading = (other: Cell) =>
     !other.isProse &&
     other.words.length <= 7 &&
     !/\d|:./.test(other.plain) &&
-    (rowOf(paper, other).length === 1 || /details|information|particulars/.test(other.plain));
-  const rows = paper.rows.slice(Math.max(0, cell.row - depth), cell.row).reverse();
+    (rowOf(grid, other).length === 1 || /details|information|particulars/.test(other.plain));
+  const rows = grid.rows.slice(Math.max(0, cell.row - depth), cell.row).reverse();
   const headings = rows.flatMap((row) =>
     row.filter((other) => row.length === 1 || other.left <= cell.right).slice(-1),
   );

@@ -68,6 +68,11 @@ function fit(group: WordGroup, word: LevelWord): number {
   return isMark && isWithin ? 1 : levelness(group, word);
 }
 
+function groupOf(word: LevelWord): WordGroup {
+  const { left, right, top, bottom } = word;
+  return { left, right, top, bottom, words: [word] };
+}
+
 function extend(group: WordGroup, word: LevelWord) {
   group.words.push(word);
   const recent = group.words.slice(-5).filter(({ text }) => /[\p{L}\d]/u.test(text));
@@ -88,8 +93,7 @@ function groupWords(words: LevelWord[]): WordGroup[] {
     if (best) {
       extend(best, word);
     } else {
-      const { left, right, top, bottom } = word;
-      const group = { left, right, top, bottom, words: [word] };
+      const group = groupOf(word);
       groups.push(group);
       open.push(group);
     }
@@ -97,10 +101,32 @@ function groupWords(words: LevelWord[]): WordGroup[] {
   return groups;
 }
 
+/** A long value may all but touch the next column. The cells above and below show where that starts. */
+function splitAtColumns(groups: WordGroup[]): WordGroup[] {
+  return groups.flatMap((group, index) => {
+    const height = heightOf(group);
+    const near = groups.slice(Math.max(0, index - 14), index + 15);
+    const gaps = group.words.map(
+      (word, at) => word.left - (group.words[at - 1]?.right ?? word.left),
+    );
+    const startsColumn = (word: LevelWord, at: number) =>
+      (gaps[at] ?? 0) > Math.max(0.55 * height, 1.5 * median(gaps)) &&
+      near.filter(({ left }) => Math.abs(left - word.left) < 0.3 * height).length >= 2;
+    const parts: WordGroup[] = [];
+    group.words.forEach((word, at) => {
+      const part = parts.at(-1);
+      if (part && !startsColumn(word, at)) extend(part, word);
+      else parts.push(groupOf(word));
+    });
+    return parts;
+  });
+}
+
 /** A page's words as rows of cells, by position alone: the source's order need not be the reader's. */
 export function rowsOf(words: Word[]): WordGroup[][] {
   const rows: WordGroup[][] = [];
-  for (const group of groupWords(level(words)).sort((a, b) => middleOf(a) - middleOf(b))) {
+  const groups = groupWords(level(words)).sort((a, b) => middleOf(a) - middleOf(b));
+  for (const group of splitAtColumns(groups)) {
     const isBeside = (other: WordGroup) =>
       levelness(other, group) > 0.4 && sharedWidth(other, group) < heightOf(group);
     const row = rows

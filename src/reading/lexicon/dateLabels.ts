@@ -23,7 +23,7 @@ export const ISSUED: Wording =
   'ausstellungsdatum|ausgestellt|afgifte|rilascio|emissione|expedicion|emision|emissao|wydania';
 
 export const DATED: Wording =
-  '^[^a-z]*(?:dated?|dt|datum|fecha)(?: (?:and|&|/) time)?[^a-z]*$|dated|[\\d,/&] date|(?:place|#) (?:and|&) date';
+  '^[^a-z]*(?:dated?|dt|datum|fecha)(?: (?:and|&|/)? time)?[^a-z]*$|dated$|[\\d/&] date$|(?:place|#) and date';
 
 export const PRINTED: Wording = 'printed|print|generated|downloaded|download|digitally signed';
 
@@ -52,3 +52,14 @@ export const ITSELF: Wording =
   'policy|cover|covered|coverage|insurance|insured|indemnify|certificate|certification|licence|license|' +
   'licensed|registration|permit|permission|visa|passport|agreement|lease|tenancy|term|period|months|' +
   'warranty|warranted|guarantee|membership|card|plan|credential|in force|(?:is|be|remains?) valid';
+
+/** Signs of a country that writes the day first. The last is an Indian postcode. */
+export const DAY_FIRST_SIGNS: Wording =
+  'india|indian|₹|rs|inr|rupees|gstin|irdai?|£|€|aed|dd ?[/-] ?mm|licence|uk|united kingdom|' +
+  'australia|abn|new zealand|singapore|emirates|(?<=[a-z][ ,-]{1,3})[1-8]\\d{5}$';
+
+const US_STATES =
+  'a[klrz]|c[aot]|d[ce]|fl|ga|hi|i[adln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy]';
+
+/** Signs of the United States. The last is a state and its ZIP code. */
+export const MONTH_FIRST_SIGNS: Wording = `mm ?[/-] ?dd|united states|usa|uscis|fdic|naic|dmv|cdc|drivers? license|(?<=[a-z],?[ ])(?:${US_STATES}),?[ ]\\d{5}(?!\\d)`;

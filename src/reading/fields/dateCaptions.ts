@@ -1,0 +1,148 @@
+import { findDates } from '../dates';
+import {
+  above,
+  columnOf,
+  halfBeside,
+  lineAbove,
+  lineBelow,
+  rightOf,
+  rowOf,
+} from '../layout/neighbours';
+import type { Cell, Paper } from '../layout/paper';
+import { heightOf, sharedWidth } from '../layout/rows';
+import { CLOSES } from '../lexicon/dateLabels';
+import { isGeneric } from '../lexicon/formWords';
+import { type Run, says } from '../wording';
+import { type DateRole, roleOf, withoutTimes } from './dateRoles';
+
+export interface DateCaption {
+  role: DateRole;
+  /** The words that say what date it is. */
+  label: string;
+  /** Those, with the heads of its row and column or the rest of its sentence. */
+  context: string;
+  isInSentence: boolean;
+}
+
+/** A date's place among the others. */
+export interface DatePlace extends Run {
+  cell: Cell;
+  /** Where the date before it ends. */
+  after: number;
+  datedCells: ReadonlySet<Cell>;
+}
+
+const hasFigures = ({ plain }: Cell) => /\d{3}|^:/.test(plain);
+
+/** The label to the left, with its other line if it wraps. */
+function sideLabel(paper: Paper, cell: Cell, { datedCells }: DatePlace): string {
+  const lines = halfBeside(paper, cell, 'left');
+  const [first] = lines;
+  if (!first || lines.some((line) => datedCells.has(line))) return '';
+  const isHalf = (line: Cell | undefined): line is Cell =>
+    line !== undefined &&
+    lines.length === 1 &&
+    isGeneric(first.plain) &&
+    !/\d|:./.test(line.plain) &&
+    line.right < cell.left &&
+    (rightOf(paper, line)?.left ?? Infinity) > cell.right;
+  const [upper, lower] = [lineAbove(paper, first), lineBelow(paper, first)];
+  const isUnfinished = roleOf(first.plain) === 'none' || first.runsInto !== undefined;
+  return [
+    ...(isHalf(upper) && (first.runsFrom || /^[a-z(]/.test(first.text)) ? [upper] : []),
+    ...lines,
+    ...(isHalf(lower) && (isUnfinished || /^[a-z(]/.test(lower.text)) ? [lower] : []),
+  ]
+    .map(({ plain }) => plain)
+    .join(' ');
+}
+
+/** The heading over a date, which in a table may be some rows up. */
+function topLabel(paper: Paper, cell: Cell, date: DatePlace): string {
+  const column = cell === date.cell ? columnOf(paper, cell, date) : cell;
+  const isEntry = (other: Cell) =>
+    date.datedCells.has(other) ||
+    /^(?:n\W?a|nil)\W?$/.test(other.plain) ||
+    !withoutTimes(other.plain);
+  let head = above(paper, cell, column) ?? above(paper, cell);
+  let climbed = 0;
+  for (; head && isEntry(head) && climbed < 6; climbed++) head = above(paper, head, column);
+  if (!head || isEntry(head)) return '';
+  const row = rowOf(paper, head);
+  if (climbed > 0 && (row.length < 2 || row.some(hasFigures))) return '';
+  return ownPartOf(paper, head, date) ?? [upperHalfOf(paper, head), head.plain].join(' ').trim();
+}
+
+/** Where OCR ran two headings together, the words that stand over this date. */
+function ownPartOf(paper: Paper, head: Cell, date: DatePlace): string | null {
+  const { cell } = date;
+  const others = rowOf(paper, cell).filter(
+    (other) => other !== cell && sharedWidth(other, head) > 0,
+  );
+  const isShared =
+    others.length > 0 ||
+    (findDates(cell.plain, 'dayFirst').length > 1 && !says(cell.plain, `${CLOSES}|[ ]-[ ]`));
+  if (!isShared) return null;
+  const column = columnOf(paper, cell, date);
+  const next = rowOf(paper, cell)
+    .flatMap(({ words }) => words)
+    .find(({ left }) => left > column.right);
+  const slack = heightOf(cell);
+  const words = head.words.filter(
+    ({ left, right }) => right > column.left && left < (next?.left ?? Infinity) - slack,
+  );
+  return paper.plain.slice(words[0]?.start ?? 0, words.at(-1)?.end ?? 0);
+}
+
+function upperHalfOf(paper: Paper, head: Cell): string {
+  const upper = lineAbove(paper, head);
+  const isLabel =
+    upper &&
+    !/\d{2}|:/.test(upper.plain) &&
+    (isGeneric(upper.plain) || roleOf(upper.plain) !== 'none');
+  const isHeading =
+    upper &&
+    rowOf(paper, upper).length === 1 &&
+    rowOf(paper, head).length > 1 &&
+    roleOf(head.plain) !== 'none';
+  return isLabel && !isHeading ? upper.plain : '';
+}
+
+export function captionOfDate(paper: Paper, date: DatePlace): DateCaption {
+  const { cell } = date;
+  const first = cell.runsFrom?.runsFrom ?? cell.runsFrom ?? cell;
+  const from = Math.max(first.start, date.start - 200);
+  const before = paper.plain.slice(from, date.start).replace(/\s/g, ' ');
+  // In "Name: Asha Rao Valid till:", only what follows the earlier field is this date's label.
+  const lead = before
+    .slice(Math.max(0, date.after - from))
+    .replace(/.*[a-z.] ?:(?=.*[a-z]{2}.*:\s*$)/, '');
+  const isInSentence = (cell.isProse || first.isProse) && !/[a-z] ?: *$/.test(lead);
+  const side = date.start - first.start < 60 ? sideLabel(paper, first, date) : '';
+  const top = isInSentence ? '' : topLabel(paper, first, date);
+
+  const ownWords =
+    withoutTimes(lead)
+      .match(/[a-z]{2,}/g)
+      ?.join(' ') ?? '';
+  const isBare = ownWords.length < 3 || says(ownWords, `^(?:from|${CLOSES})$`);
+  // Beside the value of another field, as on a card, the label is the one above.
+  const around = isGeneric(side) || roleOf(top) === 'none' ? [side, top] : [top, side];
+  const labels = isBare ? [lead, ...(says(side, 'date|dt|on$') ? [side] : around)] : [lead];
+  const label =
+    labels.find((text) => roleOf(text, isInSentence) !== 'none') ??
+    (isBare ? `${top}\n${side}`.trim() : lead);
+  const rowHead =
+    side ||
+    (rowOf(paper, first).find((other) => other.left < first.left && !hasFigures(other))?.plain ??
+      '');
+  const heads = isBare
+    ? [rowHead, label === side && !says(side, `^(?:from|${CLOSES})\\W*$`) ? '' : top]
+    : [/\d/.test(side) ? '' : side];
+  return {
+    label,
+    role: roleOf(label, isInSentence),
+    isInSentence,
+    context: [...heads, before].join('\n'),
+  };
+}

@@ -1,0 +1,46 @@
+import type { Word } from '../../types/page';
+import { isFormWord, wordsIn } from '../lexicon/formWords';
+import type { WordGroup } from './rows';
+
+export const OTHER_SCRIPT = /[\u0370-\u1dff\u200b-\u200f\u2e80-\uffff]+/g;
+
+const MAX_WORD_LENGTH = 60;
+const LEGIBLE = 0.6;
+
+/** The Latin part of a word, if it has one and a place on the page. */
+export function latinPart(word: Word): Word[] {
+  const text = word.text
+    .normalize('NFKC')
+    .slice(0, MAX_WORD_LENGTH)
+    .replace(OTHER_SCRIPT, '')
+    .replace(/\.{3,}|_+|^[|[]|\|$|\s+/g, ' ')
+    .trim();
+  const { x, y, width, height } = word.box;
+  const isPlaced = Number.isFinite(x + y + width + height) && width >= 0 && height > 0;
+  return isPlaced && text ? [{ ...word, text }] : [];
+}
+
+/** What OCR makes of a logo, a signature or a script that it does not know. */
+export function isNoise({ text, confidence }: Word): boolean {
+  if (!/[\p{L}\d]/u.test(text)) return true;
+  const looksReal = /\d{4}|\d[/.-]\d|<|^\W?(?:\p{Lu}{4,}|\p{Lu}\p{Ll}{3,})\W?$/u.test(text);
+  return (
+    confidence < LEGIBLE &&
+    !looksReal &&
+    !wordsIn(text.toLowerCase()).some((word) => word.length > 2 && isFormWord(word))
+  );
+}
+
+/** Drops cells of noise, and restores the colon before a value, which OCR reads as 1, + or ©. */
+export function withoutNoise(row: WordGroup[]): WordGroup[] {
+  return row
+    .filter(({ words }) => !words.every(isNoise))
+    .map((group, index) => {
+      const [first, ...rest] = group.words;
+      if (!first || index === 0 || rest.length === 0) return group;
+      const isColon =
+        /^[^\p{L}\d/#(₹$£€]$/u.test(first.text) ||
+        (/^[123ilt]$/.test(first.text) && first.confidence < 0.8);
+      return isColon ? { ...group, words: [{ ...first, text: ':' }, ...rest] } : group;
+    });
+}
