@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Easing, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 import { useTheme as usePaperTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { useIsCovered } from '../../hooks/useIsCovered';
 import { useTheme } from '../../hooks/useTheme';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
+import { Backdrop } from './Backdrop';
 import { ModalLayer } from './ModalLayer';
 
 interface Props {
@@ -56,6 +57,7 @@ export function ModalPanel({
           { paddingTop: insets.top + spacing.lg, backgroundColor: colors.scrim },
         ]}
       >
+        <Backdrop onPress={onPressOutside} />
         <Animated.View
           style={[
             styles.panel,
@@ -71,13 +73,6 @@ export function ModalPanel({
         >
           {children}
         </Animated.View>
-        {/* After the panel, so that the focus starts on the panel's first control. */}
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onPressOutside}
-          style={[StyleSheet.absoluteFill, styles.outside]}
-        />
       </View>
     </ModalLayer>
   );
@@ -86,8 +81,7 @@ export function ModalPanel({
 const styles = StyleSheet.create({
   dock: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
-  panel: { zIndex: 1, width: '100%', maxHeight: '90%' },
+  panel: { width: '100%', maxHeight: '90%' },
   docked: { borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
   floating: { borderWidth: 1, borderRadius: radius.lg },
-  outside: { cursor: 'auto' },
 });
