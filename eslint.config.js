@@ -15,7 +15,7 @@ const LAYERS = [
   ['platform'],
   ['engine'],
   ['reading'],
-  ['theme', 'constants', 'utils', 'types'],
+  ['theme', 'constants', 'utils', 'types', 'wire'],
 ];
 
 const inSource = (folders) => folders.map((folder) => `./src/${folder}`);
@@ -40,6 +40,12 @@ const zones = [
     target: inSource(['hooks', 'context', 'services', 'database']),
     from: inSource(['platform/web', 'platform/phone', 'engine']),
     message: 'Use the interface: the entry point hands the implementation in.',
+  },
+  {
+    target: './functions',
+    from: './src',
+    except: ['./wire', './utils'],
+    message: 'The server shares only the wire schemas and small helpers with the app.',
   },
   {
     target: ['./src', './functions', './plugins', './index.ts'],

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { ViewfinderProps } from '../types/camera';
 import type { AppUpdates } from './AppUpdates';
 import type { Authenticator } from './Authenticator';
 import type { BackupFolders } from './BackupFolders';
@@ -33,6 +34,7 @@ export interface CorePlatform {
 /** Everything that differs between a phone and a browser. An entry point hands one to the app. */
 export interface Platform extends CorePlatform {
   intake: Intake;
+  Viewfinder: ComponentType<ViewfinderProps>;
   namingModel: NamingModel | null;
   sharing: Sharing;
   backupFolders: BackupFolders;

@@ -7,6 +7,7 @@ import { createPhoneNotifier } from './phone/phoneNotifier';
 import { createPhonePageEngine } from './phone/phonePageEngine';
 import { createPhoneSharing } from './phone/phoneSharing';
 import { createPhoneSyncPlatform } from './phone/phoneSyncPlatform';
+import { PhoneViewfinder } from './phone/PhoneViewfinder';
 import { createPhoneWidget } from './phone/phoneWidget';
 import { createSoleTab } from './phone/soleTab';
 import type { Platform } from './Platform';
@@ -22,6 +23,7 @@ export function createPlatform(): Platform {
     media,
     engine,
     intake,
+    Viewfinder: PhoneViewfinder,
     namingModel: createPhoneNamingModel(),
     sharing: createPhoneSharing(),
     backupFolders: createPhoneBackupFolders(),

@@ -11,6 +11,7 @@ import { createWebPageEngine } from './web/webPageEngine';
 import { createWebSharing } from './web/webSharing';
 import { createWebSyncPlatform } from './web/webSyncPlatform';
 import { createWebTabs } from './web/webTabs';
+import { WebViewfinder } from './web/WebViewfinder';
 
 export function createPlatform(): Platform {
   const media = createWebMediaStore();
@@ -20,6 +21,7 @@ export function createPlatform(): Platform {
     media,
     engine: createWebPageEngine(media),
     intake: createWebIntake(),
+    Viewfinder: WebViewfinder,
     namingModel: createWebNamingModel(),
     sharing: createWebSharing(),
     backupFolders: createWebBackupFolders(),

@@ -38,6 +38,7 @@ export async function createServices(platform: Platform) {
     today: core.today,
     problems: core.problems,
     updates: platform.updates,
+    Viewfinder: platform.Viewfinder,
     drafts,
     reader,
     locks,

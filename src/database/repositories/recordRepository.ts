@@ -53,18 +53,17 @@ export async function openRecordRepository({ database, member, texts, clock }: D
     if (former && !isOwn(former)) {
       throw new Error('Only the family member who added this can change it.');
     }
-    const baseRevision = former?.revision ?? 0;
     const record: StoredRecord<Type> = {
       id,
       type,
       ownerId: member.getState().memberId,
-      revision: baseRevision + 1,
+      revision: (former?.revision ?? 0) + 1,
       updatedAt: clock.now(),
       conflictOf: former?.conflictOf ?? null,
       body,
     };
     replace(transaction, id, record as StoredRecord);
-    enqueue(transaction, id, baseRevision);
+    enqueue(transaction, id);
   }
 
   /** Changes part of the stored body, so that what another tab changed meanwhile is kept. */

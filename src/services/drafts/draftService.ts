@@ -4,9 +4,9 @@ import type { Draft, DraftPage, IncomingFile } from '../../types/draft';
 import type { Library } from '../../types/library';
 import type { SourceFile } from '../../types/records';
 import { range } from '../../utils/collections';
+import { needsPassword } from '../../utils/documents';
 import { deriveStore } from '../../utils/store';
 import type { Core } from '../core';
-import { withPages } from './pageEdits';
 import { storeFile, unlockFile, withNewFiles } from './storeFile';
 
 /** The draft that a file goes to. It is made with its first file, so none is ever empty. */
@@ -20,6 +20,13 @@ function isConcealed({ purpose }: Draft, library: Library): boolean {
       ? library.person(purpose.personId)
       : library.document(purpose.documentId);
   return subject?.concealed ?? false;
+}
+
+/** A file whose last page is removed goes with it. */
+function withPages(draft: Draft, pages: DraftPage[]): Draft {
+  const used = new Set(pages.map(({ fileId }) => fileId));
+  const files = draft.files.filter((file) => used.has(file.mediaId) || needsPassword(file));
+  return { ...draft, files, pages };
 }
 
 export function createDraftService(core: Core) {
