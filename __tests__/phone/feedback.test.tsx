@@ -52,6 +52,18 @@ test('a prompt stays open until its text will do', async () => {
   expect(await answer).toBe('Tax');
 });
 
+test('a question that can no longer be shown is answered no', async () => {
+  const { result, unmount } = renderHook(useFeedback, { wrapper });
+  const ask = () =>
+    result.current.confirm({ title: 'Delete', message: 'Sure?', confirmLabel: 'Yes' });
+  let open;
+  act(() => void (open = ask()));
+
+  unmount();
+
+  expect(await Promise.all([open, ask()])).toEqual([false, false]);
+});
+
 test('a failure is shown, and a cancellation is not', async () => {
   const { attempt } = startFeedback();
 

@@ -1,7 +1,7 @@
 export const lightColors = {
   page: '#F7F8FA',
   card: '#FFFFFF',
-  inset: '#EFF1F4',
+  inset: '#EBEDF1',
   accent: '#4F46E5',
   onAccent: '#FFFFFF',
   text: '#17181C',

@@ -1,6 +1,7 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, useMemo, useState, type ReactNode } from 'react';
 
 import { FeedbackContext } from '../../context/FeedbackContext';
+import { useQuestions } from '../../hooks/useQuestions';
 import type { Feedback } from '../../types/feedback';
 import { isCancelled, messageOf } from '../../utils/errors';
 import { NoticeBar, type Notice } from './NoticeBar';
@@ -12,50 +13,35 @@ interface Props {
 }
 
 export function FeedbackProvider({ children }: Props) {
-  const [shown, setShown] = useState<{ id: number; notice: Notice } | null>(null);
-  // Questions wait their turn, so that each caller gets its answer.
-  const [questions, setQuestions] = useState<{ id: number; dialog: ReactNode }[]>([]);
+  const [{ id, notice }, setShown] = useState<{ id: number; notice?: Notice }>({ id: 0 });
+  const { current: question, ask } = useQuestions();
 
-  const [feedback] = useState((): Feedback => {
-    let lastId = 0;
-    const show = (notice: Notice) => setShown({ id: (lastId += 1), notice });
-
+  const feedback = useMemo((): Feedback => {
+    const show = (next: Notice) => setShown((last) => ({ id: last.id + 1, notice: next }));
     const showError = (error: unknown) => {
       if (!isCancelled(error)) show({ message: messageOf(error), isError: true });
     };
-
-    const ask = <T,>(render: (onAnswer: (answer: T) => void) => ReactNode) =>
-      new Promise<T>((resolve) => {
-        const id = (lastId += 1);
-        const dialog = render((answer) => {
-          setQuestions((waiting) => waiting.filter((question) => question.id !== id));
-          resolve(answer);
-        });
-        setQuestions((waiting) => [...waiting, { id, dialog }]);
-      });
 
     return {
       notify: (message, options) => show({ message, ...options }),
       showError,
       // The work starts at once: a browser opens pickers and share sheets only during the press.
       attempt: (work) => void new Promise((resolve) => resolve(work())).catch(showError),
-      confirm: (options) => ask((onAnswer) => <QuestionDialog {...options} onAnswer={onAnswer} />),
-      promptText: (options) => ask((onAnswer) => <PromptDialog {...options} onAnswer={onAnswer} />),
+      confirm: (options) =>
+        ask<boolean>(false, (onAnswer) => <QuestionDialog {...options} onAnswer={onAnswer} />),
+      promptText: (options) =>
+        ask<string | null>(null, (onAnswer) => <PromptDialog {...options} onAnswer={onAnswer} />),
     };
-  });
+  }, [ask]);
 
-  const [question] = questions;
+  // A notice's action may itself have shown the next one.
+  const handleDismiss = () => setShown((latest) => (latest.id === id ? { id } : latest));
+
   return (
     <FeedbackContext value={feedback}>
       {children}
-      {question && <Fragment key={question.id}>{question.dialog}</Fragment>}
-      {shown && (
-        <NoticeBar
-          key={shown.id}
-          {...shown.notice}
-          onDismiss={() => setShown((latest) => (latest === shown ? null : latest))}
-        />
-      )}
+      {question && <Fragment key={`question-${question.id}`}>{question.dialog}</Fragment>}
+      {notice && <NoticeBar key={`notice-${id}`} {...notice} onDismiss={handleDismiss} />}
     </FeedbackContext>
   );
 }

@@ -23,6 +23,8 @@ export function InputBox({
   right,
   problem,
   borderRadius = radius.md,
+  value,
+  onChangeText,
   onFocus,
   onBlur,
   style,
@@ -30,7 +32,15 @@ export function InputBox({
 }: Props) {
   const { dark, colors, tones } = useTheme();
   const [focused, setFocused] = useState(false);
+  const [justTyped, setJustTyped] = useState<string>();
   const borderColor = problem || focused ? tones[problem ?? 'accent'].ink : colors.borderStrong;
+
+  // Through a portal the new value arrives one render late, and a phone would move the caret.
+  const handleChangeText = (text: string) => {
+    setJustTyped(text);
+    onChangeText?.(text);
+    setTimeout(() => setJustTyped(undefined));
+  };
 
   return (
     <View
@@ -46,6 +56,8 @@ export function InputBox({
     >
       {left}
       <TextInput
+        value={justTyped ?? value}
+        onChangeText={handleChangeText}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         keyboardAppearance={dark ? 'dark' : 'light'}
