@@ -42,3 +42,13 @@ export function cleanFileName(title: string, extension: string, copyNumber = 1):
 
 /** The same for paths that some file system would take for one file. */
 export const pathKey = (path: string) => path.normalize('NFC').toUpperCase();
+
+/** The folder is '' at the top. */
+export function splitPath(path: string): [folder: string, name: string] {
+  const slash = path.lastIndexOf('/');
+  return [path.slice(0, Math.max(0, slash)), path.slice(slash + 1)];
+}
+
+/** Of these paths, the names that lie directly in the folder. */
+export const namesIn = (folder: string, paths: string[]) =>
+  paths.map(splitPath).flatMap(([parent, name]) => (parent === folder ? name : []));

@@ -1,5 +1,4 @@
-import { randomUUID } from 'expo-crypto';
-import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
+import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
 import type { FileLabel, ShareOutcome, StagedFile } from '../../types/sharing';
 import { copyText } from '../shared/copyText';
@@ -54,6 +53,12 @@ export function createWebSharing(): Sharing {
   // A blob that comes back from IndexedDB stays on disk, so a file made of them takes no memory.
   const pieces = createStore('paperkin-outgoing', 'pieces');
 
+  async function pieceAt(key: PieceKey): Promise<Blob> {
+    const piece = await get<Blob>(key, pieces);
+    if (!piece) throw new Error('The browser dropped part of this file. Please make it again.');
+    return piece;
+  }
+
   async function clearOldPieces() {
     const cutOff = Date.now() - STAGED_COPY_LIFETIME_MS;
     const old = (await keys<PieceKey>(pieces)).filter(([stagedAt]) => stagedAt <= cutOff);
@@ -73,7 +78,7 @@ export function createWebSharing(): Sharing {
       const written: PieceKey[] = [];
       try {
         await write((bytes) => {
-          const key: PieceKey = [Date.now(), randomUUID()];
+          const key: PieceKey = [Date.now(), crypto.randomUUID()];
           written.push(key);
           return set(key, new Blob([bytes as Uint8Array<ArrayBuffer>]), pieces);
         });
@@ -82,7 +87,7 @@ export function createWebSharing(): Sharing {
         throw error;
       }
       clearLater(STAGED_COPY_LIFETIME_MS);
-      return staged(label, await getMany<Blob>(written, pieces));
+      return staged(label, await Promise.all(written.map(pieceAt)));
     },
 
     async shareText(text) {

@@ -1,10 +1,15 @@
 import type { Sharing } from '../../platform/Sharing';
+import type { CopyRequest } from '../../types/export';
 import type { OutgoingFile } from '../../types/sharing';
+import type { WorkOptions } from '../../types/work';
 import { cleanFileName } from '../../utils/fileNames';
 import type { Core } from '../core';
 import { documentPdf } from './documentPdf';
+import { makeCopy } from './makeCopy';
 
-export function createExportService({ library, media }: Core, sharing: Sharing) {
+export function createExportService(core: Core, sharing: Sharing) {
+  const { library, media } = core;
+
   function visibleDocument(id: string) {
     const document = library.visible.getState().document(id);
     if (!document) throw new Error('This document is no longer in your library.');
@@ -21,6 +26,9 @@ export function createExportService({ library, media }: Core, sharing: Sharing) 
   });
 
   return {
+    makeCopy: (request: CopyRequest, options: WorkOptions = {}) =>
+      makeCopy(core, sharing, request, options),
+
     shareFile,
     shareText: (text: string) => sharing.shareText(text),
     copyText: (text: string) => sharing.copyText(text),

@@ -1,0 +1,57 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { stage } from '../../theme/colors';
+import { radius } from '../../theme/radius';
+import { spacing } from '../../theme/spacing';
+import type { FinishedCopy } from '../../types/export';
+import { countOf } from '../../utils/format';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { ZipContents } from './ZipContents';
+
+interface Props {
+  preview: FinishedCopy['preview'] | undefined;
+}
+
+export function CopyPreview({ preview }: Props) {
+  if (!preview) {
+    return (
+      <View style={[styles.stage, styles.waiting]}>
+        <Icon name="document-outline" size={48} rawColor={stage.textSecondary} />
+        <AppText style={styles.remark}>The preview will appear here</AppText>
+      </View>
+    );
+  }
+  if ('paths' in preview) return <ZipContents paths={preview.paths} />;
+
+  const unseen = preview.pageCount - preview.pages.length;
+  return (
+    <View role="group" aria-label="Preview" style={styles.stage}>
+      {preview.pages.map(({ uri, width, height }, index) => (
+        <Image
+          key={index}
+          source={{ uri }}
+          accessibilityLabel={`Page ${index + 1} of the copy`}
+          accessible
+          cachePolicy="none"
+          style={[styles.page, { aspectRatio: width / height }]}
+        />
+      ))}
+      {unseen > 0 && <AppText style={styles.remark}>and {countOf(unseen, 'more page')}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: stage.bar,
+  },
+  waiting: { minHeight: 420, justifyContent: 'center' },
+  page: { width: '100%', backgroundColor: stage.paper },
+  remark: { color: stage.textSecondary },
+});
