@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PREVIEW_SIDE } from '../../constants/pages';
 import { useCaptureSheet } from '../../hooks/useCaptureSheet';
+import { useLayout } from '../../hooks/useLayout';
 import { usePageEditor } from '../../hooks/usePageEditor';
 import { stage } from '../../theme/colors';
 import { radius } from '../../theme/radius';
@@ -23,9 +24,13 @@ interface Props {
   onSelect: (pageId: string) => void;
 }
 
+const MIN_STAGE_HEIGHT = 260;
+const ROOM_FOR_TOOLS = 450;
+
 export function PageEditorView({ draft, page, isBeingFramed, onSelect }: Props) {
   const editor = usePageEditor(draft, page);
   const captureSheet = useCaptureSheet();
+  const { height } = useLayout();
   const index = draft.pages.indexOf(page);
   const position = `Page ${index + 1} of ${draft.pages.length}`;
 
@@ -69,7 +74,12 @@ export function PageEditorView({ draft, page, isBeingFramed, onSelect }: Props) 
       <TwoPane
         secondaryWidth={400}
         primary={
-          <View style={styles.stage}>
+          <View
+            style={[
+              styles.stage,
+              { minHeight: Math.max(MIN_STAGE_HEIGHT, height - ROOM_FOR_TOOLS) },
+            ]}
+          >
             <PagePicture
               key={page.id}
               draft={draft}
@@ -91,14 +101,12 @@ export function PageEditorView({ draft, page, isBeingFramed, onSelect }: Props) 
               filter={page.recipe.filter}
               hasOthers={draft.pages.length > 1}
             />
-            {draft.pages.length > 1 && (
-              <PageStrip
-                draft={draft}
-                selectedIndex={index}
-                onSelect={onSelect}
-                onMove={handleMove}
-              />
-            )}
+            <PageStrip
+              draft={draft}
+              selectedIndex={index}
+              onSelect={onSelect}
+              onMove={handleMove}
+            />
           </>
         }
       />
@@ -109,7 +117,6 @@ export function PageEditorView({ draft, page, isBeingFramed, onSelect }: Props) 
 const styles = StyleSheet.create({
   stage: {
     flexGrow: 1,
-    minHeight: 330,
     padding: spacing.md,
     borderRadius: radius.card,
     backgroundColor: stage.bar,

@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Review } from '../../hooks/useReview';
 import { kindFacts } from '../../reading/catalogue';
+import { spacing } from '../../theme/spacing';
 import type { DraftPage } from '../../types/draft';
 import type { PrintedField } from '../../types/filing';
 import { Button } from '../common/Button';
@@ -52,8 +54,20 @@ export function FilingFields(shared: Props) {
         right={<KindPicker review={review} />}
       />
       <PrintedTextField {...shared} field="detail" label="Detail" />
-      <PrintedTextField {...shared} field="issuer" label="Issuer" />
-      <PrintedTextField {...shared} field="year" label="Year" inputMode="numeric" maxLength={4} />
+      <View style={styles.pair}>
+        <View style={styles.long}>
+          <PrintedTextField {...shared} field="issuer" label="Issuer" />
+        </View>
+        <View style={styles.short}>
+          <PrintedTextField
+            {...shared}
+            field="year"
+            label="Year"
+            inputMode="numeric"
+            maxLength={4}
+          />
+        </View>
+      </View>
       <PrintedTextField {...shared} field="owner" label="Owner" />
       <PrintedTextField
         {...shared}
@@ -82,3 +96,9 @@ export function FilingFields(shared: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: spacing.md },
+  long: { flex: 5 },
+  short: { flex: 2 },
+});

@@ -29,11 +29,16 @@ function abridges(short: string[], long: string[]): boolean {
   return middles.length === 0;
 }
 
-function fits(one: string[], other: string[]): boolean {
+function fit(one: string[], other: string[]): Likeness | null {
   const [short, long] = one.length <= other.length ? [one, other] : [other, one];
-  if (!short.some((word) => word.length > 1 && long.includes(word))) return false;
-  if (short.length === 1) return short[0] === long.find((word) => word.length > 1);
-  return orders(short).some((each) => orders(long).some((whole) => abridges(each, whole)));
+  if (!short.some((word) => word.length > 1 && long.includes(word))) return null;
+  if (short.length === 1) return short[0] === long.find((word) => word.length > 1) ? 'fits' : null;
+
+  const fitsLong = (words: string[]) => orders(long).some((whole) => abridges(words, whole));
+  if (fitsLong(short)) return 'fits';
+  if (!orders(short).some(fitsLong)) return null;
+  // Turned round, "Gopal Joshi" abridges "Joshi Anil Gopal", who is more likely his son.
+  return short.length === long.length ? 'fits' : 'close';
 }
 
 const isClose = (one: string[], other: string[]) =>
@@ -45,8 +50,7 @@ export function likenessOf(name: string, other: string): Likeness | null {
   const [mine, theirs] = [nameWords(name), nameWords(other)];
   if (mine.length === 0 || theirs.length === 0) return null;
   if (personKey(name) === personKey(other)) return 'same';
-  if (fits(mine, theirs)) return 'fits';
-  return isClose(mine, theirs) ? 'close' : null;
+  return fit(mine, theirs) ?? (isClose(mine, theirs) ? 'close' : null);
 }
 
 /** Those whose names are most like the given one, and how like. */
