@@ -1,8 +1,25 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
+import { DEMO_BUILD_SETTINGS, EMULATORS, originOf } from './dev/demoProject';
 import { chromiumPath } from './scripts/chromium';
 
 const BUILD_URL = 'http://127.0.0.1:4173';
+
+const SERVERS: PlaywrightTestConfig['webServer'] = [
+  {
+    command: 'npm run emulators',
+    url: originOf(EMULATORS.auth),
+    reuseExistingServer: true,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 15_000 },
+    timeout: 300_000,
+  },
+  {
+    command: 'npm run build && npm run preview',
+    env: DEMO_BUILD_SETTINGS,
+    url: BUILD_URL,
+    timeout: 600_000,
+  },
+];
 
 /** A server that is already running, to test against in place of a fresh production build. */
 const runningServer = process.env.E2E_BASE_URL;
@@ -29,7 +46,5 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
-  webServer: runningServer
-    ? undefined
-    : { command: 'npm run build && npm run preview', url: BUILD_URL, timeout: 600_000 },
+  webServer: runningServer ? [] : SERVERS,
 });

@@ -2,5 +2,8 @@ import '../src/configureZod';
 
 import { createPlatform } from '../src/platform/createPlatform';
 import { startApp } from '../src/startApp';
+import { createEmulatorSyncPlatform } from './emulatorSync';
 
-startApp(createPlatform());
+const device = createPlatform();
+
+startApp({ ...device, sync: createEmulatorSyncPlatform(device.sync) });

@@ -4,6 +4,9 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
+import { loadProjectEnv } from '@expo/env';
+
+import { firebaseOrigins, readFirebaseSettings } from '../src/platform/shared/firebaseSettings';
 import { assertOnlyProductCode, largestParts, sourceMapsUnder } from './bundles';
 import { contentSecurityPolicy } from './contentSecurityPolicy';
 import { ROOT, runExpo } from './expo';
@@ -26,9 +29,11 @@ function checkScriptBudget(page: string): void {
 
 /** Adds what would break the development server: the policy, and the offline cache. */
 function writePages(page: string): void {
+  const firebase = readFirebaseSettings();
+  const policy = contentSecurityPolicy(firebase ? firebaseOrigins(firebase) : []);
   const released = page.replace(
     '<title>',
-    `<meta http-equiv="Content-Security-Policy" content="${contentSecurityPolicy([])}" />
+    `<meta http-equiv="Content-Security-Policy" content="${policy}" />
     <meta name="service-worker" content="/${SERVICE_WORKER}" />
     <title>`,
   );
@@ -37,6 +42,8 @@ function writePages(page: string): void {
 }
 
 async function build(): Promise<void> {
+  // The policy must be made from the same .env files as the bundle.
+  loadProjectEnv(ROOT, { mode: 'production' });
   runExpo(['export', '--platform', 'web', '--source-maps', 'external', ...process.argv.slice(2)]);
   const page = readFileSync(join(DIST, 'index.html'), 'utf8');
   assertOnlyProductCode(DIST);

@@ -11,18 +11,13 @@ export const mainNavigation = (page: Page) => page.getByRole('navigation', { nam
 export const goTo = (page: Page, destination: string) =>
   mainNavigation(page).getByRole('button', { name: destination }).click();
 
-export async function passOnboarding(page: Page) {
-  const onward = page.getByRole('button', { name: /^(Continue|Next|Not now|Skip|Get started)$/ });
-  const start = page.getByRole('button', { name: 'Get started' });
-  await onward.last().waitFor();
-  while (!(await start.isVisible())) await onward.last().click();
-  await start.click();
-}
+export const finishOnboarding = (page: Page) =>
+  page.getByRole('button', { name: 'Get started' }).click();
 
 /** Opens a fresh install and goes on to Home. */
 export async function openApp(page: Page) {
   await page.goto('/');
-  await passOnboarding(page);
+  await finishOnboarding(page);
   await expect(mainNavigation(page)).toBeVisible();
 }
 
@@ -57,8 +52,12 @@ export async function waitForReview(page: Page) {
   });
 }
 
+/** Drops a paper and goes on to Review. A photo stops at the page editor on the way. */
 export async function reviewDocument(page: Page, file: FileSource) {
   await dropFiles(page, file);
+  if ((await file).mimeType.startsWith('image/')) {
+    await page.getByRole('button', { name: 'Continue' }).click({ timeout: READING_TIMEOUT_MS });
+  }
   await waitForReview(page);
 }
 

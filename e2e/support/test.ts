@@ -9,7 +9,7 @@ import {
 import { watchContext } from './watchdog';
 
 interface Options {
-  /** Lets requests through to the Firebase emulators on 127.0.0.1. */
+  /** Excuses calls to Firebase's hosts, which the test's own route answers from the emulators. */
   allowEmulators: boolean;
   /** Console errors that the test causes on purpose, such as Chromium's own for a cut network. */
   expectedErrors: RegExp | null;

@@ -1,5 +1,8 @@
 import type { BrowserContext } from '@playwright/test';
 
+import { DEMO_PROJECT } from '../../dev/demoProject';
+import { firebaseOrigins } from '../../src/platform/shared/firebaseSettings';
+
 export interface WatchdogRules {
   appUrl: string;
   allowEmulators: boolean;
@@ -13,8 +16,8 @@ export async function watchContext(
   report: (fault: string) => void,
 ) {
   const { origin } = new URL(appUrl);
-  const isOutside = (url: URL) =>
-    url.origin !== origin && !(allowEmulators && url.hostname === '127.0.0.1');
+  const isOutside = (url: URL) => url.origin !== origin;
+  const excused = allowEmulators ? firebaseOrigins(DEMO_PROJECT) : [];
 
   context.on('weberror', (event) => report(`Uncaught: ${event.error().stack ?? event.error()}`));
   context.on('console', (message) => {
@@ -22,7 +25,8 @@ export async function watchContext(
     report(`Console error: ${message.text()} (${message.location().url})`);
   });
   await context.route(isOutside, (route) => {
-    report(`Outside request: ${route.request().url()}`);
+    const url = new URL(route.request().url());
+    if (!excused.includes(url.origin)) report(`Outside request: ${url}`);
     return route.abort();
   });
 }
