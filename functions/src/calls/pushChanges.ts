@@ -2,18 +2,26 @@ import { isPresent, unique } from '../../../src/utils/collections';
 import type { Requests } from '../../../src/wire/calls';
 import { sweepUnusedFiles } from '../cleanUp';
 import type { Handler } from '../Handler';
-import { requireMember, type Standing } from '../membership';
+import { dropInvites, requireMember, type Standing } from '../membership';
 import { planChange, PushBatch } from '../PushBatch';
 import { libraryPaths, type LibraryRow } from '../store/layout';
+import type { Transaction } from '../store/Store';
 
-function named({ library, device }: Standing, names: Requests['pushChanges']['names']): LibraryRow {
-  if (!names) return library;
+type Names = NonNullable<Requests['pushChanges']['names']>;
+
+/** A device that can seal its name has the key, so the invite that brought it has done its work. */
+function introduce(
+  transaction: Transaction,
+  { library, device }: Standing,
+  names: Names,
+): LibraryRow {
   return {
     ...library,
     devices: { ...library.devices, [device.id]: { ...device, name: names.device } },
     members: library.members.map((member) =>
       member.id === device.memberId ? { ...member, name: names.member ?? member.name } : member,
     ),
+    invites: dropInvites(transaction, library, ({ usedBy }) => usedBy === device.id),
   };
 }
 
@@ -43,8 +51,9 @@ export const pushChanges: Handler<'pushChanges'> = async ({ libraryId, changes, 
     batch.records.forEach((record) => transaction.set(paths.records.ref(record.id), record));
     batch.changedFiles.forEach((file) => transaction.set(paths.file(file), file));
     if (names || batch.records.length > 0) {
+      const library = names ? introduce(transaction, standing, names) : standing.library;
       const { cursor, usedBytes } = batch;
-      transaction.set(paths.library, { ...named(standing, names), cursor, usedBytes });
+      transaction.set(paths.library, { ...library, cursor, usedBytes });
     }
     return results;
   });

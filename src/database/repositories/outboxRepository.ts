@@ -3,13 +3,13 @@ import { z } from 'zod';
 import type { Table } from '../table';
 import type { Transaction } from '../Transaction';
 
-/** The sync queue: ids of records changed here, each with the revision that it was changed from. */
-export const OUTBOX: Table<{ baseRevision: number }> = {
+/** The sync queue: ids of records changed here. A damaged entry still counts as one. */
+export const OUTBOX: Table<true> = {
   name: 'outbox',
-  schema: z.object({ baseRevision: z.int() }),
+  schema: z.literal(true).catch(true),
   bucketCount: 16,
 };
 
-export function enqueue(transaction: Transaction, recordId: string, baseRevision: number): void {
-  if (!transaction.get(OUTBOX, recordId)) transaction.put(OUTBOX, recordId, { baseRevision });
+export function enqueue(transaction: Transaction, recordId: string): void {
+  if (!transaction.get(OUTBOX, recordId)) transaction.put(OUTBOX, recordId, true);
 }
