@@ -24,6 +24,12 @@ test('each screen has its own address and title, and Back retraces the steps', a
     await page.goBack();
   }
   await expect(page).toHaveURL('/');
+
+  await goTo(page, 'Inbox');
+  await goTo(page, 'Library');
+  await expect(page).toHaveURL('/library');
+  await page.goBack();
+  await expect(page).toHaveURL('/');
 });
 
 test('a link outlasts onboarding and a reload, and has Home beneath it', async ({ page }) => {

@@ -12,6 +12,7 @@ import { Button } from '../components/common/Button';
 import { Logo } from '../components/common/Logo';
 import { useCaptureSheet } from '../hooks/useCaptureSheet';
 import { useDrafts } from '../hooks/useDrafts';
+import { useOpenTab } from '../hooks/useOpenTab';
 import { useTheme } from '../hooks/useTheme';
 import { spacing } from '../theme/spacing';
 import { SHORTCUTS, TABS } from './destinations';
@@ -35,6 +36,7 @@ function activeNameOf(routes: Props['routes']): string | undefined {
 export function SideRail({ routes }: Props) {
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const captureSheet = useCaptureSheet();
   const drafts = useDrafts();
   const activeName = activeNameOf(routes);
@@ -44,7 +46,7 @@ export function SideRail({ routes }: Props) {
       key={tab.name}
       destination={tab}
       active={tab.name === activeName}
-      onPress={() => navigation.navigate('Tabs', { screen: tab.name }, { pop: true })}
+      onPress={() => openTab({ screen: tab.name })}
     />
   ));
 
