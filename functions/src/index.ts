@@ -34,7 +34,8 @@ const callable = (name: CallName) =>
         return await serve(name, data, call);
       } catch (error) {
         if (!(error instanceof CloudError)) throw error;
-        throw new HttpsError(STATUS[error.reason], error.message, error.reason);
+        const { reason, message } = error;
+        throw new HttpsError(STATUS[reason], message, { reason, message });
       }
     },
   );

@@ -12,8 +12,8 @@ const CALL_TIMEOUT_MS = 240_000;
 /** Only our own functions give a reason, so a proxy's or Google's refusal is never taken for one. */
 function explain(error: unknown): never {
   if (error instanceof FunctionsError) {
-    const reason = refusalSchema.safeParse(error.details).data;
-    if (reason) throw new CloudError(reason, error.message);
+    const refusal = refusalSchema.safeParse(error.details).data;
+    if (refusal) throw new CloudError(refusal.reason, refusal.message);
   }
   throw new CloudError(
     'unreachable',
