@@ -3,60 +3,60 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackupNotice } from '../components/backup/BackupNotice';
 import { Screen } from '../components/common/Screen';
-import { AddButton } from '../components/documents/AddButton';
 import { Drawers } from '../components/home/Drawers';
 import { FirstDocumentCard } from '../components/home/FirstDocumentCard';
 import { FolderGrid } from '../components/home/FolderGrid';
+import { HomeShortcuts } from '../components/home/HomeShortcuts';
 import { RecentDocuments } from '../components/home/RecentDocuments';
-import { SearchShortcut } from '../components/home/SearchShortcut';
 import { UnfiledNotice } from '../components/intake/UnfiledNotice';
 import { ExpiringSoon } from '../components/reminders/ExpiringSoon';
 import { SyncStatusLine } from '../components/sync/SyncStatusLine';
 import { VehicleStrip } from '../components/vehicles/VehicleStrip';
 import { useLayout } from '../hooks/useLayout';
 import { useLibrary } from '../hooks/useLibrary';
+import { useHasShutDrawers } from '../hooks/useLocks';
 import { spacing } from '../theme/spacing';
 import { filterDocuments } from '../utils/documentLists';
 import { countOf } from '../utils/format';
 
-const SMALL_PHONE = 360;
 const TWO_COLUMNS_FROM = 1100;
 
 export function HomeScreen() {
   const { isWide, width } = useLayout();
   const library = useLibrary();
   const documents = useMemo(() => filterDocuments(library.documents), [library]);
+  const hasShutDrawers = useHasShutDrawers();
   const isEmpty = documents.length === 0;
+  // A shut drawer may hold every document, and then nobody should be asked for a first one.
+  const isNew = isEmpty && !hasShutDrawers;
   const twoColumns = width >= TWO_COLUMNS_FROM;
 
   return (
     <Screen
       title={isWide ? 'Home' : 'Paperkin'}
       pageTitle="Paperkin"
-      caption={
-        isEmpty
-          ? 'Your family’s papers, in order'
-          : `${countOf(documents.length, 'document')} on file`
+      caption={isEmpty ? undefined : countOf(documents.length, 'document')}
+      actions={
+        <View style={styles.status}>
+          <SyncStatusLine />
+        </View>
       }
-      actions={!isWide && !isEmpty && <AddButton />}
       width="wide"
     >
-      <SyncStatusLine />
-      {!isEmpty && <SearchShortcut />}
+      {!isNew && <HomeShortcuts />}
       <UnfiledNotice />
       <View style={[styles.sections, twoColumns && styles.columns]}>
         <View style={[styles.sections, twoColumns && styles.main]}>
-          {/* A shut drawer may hold every document, so its owner is not asked for a first one. */}
-          {isEmpty && !library.people.some(({ concealed }) => concealed) && <FirstDocumentCard />}
+          {isNew && <FirstDocumentCard />}
           <ExpiringSoon />
-          <Drawers columns={3} />
-          <FolderGrid columns={width < SMALL_PHONE ? 2 : 3} />
+          <Drawers />
+          <FolderGrid />
           <VehicleStrip />
         </View>
-        {!isEmpty && (
+        {!isNew && (
           <View style={[styles.sections, twoColumns && styles.side]}>
-            <RecentDocuments documents={documents} />
             <BackupNotice />
+            {!isEmpty && <RecentDocuments documents={documents} />}
           </View>
         )}
       </View>
@@ -65,6 +65,7 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
+  status: { maxWidth: '55%' },
   sections: { gap: spacing.xl },
   columns: { flexDirection: 'row' },
   main: { flex: 5 },

@@ -12,6 +12,7 @@ import { DocumentBrowser } from '../components/library/DocumentBrowser';
 import { DocumentPane } from '../components/library/DocumentPane';
 import { EmptyShelf } from '../components/library/EmptyShelf';
 import { LibraryFilters } from '../components/library/LibraryFilters';
+import { ShutDrawersNotice } from '../components/locks/ShutDrawersNotice';
 import { useLayout } from '../hooks/useLayout';
 import { useLibrary } from '../hooks/useLibrary';
 import { useShelf } from '../hooks/useShelf';
@@ -62,7 +63,10 @@ export function LibraryScreen({ navigation, route: { params = {} } }: Props) {
         </>
       }
       toolbar={
-        <LibraryFilters filter={filter} onChange={(changes) => navigation.setParams(changes)} />
+        <>
+          <LibraryFilters filter={filter} onChange={(changes) => navigation.setParams(changes)} />
+          {!filter.personId && <ShutDrawersNotice />}
+        </>
       }
     >
       {open ? (

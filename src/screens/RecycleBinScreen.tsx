@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BinCard } from '../components/bin/BinCard';
 import { AppText } from '../components/common/AppText';
@@ -6,6 +6,7 @@ import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { DocumentList } from '../components/documents/DocumentList';
+import { ShutDrawersNotice } from '../components/locks/ShutDrawersNotice';
 import { useBinActions, useBinContents } from '../hooks/useBin';
 import { spacing } from '../theme/spacing';
 import type { ScreenProps } from '../types/navigation';
@@ -20,6 +21,7 @@ export function RecycleBinScreen({ navigation }: ScreenProps<'RecycleBin'>) {
   if (documents.length === 0) {
     return (
       <Screen title="Recycle Bin">
+        <ShutDrawersNotice />
         <EmptyState icon="trash-outline" title="The bin is empty" message={RULE} />
       </Screen>
     );
@@ -41,9 +43,10 @@ export function RecycleBinScreen({ navigation }: ScreenProps<'RecycleBin'>) {
       <DocumentList
         data={documents}
         ListHeaderComponent={
-          <AppText color="secondary" style={styles.rule}>
-            {RULE}
-          </AppText>
+          <View style={styles.notes}>
+            <ShutDrawersNotice />
+            <AppText color="secondary">{RULE}</AppText>
+          </View>
         }
         renderItem={({ item }) => (
           <BinCard
@@ -57,5 +60,5 @@ export function RecycleBinScreen({ navigation }: ScreenProps<'RecycleBin'>) {
 }
 
 const styles = StyleSheet.create({
-  rule: { paddingVertical: spacing.lg },
+  notes: { gap: spacing.md, paddingVertical: spacing.lg },
 });

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { AppText } from '../components/common/AppText';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
+import { TwoPane } from '../components/common/TwoPane';
 import { NamingHelperRow } from '../components/filing/NamingHelperRow';
 import { Disclaimer } from '../components/settings/Disclaimer';
 import { LibraryRows } from '../components/settings/LibraryRows';
@@ -18,8 +19,8 @@ const describeLead = (days: number) => (days > 0 ? `${countOf(days, 'day')} befo
 export function SettingsScreen() {
   const { policyLeadDays, otherLeadDays } = useSettings();
 
-  return (
-    <Screen title="Settings">
+  const choices = (
+    <>
       <RowGroup label="Preferences">
         <LinkRow
           to="Reminders"
@@ -32,6 +33,11 @@ export function SettingsScreen() {
         <ThemeRow />
       </RowGroup>
       <SafetyRows />
+    </>
+  );
+
+  const contents = (
+    <>
       <LibraryRows />
       <RowGroup label="About">
         <LinkRow
@@ -47,6 +53,12 @@ export function SettingsScreen() {
       <AppText variant="caption" color="secondary" align="center">
         Paperkin {Constants.expoConfig?.version}
       </AppText>
+    </>
+  );
+
+  return (
+    <Screen title="Settings" width="wide">
+      <TwoPane primary={choices} secondary={contents} />
     </Screen>
   );
 }

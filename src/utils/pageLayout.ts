@@ -8,7 +8,7 @@ const MAX_PAGE_WIDTH = 860;
 export const PAGE_GAP = 12;
 
 /** Under the last page, so that it can be scrolled clear of the floating controls. */
-const CONTROLS_BAND = 60;
+const CONTROLS_BAND = 64;
 
 export interface PageLayout extends Size {
   frames: Box[];

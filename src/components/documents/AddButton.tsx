@@ -1,4 +1,5 @@
 import { useCaptureSheet } from '../../hooks/useCaptureSheet';
+import { useLayout } from '../../hooks/useLayout';
 import type { CaptureTarget } from '../../types/navigation';
 import { Button } from '../common/Button';
 
@@ -6,8 +7,17 @@ interface Props {
   target?: CaptureTarget;
 }
 
-/** For a screen's header. What it captures goes to the place that the screen shows. */
+/** Adds to the place that the screen shows. Beside the side rail's own button it is the quieter. */
 export function AddButton({ target }: Props) {
   const captureSheet = useCaptureSheet();
-  return <Button label="Add" icon="add" size="small" onPress={() => captureSheet.open(target)} />;
+  const { isWide } = useLayout();
+  return (
+    <Button
+      variant={isWide ? 'outlined' : 'filled'}
+      label="Add"
+      icon="add"
+      size="small"
+      onPress={() => captureSheet.open(target)}
+    />
+  );
 }

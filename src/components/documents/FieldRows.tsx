@@ -5,6 +5,7 @@ import { spacing } from '../../theme/spacing';
 import type { LibraryDocument } from '../../types/library';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { Pill } from '../common/Pill';
 import { RowGroup } from '../common/RowGroup';
 import { shownFields } from './shownFields';
 
@@ -19,7 +20,7 @@ export function FieldRows({ document }: Props) {
   if (fields.length === 0) return null;
   return (
     <RowGroup label="Details" footnote="Check these against the original before you rely on them.">
-      {fields.map(({ label, value, isNumber }) => (
+      {fields.map(({ label, value, isNumber, doubtful }) => (
         <View key={label} style={styles.row}>
           <View style={styles.words}>
             <AppText variant="caption" color="secondary">
@@ -28,6 +29,7 @@ export function FieldRows({ document }: Props) {
             <AppText selectable variant="subtitle" style={isNumber && styles.number}>
               {value}
             </AppText>
+            {doubtful && <Pill label="May be misread" tone="warning" />}
           </View>
           <IconButton
             icon="copy-outline"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { stage } from '../../theme/colors';
+import { darkColors } from '../../theme/colors';
 import { radius } from '../../theme/radius';
 import type { Size } from '../../types/geometry';
 import { PageStack, type PageStackProps } from './PageStack';
@@ -35,6 +35,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     borderRadius: radius.card,
     overflow: 'hidden',
-    backgroundColor: stage.bar,
+    backgroundColor: darkColors.inset,
   },
 });

@@ -21,11 +21,9 @@ const ZOOM_STEP = 1.5;
 export function ViewerControls({ page, pageCount, zoom, onZoom, children }: Props) {
   return (
     <View style={styles.controls}>
-      <View style={styles.counter}>
-        <AppText variant="captionStrong" style={styles.count}>
-          Page {page} of {pageCount}
-        </AppText>
-      </View>
+      <AppText variant="captionStrong" style={styles.counter}>
+        Page {page} of {pageCount}
+      </AppText>
       <IconButton
         variant="stage"
         icon="remove"
@@ -48,21 +46,20 @@ export function ViewerControls({ page, pageCount, zoom, onZoom, children }: Prop
 const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
-    start: spacing.md,
-    end: spacing.md,
     bottom: spacing.sm,
+    alignSelf: 'center',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
+    gap: spacing.xxs,
+    padding: spacing.xxs,
+    borderRadius: radius.full,
+    backgroundColor: stage.background,
   },
   counter: {
     flexShrink: 1,
-    marginEnd: 'auto',
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.full,
-    backgroundColor: stage.control,
+    color: stage.text,
+    fontVariant: ['tabular-nums'],
   },
-  count: { color: stage.text },
 });

@@ -14,12 +14,9 @@ import { PersonAvatar } from '../people/PersonAvatar';
 import { Grid } from './Grid';
 import { HomeSection } from './HomeSection';
 
-interface Props {
-  /** When wide. On a phone the drawers are one row that scrolls. */
-  columns: number;
-}
+const WIDE_COLUMNS = 4;
 
-export function Drawers({ columns }: Props) {
+export function Drawers() {
   const navigation = useNavigation();
   const { isWide, gutter } = useLayout();
   const { people } = useLibrary();
@@ -33,7 +30,7 @@ export function Drawers({ columns }: Props) {
           <RowContent
             icon="person-add-outline"
             title="Add a person"
-            caption="No one yet. A drawer is also made for the name on each document."
+            caption="Or let Paperkin find the names on your documents"
           />
         </Card>
       </HomeSection>
@@ -49,10 +46,10 @@ export function Drawers({ columns }: Props) {
     >
       <PersonAvatar person={person} size={40} />
       <View style={styles.words}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" align="center" numberOfLines={1}>
           {person.displayName}
         </AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={1}>
+        <AppText variant="caption" align="center" color="secondary" numberOfLines={1}>
           {describeDrawer(person, countIn(person.id))}
         </AppText>
       </View>
@@ -69,7 +66,7 @@ export function Drawers({ columns }: Props) {
       }}
     >
       {isWide ? (
-        <Grid columns={columns}>{tiles}</Grid>
+        <Grid columns={WIDE_COLUMNS}>{tiles}</Grid>
       ) : (
         <ScrollView
           horizontal
@@ -86,7 +83,7 @@ export function Drawers({ columns }: Props) {
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.sm },
-  inStrip: { maxWidth: 220 },
-  tile: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  words: { flexShrink: 1 },
+  inStrip: { minWidth: 104, maxWidth: 140 },
+  tile: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
+  words: { alignSelf: 'stretch' },
 });

@@ -1,13 +1,10 @@
-import { useCameraPermissions } from 'expo-camera';
-
-import { useFeedback } from '../../hooks/useFeedback';
+import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { RowGroup } from '../common/RowGroup';
 import { PermissionRow } from './PermissionRow';
 
 export function Permissions() {
-  const { attempt } = useFeedback();
-  const [camera, requestCamera] = useCameraPermissions();
+  const camera = useCameraAccess();
   const notifications = useNotificationPermission();
 
   return (
@@ -17,8 +14,8 @@ export function Permissions() {
         tone="sky"
         title="Camera"
         caption="To scan papers and cards"
-        status={camera?.status ?? 'undetermined'}
-        onRequest={() => attempt(requestCamera)}
+        status={camera.status ?? 'undetermined'}
+        onRequest={camera.request}
       />
       <PermissionRow
         icon="notifications"

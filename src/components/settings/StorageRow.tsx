@@ -1,15 +1,16 @@
 import { useMemo } from 'react';
 
 import { useLibrary } from '../../hooks/useLibrary';
+import { useHasShutDrawers } from '../../hooks/useLocks';
 import { sum } from '../../utils/collections';
 import { storedSizeOf } from '../../utils/documentLists';
 import { formatBytes } from '../../utils/format';
 import { ListRow } from '../common/ListRow';
 
 export function StorageRow() {
-  const { documents, binned, people } = useLibrary();
+  const { documents, binned } = useLibrary();
   const size = useMemo(() => sum([...documents, ...binned].map(storedSizeOf)), [documents, binned]);
-  const hasShutDrawer = people.some(({ concealed }) => concealed);
+  const hasShutDrawer = useHasShutDrawers();
 
   return (
     <ListRow
