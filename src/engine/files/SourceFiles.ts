@@ -64,8 +64,11 @@ export class SourceFiles {
 
   /** `null` when the password is wrong. The caller closes it. */
   async openPdf(mediaId: string, password: string): Promise<PdfFile | null> {
-    const [pdfium, bytes] = await Promise.all([this.pdfium(), this.bytes(mediaId)]);
-    return PdfFile.open(pdfium, bytes, password);
+    return this.openPdfBytes(await this.bytes(mediaId), password);
+  }
+
+  async openPdfBytes(bytes: Uint8Array, password = ''): Promise<PdfFile | null> {
+    return PdfFile.open(await this.pdfium(), bytes, password);
   }
 
   /** `work` gets `null` for a PDF that needs a password. */
@@ -102,7 +105,8 @@ export class SourceFiles {
       : this.withPicture(page, format, ({ bitmap }) =>
           drawBitmap(bitmap, canvasSize(bitmap, Math.min(1, scaleFor(bitmap)))),
         ));
-    return applyRecipe(source, recipe, maxSide);
+    const isUntouched = !recipe.crop && recipe.rotation === 0 && recipe.filter === 'original';
+    return isUntouched ? source : applyRecipe(source, recipe, maxSide);
   }
 
   private withPicture<Result>(
