@@ -8,11 +8,13 @@ import { OwnerButtons } from '../components/documents/OwnerButtons';
 import { useGoBack } from '../hooks/useGoBack';
 import { useLayout } from '../hooks/useLayout';
 import { useLibrary } from '../hooks/useLibrary';
+import { useOpenTab } from '../hooks/useOpenTab';
 import type { ScreenProps } from '../types/navigation';
 
-export function DocumentScreen({ navigation, route: { params } }: ScreenProps<'Document'>) {
+export function DocumentScreen({ route: { params } }: ScreenProps<'Document'>) {
   const { isWide } = useLayout();
   const goBack = useGoBack();
+  const openTab = useOpenTab();
   const document = useLibrary().document(params.documentId);
 
   // The same for a locked document as for none, so that a link does not tell them apart.
@@ -26,7 +28,7 @@ export function DocumentScreen({ navigation, route: { params } }: ScreenProps<'D
           message="It may have been deleted, or it may be in a locked drawer."
           action={{
             label: 'Go to Home',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+            onPress: () => openTab({ screen: 'Home' }),
           }}
         />
       </Screen>

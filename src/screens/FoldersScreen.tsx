@@ -7,11 +7,12 @@ import { FolderMenu } from '../components/folders/FolderMenu';
 import { useDocumentCounts } from '../hooks/useDocumentCounts';
 import { useFolderActions } from '../hooks/useFolderActions';
 import { useLibrary } from '../hooks/useLibrary';
+import { useOpenTab } from '../hooks/useOpenTab';
 import type { Folder } from '../types/library';
-import type { ScreenProps } from '../types/navigation';
 import { countOf } from '../utils/format';
 
-export function FoldersScreen({ navigation }: ScreenProps<'Folders'>) {
+export function FoldersScreen() {
+  const openTab = useOpenTab();
   const { folders } = useLibrary();
   const countIn = useDocumentCounts('folderId');
   const { add } = useFolderActions();
@@ -23,9 +24,7 @@ export function FoldersScreen({ navigation }: ScreenProps<'Folders'>) {
       {...folderLook(folder.id)}
       title={folder.name}
       caption={countOf(countIn(folder.id), 'document')}
-      onPress={() =>
-        navigation.popTo('Tabs', { screen: 'Library', params: { folderId: folder.id } })
-      }
+      onPress={() => openTab({ screen: 'Library', params: { folderId: folder.id } })}
       trailing={!folder.builtIn && <FolderMenu folder={folder} />}
     />
   );

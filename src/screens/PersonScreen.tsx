@@ -5,18 +5,25 @@ import { EmptyState } from '../components/common/EmptyState';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
+import { TwoPane } from '../components/common/TwoPane';
 import { DocumentBrowser } from '../components/library/DocumentBrowser';
 import { DrawerLock } from '../components/locks/DrawerLock';
 import { DrawerSummary } from '../components/people/DrawerSummary';
 import { PersonMenu } from '../components/people/PersonMenu';
 import { useGoBack } from '../hooks/useGoBack';
+import { useLayout } from '../hooks/useLayout';
 import { useLibrary } from '../hooks/useLibrary';
+import { useOpenTab } from '../hooks/useOpenTab';
 import { useShelf } from '../hooks/useShelf';
 import { spacing } from '../theme/spacing';
 import type { ScreenProps } from '../types/navigation';
 
+const SUMMARY_WIDTH = 300;
+
 export function PersonScreen({ navigation, route }: ScreenProps<'Person'>) {
+  const { isWide } = useLayout();
   const goBack = useGoBack();
+  const openTab = useOpenTab();
   const person = useLibrary().person(route.params.personId);
   const personId = person?.id ?? route.params.personId;
   const documents = useShelf({ personId });
@@ -56,31 +63,42 @@ export function PersonScreen({ navigation, route }: ScreenProps<'Person'>) {
           tone="neutral"
           title="Old policies"
           value={String(oldCount)}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Library', params: oldShelf })}
+          onPress={() => openTab({ screen: 'Library', params: oldShelf })}
         />
       </RowGroup>
     </View>
   );
 
+  const summary = <DrawerSummary person={person} documents={documents} />;
+  const list = (
+    <DocumentBrowser
+      documents={documents}
+      onOpen={handleOpen}
+      header={!isWide && summary}
+      footer={oldCount > 0 ? oldPolicies : null}
+      empty={
+        <EmptyState
+          icon="file-tray-outline"
+          title="This drawer is empty"
+          message="Documents that print this name will be filed here."
+        />
+      }
+    />
+  );
+
   return (
     <Screen
       title={person.displayName}
+      width="wide"
       pageTitle="Drawer"
       scroll={false}
       actions={<PersonMenu person={person} onRemoved={goBack} />}
     >
-      <DocumentBrowser
-        documents={documents}
-        onOpen={handleOpen}
-        header={<DrawerSummary person={person} documents={documents} />}
-        footer={oldCount > 0 ? oldPolicies : null}
-        empty={
-          <EmptyState
-            icon="file-tray-outline"
-            title="This drawer is empty"
-            message="Add a document here, or anywhere: one that prints this name comes to this drawer."
-          />
-        }
+      <TwoPane
+        compact="primary"
+        primary={list}
+        secondary={summary}
+        secondaryWidth={SUMMARY_WIDTH}
       />
     </Screen>
   );

@@ -21,7 +21,7 @@ export function BinButtons({ document, onDeleted }: Props) {
         {
           label: 'Delete forever',
           icon: 'trash-outline',
-          variant: 'danger',
+          variant: 'dangerTint',
           onPress: () => deleteForever([document], onDeleted),
         },
       ]}

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type Variant = 'filled' | 'grey' | 'outlined' | 'danger' | 'text';
+type Variant = 'filled' | 'grey' | 'outlined' | 'danger' | 'dangerTint' | 'text';
 
 interface Props {
   label: string;
@@ -39,6 +39,7 @@ const paints = ({
     borderWidth: 1,
   },
   danger: { ink: colors.onAccent, backgroundColor: tones.danger.ink },
+  dangerTint: { ink: tones.danger.ink, backgroundColor: tones.danger.tint },
   text: { ink: tones.accent.ink, paddingHorizontal: spacing.md },
 });
 

@@ -31,19 +31,23 @@ export function FieldRows({ document }: Props) {
             </AppText>
             {doubtful && <Pill label="May be misread" tone="warning" />}
           </View>
-          <IconButton
-            icon="copy-outline"
-            label={`Copy ${label}`}
-            color={isNumber ? 'accent' : 'secondary'}
-            variant={isNumber ? 'tinted' : 'plain'}
-            onPress={() => copyText(value, label)}
-          />
-          <IconButton
-            icon="share-outline"
-            label={`Share ${label}`}
-            color="secondary"
-            onPress={() => (isNumber ? shareDocument(document, { text: value }) : shareText(value))}
-          />
+          <View style={styles.buttons}>
+            <IconButton
+              icon="copy-outline"
+              label={`Copy ${label}`}
+              color={isNumber ? 'accent' : 'secondary'}
+              variant={isNumber ? 'tinted' : 'plain'}
+              onPress={() => copyText(value, label)}
+            />
+            <IconButton
+              icon="share-outline"
+              label={`Share ${label}`}
+              color="secondary"
+              onPress={() =>
+                isNumber ? shareDocument(document, { text: value }) : shareText(value)
+              }
+            />
+          </View>
         </View>
       ))}
     </RowGroup>
@@ -51,13 +55,17 @@ export function FieldRows({ document }: Props) {
 }
 
 const styles = StyleSheet.create({
+  // The buttons drop under a long number, so that it is not broken in two.
   row: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: spacing.sm,
     paddingStart: spacing.md,
     paddingEnd: spacing.xs,
   },
-  words: { flex: 1, gap: spacing.xxs, paddingEnd: spacing.sm },
-  number: { fontVariant: ['tabular-nums'], letterSpacing: 0.3 },
+  words: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  buttons: { flexDirection: 'row', paddingStart: spacing.xs },
+  number: { fontVariant: ['tabular-nums'] },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useLibrary } from '../../hooks/useLibrary';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import type { LibraryDocument } from '../../types/library';
 import { dateOf, formatDate } from '../../utils/calendar';
 import { sum } from '../../utils/collections';
@@ -26,6 +27,7 @@ const describeFile = ({ pages, files, createdAt }: LibraryDocument) =>
 /** Where a document is filed, each place a link, and the file that it came from. */
 export function PlaceRows({ document }: Props) {
   const navigation = useNavigation();
+  const openTab = useOpenTab();
   const library = useLibrary();
   const person = library.person(document.personId);
   const folder = library.folder(document.folderId);
@@ -46,13 +48,7 @@ export function PlaceRows({ document }: Props) {
           {...folderLook(folder.id)}
           title={folder.name}
           caption="Folder"
-          onPress={() =>
-            navigation.navigate(
-              'Tabs',
-              { screen: 'Library', params: { folderId: folder.id } },
-              { pop: true },
-            )
-          }
+          onPress={() => openTab({ screen: 'Library', params: { folderId: folder.id } })}
         />
       )}
       {vehicle && (

@@ -83,7 +83,7 @@ export function Drawers() {
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.sm },
-  inStrip: { minWidth: 104, maxWidth: 140 },
-  tile: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
+  inStrip: { width: 106 },
+  tile: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
   words: { alignSelf: 'stretch' },
 });

@@ -65,7 +65,7 @@ export function SelectionBar({ all, chosen, onChoose, onDone }: Props) {
           {
             label: 'Delete',
             icon: 'trash-outline',
-            variant: 'danger',
+            variant: 'dangerTint',
             disabled: own.length === 0,
             onPress: () => moveToBin(own),
           },
