@@ -1,103 +1,59 @@
-import type { Evidence, Kind, Wording } from './kinds/kind';
-import { KNOWN_KINDS } from './kinds/knownKinds';
+import { bestTitle, rankKinds } from './evidence';
+import type { Kind, Wording } from './kinds/kind';
 import { UNKNOWN_KIND } from './kinds/other';
 import type { Reading } from './layout/findings';
-import { rowOf } from './layout/neighbours';
-import { type Cell, cellsOf, type Paper } from './layout/paper';
+import { cellOf, isInParagraph, type Paper } from './layout/paper';
 import { calmCapitals } from './letters';
-import { LEGAL_FORM } from './lexicon/labels';
+import { ADVERTISES } from './lexicon/labels';
 import type { MachineZone } from './machineZone';
-import { mentions, type Run, says } from './wording';
+import { mentions, says } from './wording';
 
-const WEIGHTS = { heading: 3, proof: 2.5, sign: 1, against: 3, machineZone: 7 };
-const MOST_FROM_SIGNS = 6;
-const LEAST_TO_NAME = 5.5;
+const LEAST_TO_NAME = { record: 3.3, other: 6 };
 const LEAST_TO_BE_SURE = 8;
 const CLEAR_LEAD = 1.5;
 
-const SPEAKS = 'is|are|was|were|will|has|have|we|you|please|did|if|must|may not|shall';
-/** Papers about a kind of document that are not one. */
+/** Titles of papers that share a known kind's words and are not one. */
 const LOOKALIKES =
-  '(?:application|proposal|claim|request|enrolment|admission) form|application for|quotation|quote|' +
-  'brochure|prospectus|check list|renewal (?:notice|reminder|invitation)|appointment (?:confirmation|receipt)|' +
-  'admit card|hall ticket(?! #)|boarding pass|(?:death|bonafide|domicile|income|caste) certificate|documents required|how to apply';
+  '(?:application|proposal|claim|request|enrolment|admission|nomination|consent) form|application for|' +
+  'quotation|quote$|estimate$|brochure|prospectus|check list|renewal (?:notice|reminder|invitation)|' +
+  'appointment (?:confirmation|receipt|slip)|admit card|hall ticket$|boarding pass|e ticket|itinerary|' +
+  '(?:death|bonafide|domicile|income|caste|share) certificate|certificate of death|documents required|' +
+  'how to|^(?:notice|circular|menu|affidavit|curriculum vitae|resume|purchase order)$|power of attorney|' +
+  'last will|(?:rent|donation) receipt|(?:library|gift|loyalty) card|(?:price|rate) (?:list|card)|minutes of';
 
-const isHeading = (cell: Cell) =>
-  cell.words.length <= 16 &&
-  !says(cell.plain, SPEAKS) &&
-  !(cell.isProse && /^[a-z]|\.$/.test(cell.text));
+const NUMBER_OR_DATE = /\d{4}|\d[/.-]\w+[/.-]\d|[a-z,]\d{3}|\d\.\d\d/;
 
-function titleWeight(paper: Paper, run: Run): number {
-  const [cell] = cellsOf(paper, run);
-  if (!cell || !isHeading(cell)) return 1;
-  const after = paper.plain.slice(run.end, cell.end);
-  if (says(after, `^ (?:#|date|${LEGAL_FORM})`) && cell.size < 1.25) return 1.5;
-  if (says(after, `^ (?:${LEGAL_FORM})`)) return 2;
-  const isAtTop = cell.rowOnPage < 7;
-  const isLarge = cell.size >= 1.2;
-  if (!isLarge && rowOf(paper, cell).length > 1 && cell.rowOnPage > 2) return 2;
-  const fillsCell = run.end - run.start > 0.5 * cell.plain.length;
-  const weight = WEIGHTS.heading + 2 * Number(isAtTop) + Number(isLarge) + Number(fillsCell);
-  return cell.page === 0 ? weight : 0.75 * weight;
-}
-
-function bestTitle(paper: Paper, titles: Wording) {
-  return mentions(paper.plain, titles)
-    .map((run) => ({ ...run, weight: titleWeight(paper, run) }))
-    .sort((a, b) => b.weight - a.weight)[0];
-}
-
-/** 1 for wording on a paper's face, and less for wording in its small print or later pages. */
-function presence(paper: Paper, wording: Wording, inProse: number): number {
-  if (says(paper.otherScripts, wording)) return 1;
-  return mentions(paper.plain, wording).reduce((most, run) => {
-    const [cell] = cellsOf(paper, run);
-    return Math.max(most, (cell?.isProse ? inProse : 1) * (cell && cell.page > 1 ? 0.7 : 1));
-  }, 0);
-}
-
-function weigh(paper: Paper, evidence: Evidence, zone: MachineZone | null) {
-  const { titles, proofs = [], signs, against = [], needs, machineCodes } = evidence;
-  const sum = (wordings: readonly Wording[], inProse: number) =>
-    wordings.reduce((total, wording) => total + presence(paper, wording, inProse), 0);
-  if (needs && !says(paper.plain, needs)) return { score: 0, cited: undefined };
-  const title = bestTitle(paper, titles);
-  const hasOwnZone = zone !== null && Boolean(machineCodes?.includes(zone.code));
-  const score =
-    (title?.weight ?? 0) +
-    WEIGHTS.proof * sum(proofs, 0.9) +
-    Math.min(MOST_FROM_SIGNS, WEIGHTS.sign * sum(signs, 0.6)) -
-    WEIGHTS.against * sum(against, 0.3) +
-    WEIGHTS.machineZone * Number(hasOwnZone);
-  const cited =
-    title ?? (hasOwnZone ? zone : mentions(paper.plain, [...proofs, ...signs].join('|'))[0]);
-  return { score, cited };
-}
+/** A record has numbers and dates of its own. A letter or leaflet that only mentions one has not. */
+const isRecord = ({ cells, plain }: Paper) =>
+  says(plain, 'hereby|certify|certified|certifies|hereinafter') ||
+  cells.filter((cell) => NUMBER_OR_DATE.test(cell.plain)).length >= 2;
 
 function printedTitle(paper: Paper, wording: Wording, leastWeight: number): Reading | null {
   const title = bestTitle(paper, wording);
-  const [cell] = title && title.weight >= leastWeight ? cellsOf(paper, title) : [];
+  const cell = title && title.weight >= leastWeight ? cellOf(paper, title) : undefined;
   if (!cell || cell.words.length > 7 || /[:?!]/.test(cell.text)) return null;
   return { start: cell.start, end: cell.end, value: calmCapitals(cell.text), doubtful: true };
 }
 
-export function rankKinds(paper: Paper, zone: MachineZone | null) {
-  return KNOWN_KINDS.map((kind) => ({ kind, ...weigh(paper, kind.evidence, zone) })).sort(
-    (a, b) => b.score - a.score,
-  );
+export interface Classification {
+  kind: Kind;
+  /** The kind's label, or for an unknown kind the printed title. */
+  docType: Reading | null;
 }
 
-/** The kind with the most evidence, and where the paper says so. */
-export function classify(
-  paper: Paper,
-  zone: MachineZone | null,
-): { kind: Kind; docType: Reading | null } {
-  const lookalike = printedTitle(paper, LOOKALIKES, 6);
+export function classify(paper: Paper, zone: MachineZone | null): Classification {
   const [best, rival] = rankKinds(paper, zone);
-  if (lookalike || !best?.cited || best.score < LEAST_TO_NAME) {
+  const lookalike = printedTitle(paper, LOOKALIKES, 6);
+  const ownTitle = best && printedTitle(paper, best.kind.evidence.titles, 6);
+  const isLookalike = lookalike && !(ownTitle && ownTitle.start < lookalike.start);
+  if (isLookalike) return { kind: UNKNOWN_KIND, docType: lookalike };
+  const isLeaflet =
+    mentions(paper.plain, ADVERTISES).length > 1 && !says(paper.plain, '[a-z]+ #\\W+[a-z/-]*\\d+');
+  const least = LEAST_TO_NAME[isRecord(paper) ? 'record' : 'other'] * (isLeaflet ? 4 : 1);
+  if (!best?.cited || best.score < least) {
     return {
       kind: UNKNOWN_KIND,
-      docType: lookalike ?? printedTitle(paper, UNKNOWN_KIND.evidence.titles, 5),
+      docType: isLeaflet ? null : printedTitle(paper, UNKNOWN_KIND.evidence.titles, 5),
     };
   }
   const doubtful = best.score < LEAST_TO_BE_SURE || best.score - (rival?.score ?? 0) < CLEAR_LEAD;

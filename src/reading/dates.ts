@@ -34,8 +34,8 @@ const SPELT_YEAR = `(?:${CENTURY})(?:\\sand)?(?:[\\s-]{1,2}(?:${[...TENS, ...CAR
 const SPELT_DAY = `(?:(?:twenty|thirty)[\\s-]{0,2})?(?:${ORDINALS.join('|')}|thirtieth)`;
 const DAY = `(\\d{1,2}|${SPELT_DAY})(?: ?(?:st|nd|rd|th|er|"))?`;
 // Passports print the month twice: "16 AUG /AOÛT 29", "02 SRP/AUG 2031".
-const MONTH = `(?:[a-z]{3,5} ?/ ?)??(${MONTHS.join('|')})(?: ?/ ?[a-z]{1,9}| (?:${MONTHS.join('|')}))?(?![a-z])`;
-const YEAR = `((?:19|2[01])\\d\\d|\\d\\d(?![:,./]\\d|-\\d\\d?-\\d)|${SPELT_YEAR})`;
+const MONTH = `(?:[a-z]{3,5} ?/ ?|(?<= )\\d\\d?[a-z]? ?/(?=[a-z]{3} \\d{4}))??(${MONTHS.join('|')})(?: ?/ ?[a-z]{1,9}| (?:${MONTHS.join('|')}))?(?![a-z])`;
+const YEAR = `((?:19|2[01])\\d\\d|\\d\\d(?![:,./]\\d|-\\d\\d?-\\d|,? (?:19|20)\\d\\d\\b(?! ?h)|[ -](?:${MONTHS.join('|')})\\b)|${SPELT_YEAR})`;
 const FULL_YEAR = '((?:19|2[01])\\d\\d)';
 const MARK = ' ?[./,-]\\s?';
 
@@ -48,7 +48,7 @@ const SPELLINGS = [
   ['ymd', `${FULL_YEAR}[./-]${MONTH}[./-](\\d{1,2})`],
   [
     'dmy',
-    `${DAY}${GAP}(?:day\\s)?(?:of\\s|de\\s)?${MONTH}${GAP}(?:de\\s|(?:in\\sthe\\s)?year\\s(?:of\\sour\\slord,?\\s)?)?${YEAR}`,
+    `${DAY}${GAP}(?:day\\s)?(?:of\\s|de\\s)?${MONTH}${GAP}(?:de\\s|a\\.?d\\.?,?\\s|(?:in\\sthe\\s)?year\\s(?:of\\sour\\slord,?\\s)?)?${YEAR}`,
   ],
   ['mdy', `${MONTH}${GAP}${DAY}[\\s.,/-]{1,3}${YEAR}`],
   ['ymd', `${FULL_YEAR} ([01]\\d) ([0-3]\\d)`],

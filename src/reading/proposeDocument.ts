@@ -26,7 +26,7 @@ export function proposeDocument(pages: PageText[], region: string): Proposal {
   const zone = anyZone && kind.evidence.machineCodes?.includes(anyZone.code) ? anyZone : null;
 
   const dates = printedDates(paper, region);
-  const validity = readValidity(paper, dates, kind.expiry);
+  const validity = readValidity(paper, dates, kind);
   const [expiry, ...otherExpiries] = zone?.expiry ? [zone.expiry] : validity.ends;
   const dated = readNamingDate(paper, dates, kind, validity);
 

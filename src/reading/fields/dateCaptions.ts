@@ -128,7 +128,17 @@ export function captionOfDate(paper: Paper, date: DatePlace): DateCaption {
   const isBare = ownWords.length < 3 || says(ownWords, `^(?:from|${CLOSES})$`);
   // Beside the value of another field, as on a card, the label is the one above.
   const around = isGeneric(side) || roleOf(top) === 'none' ? [side, top] : [top, side];
-  const labels = isBare ? [lead, ...(says(side, 'date|dt|on$') ? [side] : around)] : [lead];
+  const outer = says(side, 'date|dt|on$') ? [side] : around;
+  const isFirst = date.after <= first.start;
+  const labels = isBare
+    ? [
+        ...outer
+          .filter((text) => isFirst && ownWords !== 'from' && roleOf(text) === 'ends')
+          .slice(0, ownWords ? 1 : 0),
+        lead,
+        ...outer,
+      ]
+    : [lead];
   const label =
     labels.find((text) => roleOf(text, isInSentence) !== 'none') ??
     (isBare ? `${top}\n${side}`.trim() : lead);

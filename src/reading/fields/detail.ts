@@ -32,7 +32,11 @@ const TRAILING_PAPERWORK = new RegExp(
 );
 const LEADING_PAPERWORK = new RegExp(`^(?:(?:${PAPERWORK}|your|welcome|to|sub|subject)\\b[ :-]*)*`);
 const NAMES_A_PLAN = 'plan|policy|schedule|certificate|insurance|assurance|cover|uin|bima|jeevan';
-const NO_PLAN = `${LEGAL_FORM}|corporation|dear|hi|office|branch|www|toll free|specimen|act|rules|irdai|^(?:mr|mrs|ms|dr)`;
+const PLAN_WORDS =
+  'health|travel|trip|journey|home|life|term|family|secure|protect|protector|shield|guard|care|smart|' +
+  'gold|silver|platinum|plus|classic|premier|preferred|elite|prime|supreme|essential|advantage|wealth|' +
+  'suraksha|raksha|kavach|arogya|swasthya|griha|yatra';
+const NO_PLAN = `${LEGAL_FORM}|corporation|dear|hi|office|branch|www|toll free|specimen|tpa|medi assist|act|rules|irdai|^(?:mr|mrs|ms|dr)`;
 
 /** "SBI Life - Smart Wealth Builder" and "LIC's Jeevan Anand" start with their issuer. */
 function afterIssuer(paper: Paper, run: Run, { issuer }: Taken): Run {
@@ -48,7 +52,10 @@ function titleAt(paper: Paper, { start, end }: Run): Reading | null {
   const cell = cellOf(paper, { start });
   const [title = ''] =
     TITLE.exec(paper.text.slice(start, cell ? Math.min(end, reachOf(cell)) : end)) ?? [];
-  const text = title.replace(/(\p{L}{4})\.\s[^]*/u, '$1').replace(TRAILING_PAPERWORK, '');
+  const text = title
+    .replace(/(\p{L}{4})\.\s[^]*/u, '$1')
+    .replace(/\s(?:policy|schedule)\b[^]*/i, '')
+    .replace(TRAILING_PAPERWORK, '');
   const isTitle = /\p{L}\.?\p{L}/u.test(text) && text.length <= LONGEST_DETAIL;
   return isTitle ? { start, end: start + text.length, value: calmCapitals(text) } : null;
 }
@@ -59,6 +66,7 @@ function distinctiveTitle(paper: Paper, run: Run, taken: Taken): Reading | null 
     title && part?.value.toLowerCase().includes(title.value.toLowerCase());
   const isDistinct =
     title &&
+    !says(plainOf(paper, title), 'linked|participating') &&
     !isGeneric(plainOf(paper, title).replace(/\./g, '')) &&
     !repeats(taken.issuer) &&
     !repeats(taken.holder);
@@ -75,13 +83,15 @@ function partsOf(cell: Cell): Run[] {
 
 function ratedHeading(paper: Paper, cell: Cell, taken: Taken) {
   const namesPlan = says(cell.plain, NAMES_A_PLAN) || afterIssuer(paper, cell, taken) !== cell;
-  const isField = /(?:no|number|date|name|holder|insured)\W*:/.test(cell.plain.replace(/\(.*/, ''));
+  const isField = /(?:no|number|date|name|holder|insured|period|term|type|status)\W*:/.test(
+    cell.plain.replace(/\(.*/, ''),
+  );
   const title = isField
     ? null
     : firstOf(partsOf(cell).slice(0, namesPlan ? 3 : 1), (part) =>
         distinctiveTitle(paper, part, taken),
       );
-  if (!title || /\d{4}/.test(title.value)) return [];
+  if (!title || /\d{4}|\d[/-]/.test(title.value)) return [];
   const isSlogan =
     /^,? +(?!plan|policy|insurance|schedule|cover|certificate|home|travel|health)\p{Ll}/u.test(
       paper.text.slice(title.end, cell.end),
@@ -90,10 +100,7 @@ function ratedHeading(paper: Paper, cell: Cell, taken: Taken) {
     !namesPlan &&
     (cell.plain.includes(':') || says(captionOf(paper, cell, cell), `${OTHER_PEOPLE}|name`));
   const isInTable = rowOf(paper, cell).length > 1 && cell.rowOnPage > 2 && cell.size < 1.15;
-  const isAboutCover = says(
-    cell.plain,
-    'health|travel|home|life|term|family|secure|protect|shield|suraksha|raksha',
-  );
+  const isAboutCover = says(cell.plain, PLAN_WORDS);
   const score =
     2 * Number(namesPlan) +
     2 * Math.min(1, cell.size - 1) +
@@ -137,7 +144,17 @@ function readSource(paper: Paper, source: Source, taken: Taken): Reading | null 
   const slots = slotsFor(paper, source).filter(
     ({ isLoose, qualifier = '' }) => !isLoose && !says(qualifier, EARLIER),
   );
-  return firstOf(slots, (slot) => distinctiveTitle(paper, slot, taken));
+  // Plain words such as "Family Floater" will do where the label says that they are the name.
+  const named = slots.filter(
+    ({ labelCell, start }) =>
+      labelCell?.plain.includes('name') &&
+      cellOf(paper, { start })?.row === labelCell.row &&
+      rowOf(paper, labelCell).length < 3,
+  );
+  return (
+    firstOf(slots, (slot) => distinctiveTitle(paper, slot, taken)) ??
+    firstOf(named, (slot) => titleAt(paper, slot))
+  );
 }
 
 /** What tells this paper from others of its kind: a plan, a degree, a course or a product. */

@@ -11,6 +11,7 @@ import { isOwn, type Validity } from './validity';
 /** A date, a month or only a year. */
 export interface NamingDate extends Run, Pick<PrintedDate, 'year' | 'date'> {
   month?: number;
+  doubtful?: boolean;
 }
 
 const QUOTED = 'act|rules?|notification|circular|order #|cheque|proposal|application|vide';
@@ -21,8 +22,8 @@ function issueDate(dates: PrintedDate[], kind: Kind): PrintedDate | undefined {
     role === 'none' &&
     cell.page === 0 &&
     !cell.isProse &&
-    cell.plain.length - (end - start) < 16 &&
-    !cell.plain.includes(':');
+    cell.plain.length - (end - start) < 18 &&
+    !/[a-z] ?:/.test(cell.plain);
   return (
     own.find(({ role, isInSentence }) => role === 'issued' && !isInSentence) ??
     own.find(
@@ -66,19 +67,22 @@ export function readNamingDate(
         (date) =>
           (date.opener
             ? date.role !== 'other'
-            : date.role === 'ends' && says(date.label, 'period')) && isOwn(date, null),
+            : date.role === 'ends' && says(date.label, 'period')) && isOwn(date, kind),
       );
     }
     if (source === 'latest') {
-      const past = dates.filter(
-        ({ role, label }) =>
-          !['other', 'ends', 'printed'].includes(role) &&
-          !(role === 'closes' && kind.expiry) &&
-          !says(label.slice(-24), QUOTED),
-      );
+      // A year of two digits from the middle of the century, with no label, is a birth.
+      const past = dates
+        .filter(({ year }) => year < 2050)
+        .filter(
+          ({ role, label }) =>
+            !['other', 'ends', 'printed'].includes(role) &&
+            !(role === 'closes' && kind.expiry) &&
+            !says(label.slice(-24), QUOTED),
+        );
       return (
         past.sort((a, b) => monthsSinceYearZero(b) - monthsSinceYearZero(a))[0] ??
-        bareYear(paper, 'year(?: of [a-z]+)?|in the year|class of|examination|session|held in')
+        bareYear(paper, 'year(?: of [a-z]+)?|the year|class of|examination|session|held in')
       );
     }
     const isLabelled = ({ label, opener }: PrintedDate) =>
@@ -91,5 +95,11 @@ export function readNamingDate(
     );
     return date ?? bareYear(paper, source.label);
   };
-  return firstOf(kind.dated, read);
+  const isSomeDate = ({ role, label, isInSentence }: PrintedDate) =>
+    role === 'none' &&
+    !isInSentence &&
+    says(label, 'date|dt|on$') &&
+    !says(label, `${QUOTED}|joining`);
+  const guess = kind.paperSize === 'sheet' ? dates.find(isSomeDate) : undefined;
+  return firstOf(kind.dated, read) ?? (guess ? { ...guess, doubtful: true } : null);
 }

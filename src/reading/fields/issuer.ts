@@ -3,12 +3,13 @@ import { confidenceOf, doubted, firstOf, meaningOf, type Reading } from '../layo
 import { captionOf, slotsFor } from '../layout/labelled';
 import { rowOf } from '../layout/neighbours';
 import { type Cell, cellsOf, type Paper, plainOf, textOf } from '../layout/paper';
-import { isGeneric, ORGANISATION_WORDS, wordsIn } from '../lexicon/formWords';
+import { COUNTRIES } from '../lexicon/countries';
+import { isFormWord, isGeneric, ORGANISATION_WORDS, wordsIn } from '../lexicon/formWords';
 import { ADDRESS, OTHER_BODIES } from '../lexicon/labels';
 import { NAME_LISTS } from '../lexicon/names';
 import type { MachineZone } from '../machineZone';
 import { mentions, type Run, says } from '../wording';
-import { organisationsNamed, shortName } from './organisations';
+import { type Organisation, organisationsNamed, shortName } from './organisations';
 
 const OFFICIAL =
   'government|govt|state|republic|kingdom|commonwealth|transport|issued by|authority|department|rto';
@@ -96,19 +97,26 @@ function letterhead(paper: Paper, kind: Kind, holder: Run | null): Reading | nul
       cell.isProse ||
       overlaps(cell, holder) ||
       says(plainOf(paper, name), `${ADDRESS}|specimen|sample|concern|${kind.evidence.titles}`);
-    return isOther ? [] : [{ ...name, cell }];
+    return isOther ? [] : [name];
   };
   const names = paper.cells
     .filter(({ page, rowOnPage }) => page === 0 && rowOnPage < 6)
     .flatMap(nameIn);
-  const rate = (name: (typeof names)[number]) =>
-    standing(paper, name) +
-    2 *
-      Number(
-        name.hasLegalForm ||
-          wordsIn(plainOf(paper, name)).some((word) => ORGANISATION_WORDS.has(word)),
-      ) -
-    1.5;
+  const rate = (name: Organisation) => {
+    const words = wordsIn(plainOf(paper, name));
+    const isBody =
+      name.hasLegalForm ||
+      words.some((word) => ORGANISATION_WORDS.has(word) && word !== 'department');
+    const isMostlyLabel = !isBody && 2 * words.filter(isFormWord).length > words.length;
+    const isSentence = /[?!]/.test(name.value) || says(plainOf(paper, name), 'your|dear|hi');
+    return (
+      standing(paper, name) +
+      2 * Number(isBody) +
+      Number(name.hasLegalForm) -
+      3 * Number(isMostlyLabel || isSentence) -
+      1.5
+    );
+  };
   return strongest(names, rate, 1.2);
 }
 
@@ -163,5 +171,7 @@ export function readIssuer(
     return name?.doubtful ? null : name;
   });
   const name = sure ?? fallback;
+  const country = COUNTRIES.find(({ code }) => code === name?.value);
+  if (name && country) return { ...name, value: country.name };
   return name && (kind.folder === 'insurance' ? asBrand(paper, name) : name);
 }

@@ -22,6 +22,8 @@ const AS_LETTER: Record<string, string> = {
   8: 'B',
 };
 
+const DOUBLED = /O(?=0)|(?<=0)O|S(?=5)|(?<=5)S|I(?=1)|(?<=1)I|B(?=8)|(?<=8)B/;
+
 const VERHOEFF_STEP = [1, 5, 7, 6, 2, 8, 3, 0, 9, 4];
 
 /** Multiplication in the dihedral group of order 10, on which Verhoeff's check is built. */
@@ -54,9 +56,11 @@ export const squashed = (text: string) => text.toUpperCase().replace(/[^A-Z\d]/g
 
 /** Fits characters to a mask, swapping lookalikes such as O and 0 where the mask calls for it. */
 export function fitMask(printed: string, mask: string): { value: string; repairs: number } | null {
-  const characters = [...squashed(printed)];
+  const isTooLong = squashed(printed).length > squashed(mask).length;
+  // OCR that cannot choose between O and 0 sometimes gives both.
+  const characters = [...(isTooLong ? squashed(printed).replace(DOUBLED, '') : squashed(printed))];
   if (characters.length !== squashed(mask).length) return null;
-  let repairs = 0;
+  let repairs = Number(isTooLong);
   const value = mask.replace(/[A9X]/g, (slot) => {
     const character = characters.shift() ?? '';
     if (slot === 'X' || /\d/.test(character) === (slot === '9')) return character;

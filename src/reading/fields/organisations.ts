@@ -87,6 +87,7 @@ function nameAround(paper: Paper, cell: Cell, keyword: Run): Run | null {
     fits(words[index]) &&
     !endsClause(words[index]) &&
     !says(plainOf(paper, words[index]), 'the|for');
+  if (words[first - 1]?.text.endsWith(',') && says(plainOf(paper, keyword), LEGAL_FORM)) first--;
   while (isPart(first - 1)) first--;
   let isOpen = isGeneric(paper.plain.slice(words[first]?.start, keyword.end));
   for (
@@ -109,7 +110,7 @@ function nameAround(paper: Paper, cell: Cell, keyword: Run): Run | null {
     name.find((word) => !isLink(word))?.start,
     name.filter((word) => !isLink(word)).at(-1)?.end,
   ];
-  const isProduct = /^ +(?:plan|policy)\b(?! (?:schedule|doc|no))/.test(
+  const isProduct = /^ +(?:plan|policy|card)\b(?! (?:schedule|doc|no))/.test(
     paper.plain.slice(end, (end ?? 0) + 20),
   );
   return start === undefined || end === undefined || isProduct ? null : { start, end };

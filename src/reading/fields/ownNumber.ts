@@ -1,6 +1,6 @@
 import { findDates } from '../dates';
 import type { Kind, NumberFormat, Wording } from '../kinds/kind';
-import { confidenceOf, doubted, firstOf, type Reading } from '../layout/findings';
+import { doubted, type Reading } from '../layout/findings';
 import { captionOf, labelled, type Slot } from '../layout/labelled';
 import { rowOf, sectionOf } from '../layout/neighbours';
 import { type Cell, cellsOf, type Paper, textOf } from '../layout/paper';
@@ -17,6 +17,7 @@ const NUMBER =
 /** Between digits, O and I can only be 0 and 1. */
 const mendDigits = (number: string) =>
   number
+    .replace(/^0(?=[A-Z]+[/-])/, 'O')
     .replace(/(?<=\d\d)[Oo]+(?=\d)|(?<=\d)[Oo]+(?=\d\d)/g, (run) => '0'.repeat(run.length))
     .replace(/(?<=\d)l|l(?=\d)|(?<=\d\d)I(?=\d\d)/g, '1');
 
@@ -29,14 +30,18 @@ function numberAt(paper: Paper, slot: Run): Reading | null {
   );
   const text = textOf(paper, { start: slot.start, end: date ? slot.start + date.start : slot.end });
   const printed = NUMBER.exec(text.slice(0, 48))?.[0].replace(/[ /.,-]+$/, '') ?? '';
-  const value = mendDigits(singleSpaced(printed));
+  const joined = singleSpaced(printed.replace(/\n/g, ''));
+  const value = mendDigits(joined);
   const isNumber =
     /\d.*\d/.test(value) &&
     value.length >= 3 &&
     !/[a-z]{3}|XXX|\d\.\d\d$|\d(?:st|nd|rd|th)$/.test(value) &&
     !/^[*%]/.test(text.slice(printed.length));
   return isNumber
-    ? doubted({ start: slot.start, end: slot.start + printed.length, value }, value !== printed)
+    ? doubted(
+        { start: slot.start, end: slot.start + printed.length, value: value.toUpperCase() },
+        value !== joined,
+      )
     : null;
 }
 
@@ -117,6 +122,18 @@ function formattedNumber(
   return fits.find(({ doubtful }) => !doubtful) ?? fits[0] ?? null;
 }
 
+/** The serial number that a card or visa prints in its top corner with no label. */
+function loneNumber(paper: Paper): Reading | null {
+  const cell = paper.cells.find(
+    (top) =>
+      top.rowOnPage < 3 &&
+      /^(?=(?:\D*\d){5})[A-Z\d-]{7,12}$/.test(top.text) &&
+      !says(captionOf(paper, top, top), '#|date|phone|tel|mobile'),
+  );
+  const number = cell && numberAt(paper, cell);
+  return number ? doubted(number) : null;
+}
+
 /** The paper's own number, and never one that it quotes. */
 export function readOwnNumber(paper: Paper, kind: Kind): Reading | null {
   const formats = kind.numberFormats.filter(({ where }) => !where || says(paper.plain, where));
@@ -128,7 +145,10 @@ export function readOwnNumber(paper: Paper, kind: Kind): Reading | null {
   ).filter(({ value }) => value.length >= shortest);
   const formatted = formats.length > 0 ? formattedNumber(paper, formats, numbers) : null;
   if (formatted || formats.some(({ where }) => !where)) return formatted;
-  return firstOf(numbers, (number) => (confidenceOf(paper, number) >= 0.2 ? number : null));
+  return (
+    numbers[0] ??
+    (kind.paperSize === 'sheet' || formats.length > 0 || kind.hasPlate ? null : loneNumber(paper))
+  );
 }
 
 export function readPreviousPolicyNumber(paper: Paper): Reading | null {

@@ -11,7 +11,7 @@ export interface PrintedName extends Reading {
 
 const MOST_WORDS = 7;
 const LEAD_IN = new RegExp(
-  `^(?:\\d[.)] ?)?((?:(?:${TITLES}|m/s)(?:\\.? ?[/:] ?|\\.\\s?|\\s)){0,4})`,
+  `^(?:\\d[.)] ?|\\(?[a-z][)\\]] |\\(name\\) )?((?:(?:${TITLES}|m/s)(?:\\.? ?[/:] ?|\\.\\s?|\\s)){0,4})`,
 );
 const WORD = /^\p{Lu}[\p{L}01]*(?:['’-]\p{L}+)*\.?/u;
 const PARTICLE =
@@ -20,8 +20,8 @@ const PARTICLE =
 const NEXT_FIELD =
   /^(?:[sdwc] ?\/ ?[odw]|(?:son|daughter|wife|aged?|dob|sex|gender|male|female|date|pan|has|have|having|is|was|who|and|of|for|on|in|with|bearing|resid[a-z]+)\b|[a-z .'/]{2,28}:|[a-z ]{2,20} (?:no|id|number)\b)/;
 /** Form words that are also common in names. */
-const ALSO_NAMES =
-  /^(?:will|do|he|an|ward|price|mark|bill|page|bond|long|good|head|house|banks|day|read|service|bonus|sir|non|van|dean|major|sales|fee|waters|street|marks|bride|child|son)$/;
+const ALSO_GIVEN_NAMES = /^(?:will|mark|bill|do|he|an)$/;
+const ALSO_SURNAMES = /^(?:ward|price|page|bond|long|banks|waters|marks|key|do|he|an|son|citizen)$/;
 
 function wordAt(paper: Paper, at: number, end: number, isFirst: boolean) {
   const text = paper.text.slice(at, Math.min(end, at + 40));
@@ -32,8 +32,14 @@ function wordAt(paper: Paper, at: number, end: number, isFirst: boolean) {
   const [plain = ''] = parts;
   const endsLine = /^ *(?:[\r\n,]|$)/.test(rest.slice(word.length));
   const isBusiness = !isFirst && ORGANISATION_WORDS.has(plain);
-  const isAlsoName = ALSO_NAMES.test(plain) && isFirst !== endsLine;
-  if (/^[sdwc] ?\/ ?[odw]\b/.test(rest) || /^ *:/.test(rest.slice(word.length))) return null;
+  const isAlsoName = isFirst
+    ? ALSO_GIVEN_NAMES.test(plain) && !endsLine
+    : ALSO_SURNAMES.test(plain) && endsLine;
+  if (
+    /^[sdwc] ?\/ ?[odw]\b/.test(rest) ||
+    (isFirst ? /^ *:/ : /^ *:./).test(rest.slice(word.length))
+  )
+    return null;
   if (plain.length > 1 && parts.some(isFormWord) && !isBusiness && !isAlsoName) return null;
   return { length: word.length, isBusiness, endsSentence: /\p{L}{5}\.$/u.test(word) };
 }

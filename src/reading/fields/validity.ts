@@ -1,8 +1,8 @@
 import type { CalendarDate } from '../../types/calendar';
-import type { ExpiryRule } from '../kinds/kind';
+import type { ExpiryRule, Kind } from '../kinds/kind';
 import { confidenceOf, doubted, type Reading } from '../layout/findings';
 import type { Paper } from '../layout/paper';
-import { ITSELF, OFFERS, OTHER_ENDS, PERIOD } from '../lexicon/dateLabels';
+import { ITSELF, OFFERS, OTHER_ENDS, OWN_SUBJECTS, PERIOD } from '../lexicon/dateLabels';
 import { EARLIER } from '../lexicon/labels';
 import { says } from '../wording';
 import type { PrintedDate } from './printedDates';
@@ -20,9 +20,28 @@ const LEAST_CONFIDENCE = 0.3;
 const PAYMENT_CARD =
   '(?:debit|credit|prepaid) card|master card|rupay|^\\d{4}[ ]\\d{4}[ ]\\d{4}[ ]\\d{4}$';
 
+/** "Conversion period ends" and "Payout period" have a subject, and it is not the paper. */
+function isAboutSomethingElse(context: string, kind: Kind): boolean {
+  const [, subject] =
+    /^[^:\n/]*?([a-z]{3,}) +(?:period|expiry|expires|end date|ends|valid|validity)\b/m.exec(
+      context,
+    ) ?? [];
+  if (!subject || !kind.expiry || kind.paperSize !== 'sheet') return false;
+  return (
+    !says(subject, `${ITSELF}|${OWN_SUBJECTS}`) &&
+    !says([kind.label, ...kind.aliases].join(' ').toLowerCase(), subject)
+  );
+}
+
 /** False for a date of the previous policy, an offer, a waiting period and the like. */
-export function isOwn({ context, section, opener }: PrintedDate, rule: ExpiryRule | null): boolean {
+export function isOwn(
+  { context, section, opener, isInSentence }: PrintedDate,
+  kind: Kind,
+): boolean {
+  const rule = kind.expiry;
   const words = `${context}\n${opener?.label ?? ''}`;
+  const sentence = isInSentence ? context.replace(/.*[a-z]{4}\. /, '') : words;
+  if (!isInSentence && isAboutSomethingElse(context, kind)) return false;
   return (
     ![EARLIER, OTHER_ENDS, OFFERS, rule?.not].some((wording) => says(words, wording)) &&
     !says(section, EARLIER)
@@ -49,12 +68,9 @@ const latestStart = (dates: PrintedDate[]) =>
   );
 
 /** The paper's own period. Nothing is computed: every date returned is printed with its label. */
-export function readValidity(
-  paper: Paper,
-  dates: PrintedDate[],
-  rule: ExpiryRule | null,
-): Validity {
-  const own = dates.filter((date) => isOwn(date, rule));
+export function readValidity(paper: Paper, dates: PrintedDate[], kind: Kind): Validity {
+  const rule = kind.expiry;
+  const own = dates.filter((date) => isOwn(date, kind));
   const starts = own.filter(({ role }) => role === 'starts');
   const firstStart =
     starts.find(({ isInSentence }) => !isInSentence) ??

@@ -1,7 +1,7 @@
 import { doubted, firstOf, type Reading } from '../layout/findings';
 import { labelled } from '../layout/labelled';
 import { lineBelow } from '../layout/neighbours';
-import { cellsOf, type Paper, plainOf, textOf } from '../layout/paper';
+import { cellsOf, type Paper, plainOf, reachOf, textOf } from '../layout/paper';
 import { calmCapitals } from '../letters';
 import { isFormWord, isGeneric } from '../lexicon/formWords';
 import { MAKER_WORDS, MAKES, TRIMS } from '../lexicon/vehicles';
@@ -10,13 +10,17 @@ import { mentions, type Run, says } from '../wording';
 import { fitMask, squashed } from './numberFormats';
 import { wordRuns } from './ownNumber';
 
+// European papers letter their fields: A is the plate, D.1 the make and D.3 the model.
 const PLATE_LABEL =
   '(?:registration|regn|regd|reg) (?:#|mark|plate)(?: of (?:the )?(?:insured )?vehicle)?|(?:vehicle|veh|car|bike|plate|tag) #|' +
-  '(?:licence|license|number) plate|(?:vehicle |car )?(?:registration|reg)|plate|vrm|vehicle';
+  '(?:licence|license|number) plate|(?:vehicle |car )?(?:registration|reg)|plate|vrm|vehicle|^\\(?a(?=[.)]|$)';
 const PLATE_MASKS = ['AA99AA9999', 'AA99A9999', 'AA99AAA9999', '99AA9999A', '99AA9999AA'];
 const MODEL_LABEL =
-  'model(?: name)?|makers? (?:class|classification)|(?:vehicle|veh) (?:description|type)|(?:insured |your )?(?:vehicle|car|bike)';
-const MAKE_LABEL = '(?:vehicle )?(?:make|makers?|manufacturer|mfr)(?: name)?';
+  'model(?: name)?|makers? (?:class|classification)|(?:vehicle|veh) (?:description|type)|(?:insured |your )?(?:vehicle|car|bike)|d\\.3';
+const MAKE_LABEL = '(?:vehicle )?(?:make|makers?|manufacturer|mfr)(?: name)?|d\\.1';
+
+/** A maker's legal name can fill this many lines of a narrow column before the model starts. */
+const MOST_LINES = 3;
 
 function indianPlate(paper: Paper, run: Run, mayRepair: boolean): Reading | null {
   const printed = squashed(textOf(paper, run));
@@ -63,20 +67,26 @@ export function readPlate(paper: Paper): Reading | null {
 }
 
 /** "CRETA" from "HYUNDAI MOTOR INDIA LTD / CRETA-SX 1.5 PETROL". */
-function modelAt(paper: Paper, slot: Run): Run | null {
+function modelAt(paper: Paper, slot: Run, linesLeft = MOST_LINES): Run | null {
   const make = mentions(plainOf(paper, slot), MAKES, slot.start)
     .filter(({ start }) => start < slot.start + 45)
     .at(-1);
   const afterMake = make?.end ?? slot.start;
   const start =
     afterMake +
-    (make ? (MAKER_WORDS.exec(paper.plain.slice(afterMake, slot.end))?.[0].length ?? 0) : 0);
-  if (make && start >= slot.end) {
-    const next = cellsOf(paper, slot).flatMap((cell) => lineBelow(paper, cell) ?? [])[0];
-    return next && !says(next.plain, MAKES) ? modelAt(paper, next) : null;
+    (make || linesLeft < MOST_LINES
+      ? (MAKER_WORDS.exec(paper.plain.slice(afterMake, slot.end))?.[0].length ?? 0)
+      : 0);
+  if (start >= slot.end) {
+    const next = cellsOf(paper, slot)
+      .flatMap((cell) => lineBelow(paper, cell) ?? [])
+      .at(-1);
+    return next && linesLeft > 0 && !says(next.plain, MAKES)
+      ? modelAt(paper, { start: next.start, end: reachOf(next) }, linesLeft - 1)
+      : null;
   }
   const [words = ''] =
-    /^(?:[A-Z\d]|i\d|[ie][A-Z])[\w+-]*(?: [A-Z\di][\w+.-]*(?![\w ]*:)){0,2}/.exec(
+    /^(?:[A-Z\d]|i\d|[ie][A-Z])[\w+-]*(?:[ \n][A-Z\di][\w+.-]*(?![\w ]*:)){0,2}/.exec(
       paper.text.slice(start, slot.end),
     ) ?? [];
   const plain = paper.plain.slice(start, start + words.length);
@@ -88,7 +98,10 @@ function modelAt(paper: Paper, slot: Run): Run | null {
   ];
   const length = Math.min(words.length, ...stops.map((stop) => stop.start));
   const model = plain.slice(0, length).replace(/[ .-]+$/, '');
-  return /[a-z]|^\d{3}$/.test(model) && !/\d{5}/.test(model) && !isIndianPlate(words)
+  return /[a-z].|.[a-z]|^\d{3}$/.test(model) &&
+    !/^[a-z]\.\d/.test(plain) &&
+    !/\d{5}/.test(model) &&
+    !isIndianPlate(words)
     ? { start, end: start + model.length }
     : null;
 }
@@ -116,12 +129,12 @@ export function readVehicleModel(paper: Paper): Reading | null {
   const slots = labelled(paper, MODEL_LABEL).filter(
     (slot) =>
       says(plainOf(paper, slot), MAKES) ||
-      (says(slot.labelCell?.plain ?? '', 'model|class') && !slot.labelCell?.isProse),
+      (says(slot.labelCell?.plain ?? '', 'model|class|d\\.3') && !slot.labelCell?.isProse),
   );
   const afterMakes = mentions(paper.plain, MAKES).flatMap((make) =>
     cellsOf(paper, make)
       .slice(-1)
-      .map(({ end }) => ({ start: make.start, end })),
+      .map((cell) => ({ start: make.start, end: reachOf(cell) })),
   );
   const model = firstOf([...slots, ...afterMakes], (slot) => modelAt(paper, slot));
   const make = readMake(paper, model);

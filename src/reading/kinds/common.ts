@@ -10,13 +10,16 @@ export function nameOf(roles: Wording): Source[] {
 }
 
 export const NAME: Source = {
-  label: '(?:full |your )?name(?: in full| (?:and|&) (?:[a-z]+ )?address)?',
+  label: '(?:full names?|(?:your )?name)(?: in full| (?:and|&) (?:[a-z]+ )?address)?',
 };
-export const CERTIFIED: Source = { after: '(?:certify|certified|certifies|confirms?|known) that' };
+export const CERTIFIED: Source = {
+  after:
+    '(?:certify|certified|certifies|confirms?|known|state|verify|attests?) that|certifies|confirms',
+};
 export const AWARDED: Source = {
   after: '(?:awarded|presented|granted|issued|given) to|(?:confers?|conferred|bestowed) (?:up)?on',
 };
-export const RECEIVED_FROM: Source = { after: 'received[^\\r]{0,80}?from' };
+export const RECEIVED_FROM: Source = { after: 'received(?:[^\\r]{0,80}?)\\sfrom' };
 export const ADDRESSED: readonly Source[] = [{ place: 'addressee' }, { after: 'dear|hi|hello' }];
 export const OWN_LINE: Source = { place: 'ownLine' };
 /** "Asha Rao, daughter of …" */
@@ -47,7 +50,7 @@ export const UNIVERSITY: Source = {
 export const COUNCIL: Source = {
   named:
     'municipal|municipality|corporation|nagar nigam|mahanagara? palik[ae]|nagar palika|' +
-    'nagar parishad|panchayath?|council|cantonment board|county|city of|borough',
+    'nagar parishad|panchayath?|council|cantonment board|county(?! of)|city of|borough',
 };
 export const GOVERNMENT: readonly Source[] = [
   { listed: 'agencies' },

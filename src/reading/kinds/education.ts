@@ -40,19 +40,17 @@ export const EDUCATION_KINDS = family('education', [
     aliases: ['degree', 'degree certificate', 'diploma', 'graduation', 'convocation'],
     numberLabel: 'Certificate number',
     evidence: {
-      titles: `(?:degree|provisional|diploma) certificate|^(?:${DEGREE})[a-z ]+|^diploma$`,
+      titles: `(?:degree|provisional|diploma) certificate|(?:${DEGREE})[a-z &]+$|^diploma$`,
       proofs: [
         'the (?:degree|diploma) of|(?:admitted to|awarded|qualified for) the degree',
         'conferred|confers?|convocation',
       ],
-      signs: [
-        'university|institute|college',
-        'chancellor|president|provost|dean',
-        'senate|trustees|regents|academic council|syndicate|faculty',
-        DEGREE,
-        '(?:first|second) (?:class|division)|honou?rs|distinction',
-        'privileges|testimony|seal',
-      ],
+      signs: `
+        university, institute, college, chancellor, provost, dean, registrar, senate, trustees,
+        regents, academic, syndicate, faculty, degree, bachelor, master of, doctor of, diploma,
+        (?:first|second) (?:class|division), honou?rs, distinction, cum laude, privileges,
+        testimony, seal, examined, admitted, requirements, graduate`,
+      isProse: true,
     },
     issuer: [UNIVERSITY, SCHOOL, ...BOARD, LETTERHEAD],
     holder: [
@@ -92,15 +90,11 @@ export const EDUCATION_KINDS = family('education', [
         'marks obtained|max(?:imum)? marks|total marks',
         'sgpa|grade points?|positional grade|gpa',
       ],
-      signs: [
-        'subjects?|course code',
-        'semester|examination',
-        ROLL_NUMBER,
-        'result',
-        'theory|practical|credits',
-        'grade',
-        'mathematics|english|physics',
-      ],
+      signs: `
+        subject, course code, semester, examination, (?:roll|seat|register) #, usn, result,
+        theory, practical, credit, grade, mark, cgpa, percentage, internal, external, pass,
+        mathematics, english, physics, chemistry, science, hindi, board, candidate, controller,
+        attendance, promoted`,
     },
     issuer: [UNIVERSITY, ...BOARD, SCHOOL, LETTERHEAD],
     holder: [...STUDENT, CHILD_OF, OWN_LINE],
@@ -116,7 +110,7 @@ export const EDUCATION_KINDS = family('education', [
       },
       { phrase: 'semester (?:[ivx]{1,4}|\\d)|(?:[ivx]{1,4}|\\d(?:st|nd|rd|th)) semester' },
     ],
-    dated: ['issue', { label: 'result|declared|examination|exam|semester|passing' }, 'latest'],
+    dated: ['issue', { label: 'result|declared|declaration|published|publication' }, 'latest'],
     numberLabels: [ROLL_NUMBER, REGISTRATION_NUMBER],
   },
   {
@@ -130,14 +124,10 @@ export const EDUCATION_KINDS = family('education', [
         '(?:reasons? for|date of) leaving|left the (?:school|college)',
         'last studied|last school attended',
       ],
-      signs: [
-        'conduct|character',
-        'admission',
-        'promotion',
-        'pupil|student',
-        'principal|head master|head mistress',
-        'dues',
-      ],
+      signs: `
+        conduct, character, admission, admitted, promotion, pupil, student, scholar, principal,
+        head master, head mistress, dues, school, class, leaving, studying, caste, working days,
+        concession`,
     },
     issuer: [SCHOOL, UNIVERSITY, LETTERHEAD],
     holder: [...STUDENT, CHILD_OF],
@@ -152,14 +142,11 @@ export const EDUCATION_KINDS = family('education', [
     evidence: {
       titles: '(?:fees?|tuition) (?:payment )?(?:receipt|challan|voucher|acknowledgement)',
       proofs: ['tuition|term fees?'],
-      signs: [
-        'receipt',
-        'student|pupil',
-        'class|std|grade',
-        '(?:admission|adm|roll) #',
-        'school|college|vidyalaya|academy',
-        '(?:library|exam|transport|bus|development|activity|lab) fees?',
-      ],
+      needs: 'fees?|tuition',
+      signs: `
+        receipt, fee, student, pupil, class, std, section, (?:admission|adm|roll) #, school,
+        college, vidyalaya, academy, university, library, hostel, transport, semester,
+        academic year, session, quarter, instalment, late fine, refundable, parent`,
     },
     issuer: [SCHOOL, UNIVERSITY, LETTERHEAD],
     holder: [...STUDENT, { after: 'on behalf of|fees? (?:of|for)|ward' }, RECEIVED_FROM],
@@ -178,12 +165,12 @@ export const EDUCATION_KINDS = family('education', [
         '(?:successfully|has|for|satisfactorily) (?:completed|completing|attended|participated)|successful completion',
         'credential id|validation number',
       ],
-      signs: [
-        'course|training|workshop|bootcamp',
-        'instructor|trainer|coordinator',
-        'certificate|certification',
-        'online|hours?|weeks?',
-      ],
+      signs: `
+        course, training, workshop, bootcamp, programme, instructor, trainer, coordinator,
+        certificate, certification, certified, online, hour, week, awarded to, presented to,
+        competent, assessed, achievement, learning, academy, skill, participant, credential,
+        score, recognition`,
+      isProse: true,
       against: ['the degree of'],
     },
     issuer: [
@@ -201,10 +188,11 @@ export const EDUCATION_KINDS = family('education', [
     ],
     detail: [
       { label: '(?:course|programme|program)(?: name| title)?' },
+      { after: 'achieved (?:their|the)|earned the|recogni[sz]ed as(?: an?)?' },
       { after: '(?:course|programme|program|training|workshop)(?: on| in| titled| entitled)?' },
       {
         after:
-          '(?:completed|completing|completion of|attended|participated in|certified as|recogni[sz]ed as|requirements (?:of|for))(?: the| an?)?',
+          '(?:completed|completing|completion of|attended|participated in|certified as|competent in|proficiency in|passed|recogni[sz]ed as|requirements (?:of|for))(?: the| an?)?',
       },
     ],
     dated: ['issue', 'latest'],

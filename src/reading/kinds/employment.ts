@@ -3,7 +3,7 @@ import { family } from './kind';
 
 const EMPLOYER = [{ label: '(?:employer|company|organi[sz]ation)(?: name)?' }, LETTERHEAD, COMPANY];
 const EMPLOYEE = [...nameOf('employee|emp|staff|candidate|associate'), NAME];
-const EMPLOYEE_NUMBER = '(?:employee|emp|staff|badge|personnel) (?:#|id|code)';
+const EMPLOYEE_NUMBER = '(?:employee|emp|staff|badge|personnel|pers|token|p f) (?:#|id|code)';
 
 export const EMPLOYMENT_KINDS = family('employment', [
   {
@@ -14,15 +14,11 @@ export const EMPLOYMENT_KINDS = family('employment', [
       titles:
         '(?:pay|salary|wages?) (?:slip|advice|stub|statement)|earnings statement|statement of earnings',
       proofs: ['net (?:pay|salary|wages)|take home'],
-      signs: [
-        'earnings|gross',
-        'deductions?',
-        'basic',
-        'hra|house rent allowance|overtime',
-        'provident fund|pf|uan|national insurance|medicare',
-        'pay (?:period|date)|(?:paid|working) days|days (?:paid|worked)|lop',
-        'professional tax|paye|ytd',
-      ],
+      signs: `
+        earnings, gross, deduction, basic, hra, allowance, overtime, provident fund, pf, esi, uan,
+        national insurance, medicare, pay (?:period|date), (?:paid|working) days,
+        days (?:paid|worked), lop, professional tax, paye, tax code, ytd, year to date, salary,
+        employee, designation, payroll, federal, hours`,
       against: ['pleased to|probation'],
     },
     issuer: EMPLOYER,
@@ -48,14 +44,12 @@ export const EMPLOYMENT_KINDS = family('employment', [
         '(?:pleased|delighted|happy|pleasure|excited|glad|thrilled) (?:to|in) (?:offer|offering|appoint|appointing|extend|confirm)|offer you',
         'probation|probationary|(?:accept|acceptance of) (?:this|the|our) offer',
       ],
-      signs: [
-        'joining|start date',
-        'cost to company|ctc|salary|compensation|remuneration',
-        'position|role|post',
-        'notice',
-        'interviews?',
-        'reporting|report to',
-      ],
+      signs: `
+        joining, join, start date, cost to company, ctc, salary, compensation, remuneration,
+        position, role, notice, interview, reporting, report to, employment, offer, appointment,
+        appointed, accept, acceptance, congratulations, per annum, at will, benefits, sincerely,
+        stipend`,
+      isProse: true,
     },
     issuer: EMPLOYER,
     holder: [...ADDRESSED.slice(0, 1), ...EMPLOYEE, ...ADDRESSED.slice(1)],
@@ -69,16 +63,15 @@ export const EMPLOYMENT_KINDS = family('employment', [
       titles:
         '(?:experience|relieving|service|employment) (?:letter|certificate)|certificate of (?:service|employment|experience)',
       proofs: [
-        '(?:was|been) (?:employed|working|associated)|(?:worked|served) (?:with|in|at|as|for)|was an employee',
+        '(?:was|been) (?:employed|working|associated)|(?:worked|served) (?:with|in|at|as|for|this|our|us|here)|(?:was|been) on (?:the|our) (?:rolls|payroll)|was an employee',
         'relieved|resignation|last working day',
       ],
-      signs: [
-        'it may concern',
-        'wish (?:him|her|you|them)',
-        'conduct|sincere|hard working|diligent',
-        'tenure|during (?:his|her|your)',
-        'future',
-      ],
+      signs: `
+        it may concern, wish (?:him|her|you|them), conduct, character, sincere, hard working,
+        diligent, tenure, during (?:his|her|your), future, endeavou?r, employed, employment,
+        served, service, worked, duties, performance, designation, organi[sz]ation,
+        full and final, human resources, hr`,
+      isProse: true,
     },
     issuer: EMPLOYER,
     holder: [
@@ -100,16 +93,11 @@ export const EMPLOYMENT_KINDS = family('employment', [
       titles:
         '(?:employee|staff|faculty|corporate|contractor) (?:(?:id|identity|identification) )?(?:card|badge|pass)|^(?:identity|id) card$|^(?:staff|employee)$',
       proofs: [EMPLOYEE_NUMBER, 'if found|card is (?:the )?property of'],
-      needs: 'employee|emp|staff|faculty|designation|dept|ltd|limited|llp|inc|contractor|blood',
-      signs: [
-        'blood',
-        'designation',
-        'department|dept',
-        'emergency',
-        'ltd|limited|llp|inc',
-        'valid|expires',
-        'joining|doj',
-      ],
+      needs:
+        'employee|emp|staff|faculty|designation|desig|dept|ltd|limited|llp|inc|contractor|blood',
+      signs: `
+        blood, designation, department, dept, emergency, ltd, limited, pvt, employee, staff,
+        valid, expires, joining, doj, issuing authority, engineer, manager, executive, officer`,
       against: [
         'net pay|deductions|salary',
         'dear|certify',

@@ -21,6 +21,8 @@ const CUSTOMER = [
   ...ADDRESSED,
   OWN_LINE,
 ];
+const STATEMENT =
+  '(?:account|monthly|annual) statement|statement of accounts?|^(?:your )?statement$';
 const ASSESSMENT_YEAR = { label: 'assessment year|tax year' };
 
 export const FINANCE_KINDS = family('finance', [
@@ -31,19 +33,16 @@ export const FINANCE_KINDS = family('finance', [
     numberLabel: 'Account number',
     evidence: {
       titles:
-        '(?:bank|account|checking|savings|transaction) statement|statement of (?:account|transactions)s?|pass book|^(?:your )?statement$',
+        '(?:bank|checking|savings|transaction) statement|statement of transactions|pass book|' +
+        STATEMENT,
       proofs: ['withdrawals?|(?:paid|money) out'],
-      signs: [
-        '(?:opening|closing|beginning|ending) balance|brought forward',
-        'ifsc?|sort code|iban|micr|bsb',
-        'savings|current account|checking|chequing',
-        'narration|particulars',
-        'deposits?|(?:paid|money) in',
-        'balance',
-        'atm|neft|imps|direct debit',
-        'bank',
-      ],
-      against: ['minimum (?:amount|payment)', 'loan (?:account|a/c|amount|#)'],
+      signs: `
+        (?:opening|closing|beginning|ending|available) balance, (?:brought|carried) forward,
+        ifsc?, sort code, iban, micr, bsb, savings, current account, checking, chequing,
+        narration, particulars, deposit, (?:paid|money) in, balance, atm, neft, imps, upi, debit,
+        credit, bank, branch, transaction, txn, value date, chq, (?:account|a/c) #, overdraft,
+        statement, cif`,
+      against: ['minimum (?:amount|payment)|credit limit', 'loan (?:account|a/c|amount|#)'],
     },
     issuer: BANK,
     holder: CUSTOMER,
@@ -56,17 +55,14 @@ export const FINANCE_KINDS = family('finance', [
     label: 'Credit Card Statement',
     aliases: ['credit card statement', 'credit card', 'card statement', 'card bill'],
     evidence: {
-      titles: 'card (?:account |monthly )?statement',
+      titles: 'card (?:account |monthly )?statement|' + STATEMENT,
+      needs: 'card|credit (?:limit|line)',
       proofs: ['min(?:imum)? (?:amount|payment|amt|due)', 'credit (?:limit|line)'],
-      signs: [
-        'payment due',
-        'credit card|card #',
-        'reward points|cashback|rewards',
-        'cash (?:limit|advances?)',
-        'purchases',
-        'new balance|total (?:amount )?dues?',
-        'apr|finance charges?',
-      ],
+      signs: `
+        payment due, credit card, card #, card member, card holder, reward, cashback,
+        cash (?:limit|advance), purchase, new balance, previous balance, total (?:amount )?due,
+        apr, finance charge, late payment, statement, transaction, available credit,
+        billing cycle, merchant, platinum, master card, visa`,
     },
     issuer: BANK,
     holder: [...nameOf('card holder|card member'), ...CUSTOMER],
@@ -82,15 +78,11 @@ export const FINANCE_KINDS = family('finance', [
       titles:
         '(?:fixed|term|time|recurring) deposit(?: receipt| advice| certificate)?|(?:deposit|fd) (?:receipt|advice|confirmation)|(?:certificate|confirmation) of deposit|national savings certificate',
       proofs: ['maturity (?:value|amount|instructions?|proceeds)|amount (?:on|at) maturity'],
-      signs: [
-        'rate of interest|interest rate|p a',
-        'principal|deposit amount',
-        'maturity date|date of maturity|matures on',
-        'tenure|tenor',
-        'depositor',
-        'auto renewal|cumulative',
-        'deposit',
-      ],
+      signs: `
+        rate of interest, interest rate, interest pay[a-z]+, principal, deposit amount, maturity,
+        matures, tenure, tenor, depositor, auto renewal, cumulative, deposit, fd, fdr,
+        reinvestment, premature, senior citizen, not transferable, 15 [gh], compounded, apy,
+        nominee, bank`,
       against: ['sum assured'],
     },
     issuer: BANK,
@@ -120,19 +112,18 @@ export const FINANCE_KINDS = family('finance', [
     numberLabel: 'Loan account number',
     evidence: {
       titles:
-        '(?:loan|mortgage) (?:account )?(?:statement|summary)|statement of loan|(?:repayment|amorti[sz]ation) schedule|interest certificate',
+        '(?:loan|mortgage) (?:account )?(?:statement|summary)|statement of loan|(?:repayment|amorti[sz]ation) schedule|interest certificate|statement for claiming deductions?|' +
+        STATEMENT,
+      needs: 'loan|mortgage',
       proofs: [
         'loan (?:account|a/c|amount|#)',
         'borrowers?',
         'principal outstanding|outstanding principal|principal balance',
       ],
-      signs: [
-        'emi|instalments?',
-        'principal',
-        'sanctioned|disbursed|disbursement|disbursal',
-        'rate of interest|interest rate|floating',
-        'tenure|escrow',
-      ],
+      signs: `
+        loan, mortgage, emi, instalment, installment, principal, interest, sanctioned,
+        disburs[a-z]+, floating, tenure, escrow, outstanding, overdue, repayment, repayable,
+        prepayment, foreclosure, lender, co applicant, housing, statement`,
     },
     issuer: BANK,
     holder: [
@@ -157,13 +148,10 @@ export const FINANCE_KINDS = family('finance', [
         '(?:e filing )?acknowledgement #|date of (?:e )?filing|filing status',
         'filed u/s|adjusted gross income',
       ],
-      signs: [
-        'assessment year|tax year',
-        '(?:total|taxable) income',
-        'tax payable',
-        'refund|refundable',
-        'taxes paid',
-      ],
+      signs: `
+        assessment year, tax year, (?:total|taxable) income, tax payable, refund, refundable,
+        taxes paid, income tax, assessee, taxpayer, filing, filed, self assessment, advance tax,
+        verification, cpc, dependents, irs, hmrc, pan`,
     },
     issuer: [
       { listed: 'agencies' },
@@ -183,14 +171,9 @@ export const FINANCE_KINDS = family('finance', [
     evidence: {
       titles: 'form (?:# )?16 ?a?(?!\\d)|tds certificate',
       proofs: ['under section 203', 'deductor'],
-      signs: [
-        'tax deducted',
-        'assessment year',
-        'tan',
-        'employer',
-        'traces',
-        'chapter vi a|standard deduction',
-      ],
+      signs: `
+        tax deducted, tds, assessment year, tan, employer, employee, traces, chapter vi a,
+        standard deduction, gross salary, perquisite, quarter, challan, deposited, income tax`,
     },
     issuer: [...nameOf('employer|deductor'), COMPANY],
     holder: [...nameOf('employee|deductee'), NAME],
@@ -205,15 +188,12 @@ export const FINANCE_KINDS = family('finance', [
     evidence: {
       titles:
         '(?:tax |retail |sales |commercial |gst )?invoice|cash (?:memo|bill)|bill of (?:supply|sale)|sales receipt|rechnung|facture|factura',
-      signs: [
-        '(?:invoice|inv|bill) (?:#|date)',
-        '(?:bill|billed|ship|sold) to|(?:billing|shipping) address|buyer',
-        'qty|quantity',
-        'hsn',
-        'unit price|rate|mrp',
-        'sub total|grand total',
-        'order (?:#|id|date)|sold by',
-      ],
+      signs: `
+        invoice, (?:inv|bill) (?:#|date), (?:bill|billed|ship|sold) to,
+        (?:billing|shipping|delivery) address, buyer, seller, sold by, qty, quantity, hsn, sac,
+        sku, unit price, price, rate, mrp, sub total, grand total, order, item, description,
+        discount, vat, sales tax, cgst, gstin, amount due, balance due, payment terms, goods,
+        shipping, purchase order`,
       against: [
         'premium(?= (?:receipt|paid|amount))|policy #',
         'meter|units consumed|(?:bill|billing) period',

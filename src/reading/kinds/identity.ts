@@ -13,8 +13,10 @@ import {
 } from './common';
 import { family, type Source } from './kind';
 
-const BIRTH = 'date of birth|dob|year of birth';
-const SEX = 'male|female|sex|gender';
+const PERSONAL_DETAILS = `
+  surname, given name, nationality, date of birth, place of birth, sex, date of issue, expiry,
+  signature, republic, kingdom`;
+const NAMES_A_STATE = '^(?:[a-z]+ ){0,2}(?:republic|kingdom) of';
 const DOCUMENT_NUMBER = '(?:document|doc|card) #|# (?:du|de|del|of) (?:document|documento|carte)';
 const HOLDER = [...nameOf('holder|bearer|card holder|applicant'), NAME];
 const NATION: readonly Source[] = [
@@ -41,14 +43,10 @@ export const IDENTITY_KINDS = family('identity', [
         '(?:मेरा|माझे) आधार|मेरी पहचान|माझी ओळख|आदमी का अधिकार|माणसाचा अधिकार',
         '^\\d{4} \\d{4} \\d{4}$|^x{4} x{4} \\d{4}$',
       ],
-      signs: [
-        'aadhaar|आधार',
-        'government of india|भारत सरकार',
-        BIRTH,
-        'male|female',
-        'vid',
-        'enrolment #',
-      ],
+      signs: `
+        aadhaar, आधार, government of india, भारत सरकार, dob, year of birth, yob, male, female,
+        vid, enrolment, 1947, offline xml, authentication, qr code, download date, vtc,
+        sub district`,
     },
     issuer: [
       { printed: 'unique identification|uidai|government of india|aadhaar', means: 'UIDAI' },
@@ -66,7 +64,9 @@ export const IDENTITY_KINDS = family('identity', [
     evidence: {
       titles: 'permanent account number(?: card)?|e pan(?: card)?',
       proofs: ['income tax department|आयकर विभाग|income tax pan services'],
-      signs: ['govt of india', 'father name', BIRTH, 'signature', '^[a-z]{5}\\d{4}[a-z]$'],
+      signs: `
+        govt of india, भारत सरकार, father name, date of birth, signature, ^[a-z]{5}\\d{4}[a-z]$,
+        income tax, pan, nsdl, utiitsl, protean, स्थायी लेखा`,
       against: ['assessment year', 'total|amount'],
     },
     issuer: [{ printed: 'income tax|govt of india', means: 'Income Tax Department' }],
@@ -84,19 +84,13 @@ export const IDENTITY_KINDS = family('identity', [
     evidence: {
       titles:
         'passport(?: card)?|passeport|pasaporte|reisepass|paspoort|passaporto|passaporte|paszport|pasaport|cestovni pas|utlevel|putovnica',
-      signs: [
-        'passport #',
-        'surname',
-        'given names?',
-        'nationality',
-        'place of birth',
-        'date of expiry',
-        'republic of india',
-        'old passport',
-        'legal guardian',
-        'file #',
-      ],
-      against: ['visa (?:#|type)|entries'],
+      signs: `
+        ${PERSONAL_DETAILS}, passport, passeport, type, code, issuing state, authority,
+        place of issue, republic of india, old passport, legal guardian, name of spouse, file #,
+        bearer, emigration, foreign affairs`,
+      needs: 'passport|passeport|pasaporte|republic of india|^p[<a-z][a-z<]{3}[a-z]*<',
+      proofs: [NAMES_A_STATE],
+      against: ['visa (?:#|type)|entries', 'permit'],
       machineCodes: 'P',
     },
     issuer: NATION,
@@ -121,7 +115,9 @@ export const IDENTITY_KINDS = family('identity', [
         '(?:election|electoral) commission|निर्वाचन आयोग|निवडणूक आयोग',
         'electoral registration officer',
       ],
-      signs: ['electors? name', 'epic', 'constituency', 'part #', 'identity card', SEX],
+      signs: `
+        elector, voter, epic, constituency, assembly, part #, polling, electoral roll,
+        identity card, age as on, sex, gender, मतदाता, मतदार`,
     },
     issuer: [{ printed: 'election commission', means: 'Election Commission' }, LETTERHEAD],
     holder: [...nameOf('elector|voter'), NAME, OWN_LINE],
@@ -129,6 +125,7 @@ export const IDENTITY_KINDS = family('identity', [
     numberFormats: [
       { mask: 'AAA9999999', where: 'india|elector|epic' },
       { mask: 'AA/99/999/999999', where: 'india' },
+      { mask: 'AA/99/999/9999999', where: 'india' },
     ],
   },
   {
@@ -144,17 +141,12 @@ export const IDENTITY_KINDS = family('identity', [
         'personalausweis|identitatskarte|carte (?:nationale )?d identite|identiteitskaart|carta d[i ] identita|' +
         'documento nacional de identidad|cedula de (?:identidad|ciudadania)|cartao de cidadao|dowod osobisty|' +
         'obcansky prukaz|carte de identitate|osobna iskaznica|kad pengenalan|overseas citizen of india|social security',
-      signs: [
-        'nationality|citizenship',
-        'surname',
-        'given names?',
-        BIRTH,
-        SEX,
-        '(?:id|identity|personal|document) #',
-        'republic|kingdom|federal',
-        '(?:place|country) of birth',
-      ],
-      against: ['employee|emp|designation|staff|student|member|membership|elector|election'],
+      signs: `
+        ${PERSONAL_DETAILS}, identity, identification, id #, personal #, document #, citizen,
+        citizenship, national, federal, interior, nin, nid, nric, cnic, dni, race, height,
+        country of stay`,
+      proofs: [NAMES_A_STATE],
+      against: ['employee|emp|designation|desig|staff|student|member|membership|elector|election'],
       machineCodes: 'IAC',
     },
     issuer: NATION,
@@ -176,7 +168,7 @@ export const IDENTITY_KINDS = family('identity', [
     renewable: true,
     evidence: {
       titles:
-        '(?:residence|residency|resident|work) (?:permit|card|document)|permanent resident(?: card)?|employment (?:authorization|pass)|' +
+        '(?:residence|residency|resident|work|study|stay) (?:permit|card|document)|^residence$|permanent resident(?: card)?|employment (?:authorization|pass)|' +
         'aufenthalts(?:titel|karte|erlaubnis)|(?:titre|carte) de sejour|verblijfs(?:titel|document|vergunning)|' +
         'permesso di soggiorno|(?:permiso|titulo|tarjeta) de residencia|karta pobytu|uppehallstillstand|' +
         'oleskelulupa|opholds(?:kort|tilladelse)|oppholdskort|povoleni k pobytu|elamisluba',
@@ -184,21 +176,21 @@ export const IDENTITY_KINDS = family('identity', [
         'type of permit|permit type|leave to (?:remain|enter)|resident since',
         'residence permit',
       ],
-      signs: [
-        'nationality',
-        'remarks',
-        'valid until|card expires',
-        BIRTH,
-        'uscis|home office|immigration',
-        'sponsor|category',
-      ],
+      signs: `
+        ${PERSONAL_DETAILS}, residence, resident, residency, permit, remarks, uscis, home office,
+        immigration, migration, sponsor, category, profession, worker, employment, foreigner,
+        public funds, u i d, iqama, fin`,
       machineCodes: 'IAC',
     },
     issuer: IMMIGRATION,
     holder: HOLDER,
     dated: ['issue', 'start'],
     expiry: { not: 'passport' },
-    numberLabels: ['permit #', DOCUMENT_NUMBER, 'uscis(?: #)?|(?:file|id) #|fin|residence permit'],
+    numberLabels: [
+      'permit #',
+      DOCUMENT_NUMBER,
+      'uscis(?: #)?|(?:file|id) #|^file|fin|residence permit',
+    ],
   },
   {
     id: 'visa',
@@ -215,12 +207,10 @@ export const IDENTITY_KINDS = family('identity', [
         '(?:#|multiple|single) (?:of )?(?:entries|entry)|^entries',
         '(?:duration|length|period) of stay',
       ],
-      signs: [
-        'passport',
-        'nationality',
-        'issuing post|embassy|consulate|immigration',
-        'annotation|remarks',
-      ],
+      signs: `
+        visa, passport, nationality, issuing post, embassy, consulate, consular, immigration,
+        annotation, remarks, entry, entries, stay, tourist, visitor, visit, arrival, arrive, port,
+        schengen, valid for, subclass, granted, control #, sponsor`,
       against: ['credit limit|minimum (?:payment|amount)|debit|valid thru', 'premium|sum insured'],
       machineCodes: 'V',
     },
@@ -251,16 +241,15 @@ export const IDENTITY_KINDS = family('identity', [
         'civil supplies|public distribution|food (?:and|&) supplies',
         'राशन कार्ड|शिधापत्रिका',
       ],
-      signs: [
-        'head of (?:the )?(?:family|household)',
-        'food security|nfsa',
-        'priority household|phh|aay|apl|bpl|antyodaya',
-      ],
+      signs: `
+        ration, head of (?:the )?(?:family|household), food security, nfsa, priority, phh, aay,
+        apl, bpl, antyodaya, family members, kerosene, lpg, rice, wheat, food grains,
+        consumer affairs, pds`,
     },
     issuer: GOVERNMENT,
     holder: [...nameOf('head of (?:the )?(?:family|household)|family head|hof|card holder'), NAME],
     expiry: {},
-    numberLabels: ['(?:ration card|card|rc) (?:#|id)', '#'],
+    numberLabels: ['(?:ration card|card|rc) (?:id #|#|id)', '#'],
   },
   {
     id: 'birth_certificate',
@@ -274,14 +263,9 @@ export const IDENTITY_KINDS = family('identity', [
         'births? (?:and|&) deaths?|vital (?:records|statistics)',
         'record of birth|register of births',
       ],
-      signs: [
-        'place of birth',
-        'mother',
-        'father',
-        'registrar',
-        'date of registration',
-        'informant|child',
-      ],
+      signs: `
+        place of birth, birth, born, mother, father, parent, registrar, date of registration,
+        informant, child, maiden, time of birth, sex, जन्म`,
       against: ['date of death|deceased'],
     },
     issuer: [COUNCIL, ...GOVERNMENT, LETTERHEAD],
@@ -301,12 +285,19 @@ export const IDENTITY_KINDS = family('identity', [
         'marriages? (?:registration )?(?:act|officer|registrar)|(?:registrar|register|registration) of marriages?',
         'solemni[sz]ed|(?:date|place) of marriage|(?:joined|united) in (?:marriage|matrimony)',
       ],
-      signs: ['husband|groom|bridegroom', 'wife|bride', 'witness|witnesses'],
+      signs: `
+        marriage, married, husband, wife, groom, bridegroom, bride, spouse, witness, witnesses,
+        wedding, matrimony, bachelor, spinster, ceremony, officiant, parties, rites, registrar,
+        विवाह`,
+      isProse: true,
     },
     issuer: [COUNCIL, ...GOVERNMENT, LETTERHEAD],
     holder: [
       ...nameOf('husband|groom|bridegroom|wife|bride'),
-      { after: 'marriage (?:of|between)|between' },
+      {
+        after:
+          'marriage (?:of|between)|between|in (?:lawful |holy )?(?:wedlock|marriage|matrimony)',
+      },
       NAME,
       CERTIFIED,
       CHILD_OF,

@@ -11,30 +11,23 @@ import {
 } from './common';
 import { family, type KindEntry, type Source } from './kind';
 
-const POLICY_SIGNS = [
-  'policy (?:#|id|ref)',
-  'premium',
-  'policy holder|insured|assured|proposer',
-  'schedule|certificate of insurance|declarations',
-];
-const MOTOR_SIGNS = [
-  ...POLICY_SIGNS,
-  'idv|declared value',
-  'own damage|collision|comprehensive',
-  'third party|bodily injury',
-  'chassis|vin|engine #',
-  'make|model',
-  'motor|vehicle',
-];
-const LIFE_SIGNS = [
-  ...POLICY_SIGNS,
-  'sum assured|face amount|death benefit',
-  'life (?:assured|insured)',
-  'nominee|beneficiary',
-  'life (?:insurance|assurance)',
-  'premium (?:paying|payment) term|policy term',
-];
+const POLICY_WORDS = `
+  policy, premium, policy holder, insured, insurer, proposer, schedule, declarations, insurance,
+  cover, coverage, excess, deductible, underwritten, irdai?, uin, nominee`;
+const MOTOR_WORDS = `
+  ${POLICY_WORDS}, idv, declared value, own damage, collision, comprehensive, third party,
+  liability, bodily injury, chassis, vin, engine, make, model, motor, vehicle, driver, no claim,
+  ncb, registration, depreciation`;
+const LIFE_WORDS = `
+  ${POLICY_WORDS}, sum assured, face amount, death, life (?:assured|insured), life, assurance,
+  beneficiary, appointee, premium (?:paying|payment) term, policy term, maturity, rider,
+  commencement, age at entry`;
 const TWO_WHEELERS = 'two wheelers?|2 wheeler|motor (?:cycle|bike)|scooter|moped|bike';
+const SCHEDULE =
+  '(?:policy|insurance|your) schedule|^(?:certificate of (?:[a-z]+ )?insurance|policy certificate|schedule$)';
+const LIFE_POLICY =
+  'life (?:insurance|assurance) (?:savings )?(?:policy|plan)|policy (?:bond|document)';
+const A_VEHICLE = `vehicles?|motor|car|auto|automobile|vin|chassis|${TWO_WHEELERS}`;
 const COVER = '(?:insurance|assurance|policy|plan|cover|schedule|certificate)';
 
 const INSURER: readonly Source[] = [
@@ -53,7 +46,7 @@ const POLICYHOLDER: readonly Source[] = [
     'policy holder(?: (?:and|&) (?:life )?(?:assured|insured))?|proposer|(?:policy|plan|contract) owner',
   ),
   ...nameOf(
-    '(?:named |primary |main |the |life )?(?:insured|assured)(?: person| member)?|(?:registered |vehicle )?owner|customer',
+    '(?:named |primary |main |the |life )?(?:insured|assured|insurant)(?: person| member)?|(?:registered |vehicle )?owner(?: driver)?|customer',
   ),
   NAME,
   ...nameOf(
@@ -67,18 +60,19 @@ const POLICY_NUMBER = [
   '(?:policy|pol)(?: (?:/|cum|or|&|and) (?:certificate|cert))? (?:#|id|ref|reference)',
   `(?:contract|plan|schedule|cover note) (?:#|id)|${CERTIFICATE_NUMBER}`,
   'policy',
-  'membership #|(?:our |your )?reference(?: #)?',
+  '(?:membership|agreement|cover|document) (?:#|ref|reference)|(?:our |your )?(?:reference|ref)(?: #)?',
+  '(?:member|subscriber) (?:#|id)',
 ];
 const PLAN: readonly Source[] = [
   {
     label:
       '(?:plan|product|policy|scheme) (?:name|title)(?: (?:and|&) uin)?|name of (?:the )?(?:plan|product|policy)',
   },
-  { label: '(?:your |base |basic |insurance )?(?:plan|product)' },
+  { label: '(?:your |base |basic |insurance )?(?:plan|product)(?: chosen| selected)?' },
   { place: 'headings' },
   {
     label:
-      'plan (?:opted|type|option|chosen)|(?:level|type) of cover|cover (?:level|type)|policy type|scheme',
+      'your cover|plan (?:opted|type|option|chosen)|(?:level|type) of cover|cover (?:level|type)|policy type|scheme',
   },
   { after: 'choosing|purchasing|buying|opting for|under (?:the|our)|your|our' },
 ];
@@ -90,7 +84,7 @@ const POLICY = {
   issuer: INSURER,
   holder: POLICYHOLDER,
   detail: PLAN,
-  dated: ['start', { label: 'policy date|date of policy' }, 'issue'],
+  dated: ['start', { label: 'policy date|date of (?:policy|acceptance|risk)|risk date' }, 'issue'],
   expiry: { not: 'licence|license|passport|puc|pucc|mot|fitness|permit|visa|registration valid' },
   numberField: 'policyNumber',
   numberLabels: POLICY_NUMBER,
@@ -111,9 +105,15 @@ export const INSURANCE_KINDS = family('insurance', [
     vehicleSlot: 'policy',
     detail: 'vehicle',
     evidence: {
-      titles: `(?:private|pvt) car|(?:car|auto|automobile|motor|vehicle|four wheeler) (?:package |liability |secure )?(?:insurance|policy|schedule)|insurance (?:identification|id) card`,
-      proofs: ['(?:private|pvt|your) car|hatchback|sedan|saloon|suv'],
-      signs: MOTOR_SIGNS,
+      titles: `(?:private|pvt) car|(?:car|auto|automobile|motor|vehicle|four wheeler) (?:package |liability |secure )?(?:insurance|policy|schedule)|insurance (?:identification|id) card|liability insurance card|proof of (?:auto )?insurance`,
+      proofs: [
+        SCHEDULE,
+        '(?:private|pvt|your) car|hatchback|sedan|saloon|suv',
+        'maruti|hyundai|toyota|mahindra (?:&|and)|kia|skoda|volkswagen|renault|nissan|ford|chevrolet|tata motors|honda (?:cars|city|amaze|civic|accord|jazz)',
+      ],
+      needs: A_VEHICLE,
+      signs: `
+        ${MOTOR_WORDS}, car, auto, windscreen, uninsured motorist`,
     },
   },
   {
@@ -133,10 +133,13 @@ export const INSURANCE_KINDS = family('insurance', [
     evidence: {
       titles: `(?:${TWO_WHEELERS})(?: [a-z]+){0,4}? ${COVER}|${COVER} (?:for )?(?:${TWO_WHEELERS})|(?:motor|vehicle) (?:insurance|policy|schedule)`,
       proofs: [
+        SCHEDULE,
         TWO_WHEELERS,
         'activa|splendor|pulsar|jupiter|royal enfield|tvs|yamaha|vespa|ather|ktm|hero|harley|kawasaki|ducati|ola s1|chetak',
       ],
-      signs: MOTOR_SIGNS,
+      needs: A_VEHICLE,
+      signs: `
+        ${MOTOR_WORDS}, pillion, helmet, side car`,
     },
   },
   {
@@ -146,18 +149,15 @@ export const INSURANCE_KINDS = family('insurance', [
     aliases: ['health insurance', 'health policy', 'mediclaim', 'medical insurance'],
     evidence: {
       titles: `(?:health|medical|hospitali[sz]ation|critical illness|top up)(?: [a-z]+)?? (?:insurance|policy|plan|cover)|mediclaim|family floater|arogya sanjeevani|health (?:e )?card`,
-      proofs: ['floater|mediclaim|room rent|cumulative bonus|ayush'],
-      signs: [
-        ...POLICY_SIGNS,
-        'sum insured',
-        'pre existing',
-        'hospitali[sz]ation|in patient',
-        'tpa|cashless',
-        'co pay|co payment|day care',
-        'health',
-        'waiting period|maternity|out patient',
-        'self|spouse',
+      proofs: [
+        SCHEDULE,
+        'floater|mediclaim|room rent|cumulative bonus|ayush|tpa|rx bin|copays?|network hospitals?',
       ],
+      signs: `
+        ${POLICY_WORDS}, sum insured, pre existing, hospital, hospitali[sz]ation, in patient,
+        out patient, cashless, co pay, co payment, co insurance, day care, health, medical,
+        waiting period, maternity, ambulance, dental, self, spouse, member, dependant, group #,
+        subscriber, portability, ppo, hmo`,
     },
   },
   {
@@ -168,11 +168,15 @@ export const INSURANCE_KINDS = family('insurance', [
     renewable: false,
     evidence: {
       titles:
-        'life (?:insurance|assurance) (?:savings )?(?:policy|plan)|policy (?:bond|document)|endowment|(?:whole|universal) life|money back|unit linked|(?:savings|pension|annuity|child|income) plan',
+        LIFE_POLICY +
+        '|endowment|(?:whole|universal) life|money back|unit linked|(?:savings|pension|annuity|child|income) plan',
       proofs: [
+        SCHEDULE,
         'endowment|(?:whole|universal) life|money back|unit linked|ulip|with profits?|savings (?:insurance )?plan|survival benefit|guaranteed (?:additions|maturity|income)|reversionary bonus|sum assured on maturity',
       ],
-      signs: LIFE_SIGNS,
+      signs: `
+        ${LIFE_WORDS}, bonus, surrender, paid up, cash value, fund, vesting, annuity, guaranteed,
+        savings`,
     },
   },
   {
@@ -183,12 +187,16 @@ export const INSURANCE_KINDS = family('insurance', [
     renewable: false,
     evidence: {
       titles:
-        '(?<!long |short )term (?:life|insurance|assurance|plan|policy|cover)|(?:level|decreasing|tech|smart) term|pure (?:risk|protection)|policy (?:bond|document)',
+        '(?<!long |short )term (?:life|insurance|assurance|plan|policy|cover)|(?:level|decreasing|tech|smart) term|pure (?:risk|protection)|' +
+        LIFE_POLICY,
       proofs: [
-        'pure (?:risk|term|protection)|(?<!long |short |policy |and |& )term (?:life|insurance|assurance|plan)|level term|i protect|click 2 protect|e shield|jeevan amar|saral jeevan bima',
-        'no (?:maturity|survival) benefit|no benefit is payable on (?:maturity|survival)|no cash (?:in )?value',
+        SCHEDULE,
+        'pure (?:risk|term|protection)|(?<!long |short |policy |and |& )term (?:life|insurance|assurance|plan)|level term|i protect|click 2 protect|e shield|jeevan amar|saral jeevan bima|sampoorna raksha|(?<=\\()term(?=\\))|(?:e|tech|smart|digi) term',
+        'no (?:maturity|survival) benefit|no benefit is payable on (?:maturity|survival)|no cash (?:in )?value|maturity benefit\\W+(?:nil|none|not)',
       ],
-      signs: LIFE_SIGNS,
+      signs: `
+        ${LIFE_WORDS}, terminal illness, life cover, smoker, tobacco, convertible, protect,
+        protection`,
     },
   },
   {
@@ -198,15 +206,12 @@ export const INSURANCE_KINDS = family('insurance', [
     aliases: ['home insurance', 'home policy', 'house insurance', 'property insurance'],
     evidence: {
       titles: `(?:home|house|householders?|household|home owners?|renters?|contents|buildings?|dwelling|property|landlords?|flood)(?: [a-z]+)?? (?:insurance|policy|declarations)|griha raksha|fire (?:and|&) special perils`,
-      proofs: ['dwelling|home (?:building|contents)|buildings? (?:and|&) contents|griha'],
-      signs: [
-        ...POLICY_SIGNS,
-        'contents|personal property',
-        'buildings?|structure',
-        'burglary|earthquake|flood',
-        'risk (?:location|address)|(?:insured|residence) (?:premises|property)',
-        'sum insured',
-      ],
+      proofs: [SCHEDULE, 'dwelling|home (?:building|contents)|buildings? (?:and|&) contents|griha'],
+      signs: `
+        ${POLICY_WORDS}, contents, personal property, building, structure, burglary, earthquake,
+        flood, fire, storm, subsidence, escape of water, risk (?:location|address), premises,
+        sum insured, home, house, loss of use, mortgagee, jewellery, valuables, carpet area,
+        construction, peril`,
     },
   },
   {
@@ -218,16 +223,13 @@ export const INSURANCE_KINDS = family('insurance', [
     evidence: {
       titles: `(?:travel|trip|overseas)(?: [a-z]+){0,2}? (?:insurance|policy|protection|cover|certificate)`,
       proofs: [
+        SCHEDULE,
         'baggage|luggage',
         'loss of passport|trip (?:delay|cancellation|interruption|duration)|(?:single|multi) trip',
       ],
-      signs: [
-        ...POLICY_SIGNS,
-        'passport',
-        'destination|worldwide|schengen',
-        'repatriation|evacuation',
-        'trip|travel|journey',
-      ],
+      signs: `
+        ${POLICY_WORDS}, passport, destination, worldwide, schengen, repatriation, evacuation,
+        trip, travel, travell?er, journey, overseas, departure, hijack, flight, geographical`,
       against: ['pnr|boarding|e ticket'],
     },
     dated: ['start', { label: 'departure|depart|leaving' }, 'issue'],
@@ -244,16 +246,13 @@ export const INSURANCE_KINDS = family('insurance', [
         'premium (?:paid |payment |collection |deposit )?(?:receipt|certificate|acknowledgement|statement|slip|confirmation)|(?:renewal|payment|official|collection|money) (?:receipt|acknowledgement|confirmation)|(?:80 d|tax benefit|tax) certificate|^(?:e )?receipt$|(?:receipt|certificate|acknowledgement) (?:for|of) (?:[a-z]+ )?(?:premium|payment)|payment received',
       proofs: [
         'received (?:with thanks|from|your|a sum|the sum)|(?:amount|premium) received|has paid|thank you for (?:your payment|paying)|acknowledge (?:the )?receipt',
+        'receipt of (?:[a-z]+ )?(?:payment|premium)|towards (?:the )?(?:renewal )?premium',
       ],
-      signs: [
-        '(?:policy|pol) #',
-        'premium',
-        '(?:receipt|rcpt)',
-        'next (?:premium )?due',
-        'payment mode|mode of payment|paid (?:on|by|via)',
-        '80 [cd]',
-        'insurance|assurance',
-      ],
+      signs: `
+        (?:policy|pol) #, premium, receipt, rcpt, next (?:premium )?due, mode, paid, payment,
+        received, 80 [cd], insurance, assurance, life assured, policy holder, instalment,
+        late fee, transaction, cheque, reali[sz]ation, deduction, towards`,
+      against: [SCHEDULE],
       needs: 'premium|policy|insurance',
     },
     issuer: INSURER,

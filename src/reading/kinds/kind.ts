@@ -27,7 +27,11 @@ export type Source =
   | { listed: NameList }
   /** A fixed spelling for these printed words. */
   | { printed: Wording; means: string }
-  | { place: 'letterhead' | 'headings' | 'addressee' | 'ownLine' | 'machineZone' };
+  | { place: Place };
+
+/** Where a value is known by its position alone. */
+export type Place =
+  'letterhead' | 'headings' | 'addressee' | 'ownLine' | 'anywhere' | 'machineZone';
 
 /** A date: the start or end of the paper's period, its issue, its latest, or one with this label. */
 export type DateSource = 'start' | 'end' | 'issue' | 'latest' | { label: Wording };
@@ -45,8 +49,10 @@ export interface Evidence {
   titles: Wording;
   /** Wording that hardly any other paper has. */
   proofs?: readonly Wording[];
-  /** Wording that such a paper usually has. */
-  signs: readonly Wording[];
+  /** Its everyday vocabulary, as wordings with commas between. Each one found counts a little. */
+  signs: string;
+  /** It is written in sentences, so these are not its small print. */
+  isProse?: boolean;
   /** Wording without which it is not this kind. */
   needs?: Wording;
   /** Wording that points to another kind. */

@@ -17,7 +17,7 @@ const PATIENT = [
 ];
 const HOSPITAL = {
   named:
-    'hospitals?|clinics?|polyclinic|nursing home|(?:medical|health|care) (?:centre|center|college|group|practice)|health care|institute|infirmary|dispensary',
+    'hospitals?|clinics?|polyclinic|nursing home|(?:medical|health|care) (?:centre|center|college|group|practice|organi[sz]ation|system)|dental|health care|institute|infirmary|dispensary',
 };
 
 export const MEDICAL_KINDS = family('medical', [
@@ -29,16 +29,12 @@ export const MEDICAL_KINDS = family('medical', [
       titles: '(?:e |medical )?prescription|^rx',
       proofs: [
         '(?:tab|cap|syp|syr|inj)\\.? [a-z]{4,}|tablets?|capsules?',
-        '[01]-[01]-[01]|(?:once|twice|thrice|times) (?:a day|daily)|(?:after|before) (?:food|meals?)',
+        '[01]-[01]-[01]|(?:once|twice|thrice|times) (?:a day|daily)|(?:after|before) (?:food|meals?)|tds|bd|bid|tid|qid|x \\d+ days',
       ],
-      signs: [
-        'm b b s|bds|bams|m d',
-        '\\d+ mg',
-        'follow up|review after|refills?',
-        'clinic',
-        'patient|pt',
-        'advice|diagnosis|complaints|sig',
-      ],
+      signs: `
+        m b b s, bds, bams, m d, dr, (?<=\\d[ ]?)mg, follow up, review, refill, clinic, patient,
+        pt, advice, diagnosis, complaint, sig, dispense, dose, dosage, medicine, medication,
+        syrup, ointment, drops, pharmacy, prescriber, prescribed, consultation, bp, age`,
       against: ['discharged?', 'invoice|mrp'],
     },
     issuer: [HOSPITAL, LETTERHEAD],
@@ -56,15 +52,12 @@ export const MEDICAL_KINDS = family('medical', [
         '(?:reference|ref|normal) (?:range|interval|values?)',
         'pathologist|radiologist|end of report',
       ],
-      signs: [
-        'sample|specimen (?:type|id)',
-        'collected|collection',
-        'reported',
-        '(?:referred|ref) by|ordering physician',
-        'ha?emoglobin|cholesterol|glucose|creatinine|tsh',
-        'm?g/dl|mmol/l|ng/ml',
-        'serum|plasma|urine',
-      ],
+      signs: `
+        sample, specimen (?:type|id|information), collected, collection, reported,
+        (?:referred|ref) by, ordering physician, ha?emoglobin, cholesterol, glucose, creatinine,
+        tsh, platelet, bilirubin, vitamin, m?g/dl, mmol/l, ng/ml, serum, plasma, urine, test,
+        result, unit, lab, laboratory, diagnostics, investigation, interpretation, impression,
+        patient`,
       against: ['discharge summary'],
     },
     issuer: [
@@ -96,13 +89,10 @@ export const MEDICAL_KINDS = family('medical', [
         'date of discharge|discharge date|discharged|d o d',
         'hospital course|course in (?:the )?hospital|(?:on|at) discharge',
       ],
-      signs: [
-        'admission|admitted|d o a',
-        'diagnosis',
-        'uhid|ipd?|mrn',
-        'consultant|attending',
-        'ward|bed',
-      ],
+      signs: `
+        admission, admitted, d o a, diagnosis, uhid, ipd?, mrn, consultant, attending, ward, bed,
+        hospital, patient, history, procedure, surgery, treatment, stable, medication, follow up,
+        discharge, complaint`,
     },
     issuer: [HOSPITAL, LETTERHEAD],
     holder: PATIENT,
@@ -117,15 +107,13 @@ export const MEDICAL_KINDS = family('medical', [
       titles:
         '(?:vaccination|immuni[sz]ation|vaccine|covid) (?:certificate|record|card|history)|(?:certificate|record) (?:of|for) (?:covid 19 )?(?:vaccination|immuni[sz]ation)',
       proofs: ['vaccinated|vaccine'],
-      signs: [
-        'doses?',
-        'batch|lot',
-        'beneficiary',
-        'covid|bcg|polio|opv|mmr|hepatitis|yellow fever',
-      ],
+      signs: `
+        dose, batch, lot, beneficiary, covid, covishield, covaxin, pfizer, moderna, bcg, polio,
+        opv, mmr, dpt, dtap, hepatitis, yellow fever, booster, vaccination, immuni[sz]ation`,
     },
     issuer: [
       { printed: 'ministry of health', means: 'Ministry of Health' },
+      { listed: 'agencies' },
       HOSPITAL,
       ...GOVERNMENT,
       LETTERHEAD,

@@ -23,24 +23,23 @@ export const OTHER_KINDS = family('other', [
         'manufacturing defects?|defects in materials?|workmanship',
         '(?:warranty|guarantee) (?:period|valid|ends?|expires|expiry|start|is void)',
       ],
-      signs: [
-        'serial|imei',
-        'date of purchase|purchase date|purchased',
-        'dealer|retailer',
-        'model',
-        'repair|service cent(?:re|er)',
-      ],
+      signs: `
+        warranty, warranted, guarantee, serial, imei, purchase, purchased, dealer, retailer,
+        model, product, appliance, device, repair, replacement, service cent(?:re|er), defect,
+        void, parts, compressor, installation, manufacturer`,
     },
     issuer: [{ label: 'brand|manufacturer' }, LETTERHEAD, COMPANY],
     holder: [
       ...nameOf('customer|purchaser|buyer|owner|plan holder'),
       NAME,
       { label: '(?:registered|issued|sold) to' },
+      { after: '(?:bought|purchased|owned) by' },
       ...ADDRESSED,
     ],
     detail: [
       { label: '(?:product|item|appliance|device|equipment)(?: name| description| covered)?' },
       { label: 'model(?: name| #)?' },
+      { after: 'that (?:the|your)|purchasing(?: the| an?)?|covers (?:the|your)|your' },
     ],
     dated: [
       { label: 'purchased?|sale|sold|bought' },
@@ -61,7 +60,7 @@ export const UNKNOWN_KIND = defineKind('other', {
   evidence: {
     titles:
       'certificate|card|licence|license|permit|pass|agreement|receipt|ticket|report|statement|affidavit|notice|policy|deed|letter',
-    signs: [],
+    signs: '',
   },
   issuer: [LETTERHEAD],
   holder: [

@@ -19,7 +19,7 @@ import { family, type Source, type Wording } from './kind';
 const party = (roles: Wording): Source[] => [
   ...nameOf(roles),
   {
-    before: `(?:called|referred to as|known as|termed)[ a-z]{0,8}[\\s"']{0,3}(?:the )?"?(?:${roles})s?|\\((?:hereinafter )?"?(?:the )?"?(?:${roles})s?"?\\)`,
+    before: `(?:called|referred to as|known as|termed)[ a-z]{0,8}[\\s"']{0,3}(?:the )?"?(?:${roles})s?|\\((?:hereinafter )?"?(?:the )?"?(?:${roles})s?"?\\)|, (?:as |the )?(?:${roles})s?(?=[,.;])`,
   },
 ];
 const EXECUTED = {
@@ -38,25 +38,24 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     renewable: true,
     evidence: {
       titles:
-        'certificate of registration|registration (?:certificate|card)|vehicle (?:registration|licence|license)|registration of vehicles?|form 23 ?a?|v5c|zulassungsbescheinigung|certificat d immatriculation|kentekenbewijs',
+        'certificate of registration|registration (?:certificate|card|document|receipt)|vehicle (?:registration|licence|license)|registration of vehicles?|form 23 ?a?|v5c|zulassungsbescheinigung|certificat d immatriculation|kentekenbewijs',
       needs:
         'vehicle|chassis|vin|fuel|engine|plate|zulassungsbescheinigung|immatriculation|kentekenbewijs',
-      signs: [
-        'chassis|ch #|vin',
-        '(?:engine|motor|e) #',
-        'fuel',
-        'maker|make|mfr|manufacturer',
-        'vehicle class|body type|class of vehicle',
-        'unladen|wheel base|seating|cylinders?',
-        'registering authority|registration authority|rto|dmv',
-        'owner|keeper',
-        'colou?r',
-        'regn',
-      ],
+      signs: `
+        chassis, ch #, vin, (?:engine|motor|e) #, fuel, maker, make, mfr, mfg, model, vehicle,
+        vehicle class, body, unladen, ulw, wheel base, seating, cylinder, cubic,
+        (?:registering|registration) authority, rto, dmv, owner, keeper, colou?r, regn,
+        registration, plate, fitness, transport`,
       against: ['premium'],
     },
     issuer: GOVERNMENT,
-    holder: [...nameOf('(?:registered |regd )?(?:owner|keeper)|registrant'), NAME, ...ADDRESSED],
+    holder: [
+      ...nameOf('(?:registered |regd )?(?:owner|keeper)|registrant'),
+      NAME,
+      { surname: 'c 1 1', given: 'c 1 2' },
+      { label: 'c\\.1' },
+      ...ADDRESSED,
+    ],
     detail: 'vehicle',
     dated: [
       {
@@ -65,6 +64,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
       },
       'issue',
       'start',
+      { label: '^\\W?[ib]\\W?$|registration|immatriculation' },
     ],
     expiry: {
       labels: '(?:registration|regn|reg|fitness|rc) (?:up to|till)',
@@ -85,14 +85,9 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
         'carbon monoxide|hydro carbons?|smoke density|ppm|opacity',
         'pucc? (?:code|centre|center|operator)|idling|idle',
       ],
-      signs: [
-        'emissions?',
-        'measured',
-        'lambda|rpm',
-        'fuel|petrol|diesel',
-        'test date|date of test|tested',
-        'hc',
-      ],
+      signs: `
+        emission, pollution, measured, lambda, rpm, fuel, petrol, diesel, test, tested, hc, co2,
+        smoke, exhaust, norms, bharat stage, odometer, obd, inspection, vehicle, analy[sz]er, pass`,
     },
     issuer: [...GOVERNMENT, LETTERHEAD],
     holder: nameOf('(?:vehicle )?owner|customer'),
@@ -120,15 +115,11 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
         'vendee|grantee|sale consideration',
         'this (?:sale deed|deed of (?:absolute )?(?:sale|conveyance)|indenture)',
       ],
-      signs: [
-        'vendors?|seller|grantor',
-        'purchasers?|buyer',
-        'sub registrar',
-        'encumbrances?',
-        'hereinafter',
-        'possession',
-        'absolute|conveys?',
-      ],
+      signs: `
+        vendor, seller, grantor, purchaser, buyer, sub registrar, encumbrance, hereinafter,
+        possession, absolute, convey, conveyance, deed, consideration, witnesseth, heirs,
+        survey #, bounded, boundaries, schedule property, stamp duty, non judicial, title, parcel`,
+      isProse: true,
     },
     issuer: [{ printed: 'sub registrar', means: 'Sub-Registrar' }],
     holder: [
@@ -147,14 +138,11 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
       titles:
         '(?:rent|rental|lease|tenancy) (?:agreement|deed|contract)|leave (?:and|&) (?:licence|license)|(?:agreement|deed) of (?:lease|tenancy|rent)|residential lease',
       proofs: ['landlord|lessor|licensor'],
-      signs: [
-        'tenant|lessee|licensee',
-        'rent',
-        'deposit',
-        'premises',
-        'hereinafter',
-        'sub let|vacate|vacant',
-      ],
+      signs: `
+        tenant, tenancy, lessee, licensee, lease, rent, rental, security deposit, premises,
+        hereinafter, sub let, vacate, vacant, per month, notice, maintenance, lock in,
+        wear and tear, 11 months, eleven months, agreement, non judicial`,
+      isProse: true,
       against: ['rent receipt'],
     },
     issuer: [],
@@ -171,14 +159,11 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
       titles:
         '(?:property|house|council|municipal|holding|building|real estate) tax(?: payment)?(?: receipt| bill| statement)?',
       proofs: ['(?:property|house|council|general|holding) tax'],
-      signs: [
-        'municipal|corporation|nagar|palike|panchayat|county',
-        'ward|zone',
-        '(?:property|assessment|parcel) (?:#|id|code)|pid|upic|khata',
-        'cess',
-        'receipt',
-        '(?:rateable|annual|assessed) value',
-      ],
+      signs: `
+        municipal, corporation, nagar, palike, panchayat, county, treasurer, ward, zone,
+        (?:property|assessment|parcel|holding) (?:#|id|code), pid, upic, ptin, khata, cess,
+        receipt, (?:rateable|annual|assessed) value, property, tax, arrears, rebate, half year,
+        levy, band`,
       against: ['hereinafter'],
     },
     issuer: [COUNCIL, LETTERHEAD],
@@ -211,21 +196,17 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
         'meter (?:#|reading|read)|(?:previous|current|present|prev) (?:reading|read)',
         'kwh|units consumed|therms|scm|energy charges?|(?:monthly|plan) rentals?|data usage',
       ],
-      signs: [
-        'consumer|service (?:address|connection)',
-        '(?:bill|billing) (?:date|period|month|cycle)',
-        'due date|pay by',
-        'tariff|(?:sanctioned|connected) load',
-        'electricity|water|gas|broadband',
-        '(?:fixed|standing) charges?',
-        'consumption|usage',
-      ],
+      signs: `
+        consumer, service (?:address|connection), (?:bill|billing) (?:date|period|month|cycle),
+        due date, pay by, tariff, (?:sanctioned|connected) load, electricity, electric, energy,
+        water, sewer, gas, broadband, wi fi, postpaid, landline, (?:fixed|standing) charge,
+        consumption, usage, meter, reading, unit, rental, arrears, disconnection, supply, bill`,
     },
     issuer: [
       { listed: 'utilities' },
       {
         named:
-          'electricity|electric|power|energy|gas|water|jal|vidyut|vitran|telecom|broadband|utilities|fibre|fiber',
+          'electricity|electric|power|energy|gas|water|jal|vidyut|vitran|telecom|broadband|utilities|fibre|fiber|city of',
       },
       LETTERHEAD,
       COMPANY,

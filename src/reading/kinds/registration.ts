@@ -51,14 +51,10 @@ export const REGISTRATION_KINDS = family('registration', [
         '^4 ?a',
         '(?<![\\d/])4 ?b(?=[ .)]+(?:\\d|exp))',
       ],
-      signs: [
-        'lmv|cov|dvla|4 ?[cd]',
-        'dob|date of birth',
-        'blood|bg|donor',
-        'non transport|nt',
-        'class',
-        'restrictions|endorsements|rstr|hgt|eyes',
-      ],
+      signs: `
+        lmv, cov, dvla, dmv, rto, 4 ?[cd], dob, date of birth, blood, bg, donor, non transport,
+        nt, class, restriction, endorsement, rstr, hgt, eyes, licence, license, driver, driving,
+        drive, dl, doi, form 7, (?:licensing|licencing) authority, motor cycle, conditions`,
       against: ['premium'],
     },
     issuer: [...GOVERNMENT, LETTERHEAD],
@@ -86,14 +82,10 @@ export const REGISTRATION_KINDS = family('registration', [
         'gst reg 06|(?:gst|vat) (?:registration )?certificate|registration certificate|certificate of registration',
       needs: 'gst|gstin|vat|goods and services tax',
       proofs: ['constitution of business', 'principal place of business', 'reg 06'],
-      signs: [
-        'legal name',
-        'trade name',
-        'date of liability',
-        'goods and services tax',
-        'type of registration',
-        'gstin',
-      ],
+      signs: `
+        legal name, trade name, date of liability, goods and services tax, type of registration,
+        gstin, gst, proprietorship, partnership, jurisdictional, approving authority,
+        taxable person`,
     },
     issuer: [
       { printed: '(?:government|govt) of india', means: 'Government of India' },
@@ -116,17 +108,13 @@ export const REGISTRATION_KINDS = family('registration', [
       proofs: [
         '(?:nature|type|name|description) of (?:the )?(?:trade|establishment)|carry on the (?:trade|business)|establishments? act',
       ],
-      signs: [
-        'municipal|corporation|nagar|city of',
-        LICENCE_NUMBER,
-        'trade|business',
-        'proprietor|licensee',
-        'ward|premises',
-        '(?:licence|license) fee',
-      ],
+      signs: `
+        municipal, corporation, nagar, city of, licence, license, trade, business, proprietor,
+        licensee, ward, premises, establishment, shop, activity, activities, commercial, economic,
+        labour, employer, displayed, conspicuous`,
     },
     issuer: [COUNCIL, ...GOVERNMENT, LETTERHEAD],
-    holder: [...LICENSEE, ...nameOf('employer')],
+    holder: [...LICENSEE, ...nameOf('employer|establishment|business|firm|company|trade|shop')],
     numberLabels: [
       LICENCE_NUMBER,
       `${CERTIFICATE_NUMBER}|${REGISTRATION_NUMBER}|(?:c e|t l|permit|enlistment) #`,
@@ -142,7 +130,9 @@ export const REGISTRATION_KINDS = family('registration', [
       titles:
         'food safety and standards|(?:fssai|food(?: business| establishment| service)?) (?:licence|license|registration|permit)|under fss act',
       proofs: ['food business', 'fss act|food safety and standards act'],
-      signs: ['fssai', 'kind of business', 'designated officer|registering authority', 'premises'],
+      signs: `
+        fssai, kind of business, designated officer, registering authority, premises, food, fbo,
+        foscos, restaurant, caterer, hygiene, licensee`,
     },
     issuer: [
       { printed: 'fssai|food safety and standards|fss act', means: 'FSSAI' },
@@ -174,13 +164,10 @@ export const REGISTRATION_KINDS = family('registration', [
       proofs: [
         '(?:medical|bar|nursing|pharmacy|dental|veterinary|midwives|midwifery|engineering|teaching) council|council of|institute of (?:chartered|company|cost)|board of (?:nursing|pharmacy|accountancy|medicine)',
       ],
-      signs: [
-        'qualifications?',
-        'practi[cs]e|practitioners?',
-        'advocate|nurse|pharmacist|architect|accountants?|engineers?|dentist|mbbs',
-        'registrar|secretary',
-        'register|roll',
-      ],
+      signs: `
+        qualification, practi[cs]e, practitioner, advocate, nurse, midwife, pharmacist, architect,
+        accountant, engineer, dentist, physician, mbbs, registrar, register, registered,
+        registration, roll, enrolled, council, member, profession, good standing`,
     },
     issuer: [{ named: 'council|institute|institution|board' }, LETTERHEAD],
     holder: [
@@ -191,7 +178,7 @@ export const REGISTRATION_KINDS = family('registration', [
     ],
     dated: ['issue', { label: 'registration|registered|enrolment|enrolled' }, 'start', 'latest'],
     numberLabels: [
-      `${REGISTRATION_NUMBER}|(?:enrolment|enrollment|membership|roll) #|${LICENCE_NUMBER}`,
+      `${REGISTRATION_NUMBER}|(?:enrolment|enrollment|membership|roll) #|# (?:on|in) the (?:roll|register)|${LICENCE_NUMBER}`,
       CERTIFICATE_NUMBER,
       'pin|#',
     ],

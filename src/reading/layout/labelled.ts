@@ -1,5 +1,5 @@
 import type { Source, Wording } from '../kinds/kind';
-import { isFormWord, wordsIn } from '../lexicon/formWords';
+import { isFormWord } from '../lexicon/formWords';
 import { mentions, type Run, says } from '../wording';
 import { isNoise } from './noise';
 import {
@@ -7,12 +7,16 @@ import {
   below,
   columnOf,
   halfBeside,
+  hasValueBeside,
+  isLabelOnly,
   leftOf,
   lineAbove,
   lineBelow,
+  lineGap,
   rightOf,
+  rowOf,
 } from './neighbours';
-import { type Cell, type Paper, plainOf, reachOf, wordsOf } from './paper';
+import { type Cell, cellOf, type Paper, plainOf, reachOf, wordsOf } from './paper';
 import { heightOf } from './rows';
 
 /** Where a label's value may start. The field's own parser decides whether it does. */
@@ -33,9 +37,7 @@ interface Label extends Run {
 
 /** Translations and remarks between a label and its value: "/ Nom (1) :", "& Date -", "is". */
 const LABEL_TAIL =
-  /^[ .*]*(?:(?:[/(,&]|and |or )[^:\d]{0,60}:|(?:\([^)]{0,40}\)?[ .]*|(?:[/&]|and |or )(?:[ .'°/]*[a-z]+(?![a-z]*[\d-]))*[ .°]*)*)[ .:;=#>|-]*(?:is:? )?/;
-
-const isLabelOnly = (cell: Cell) => !cell.isProse && !/\d{3}|:./.test(cell.plain);
+  /^(?: in (?:full|english|block letters))?[ .*]*(?:(?:[/(,&]|and |or )[^:\d]{0,60}:|(?:\([^)]{0,40}\)?[ .]*|\w\][ a-z/]*|(?:[/&]|and |or )(?:[ .'°/]*[a-z]+(?![a-z]*[\d-]))*[ .°]*)*)[ .:;=#>|-]*(?:is:? )?/;
 
 function labelsIn(paper: Paper, first: Cell, wording: Wording): Label[] {
   const second = isLabelOnly(first) ? lineBelow(paper, first) : undefined;
@@ -63,11 +65,6 @@ function leadOf(paper: Paper, { first, start }: Label): string {
   return isFirstHalf ? `${upper.plain}/` : (/[^:;,\d]{0,32}$/.exec(before)?.[0] ?? '');
 }
 
-function hasValueBeside(paper: Paper, cell: Cell): boolean {
-  const next = rightOf(paper, cell);
-  return next !== undefined && !(isLabelOnly(next) && wordsIn(next.plain).some(isFormWord));
-}
-
 const valueIn = (cell: Cell): Run => ({
   start: cell.start + (/^[ .:;=>|'"-]*/.exec(cell.plain)?.[0].length ?? 0),
   end: reachOf(cell),
@@ -84,18 +81,35 @@ function underSlot(paper: Paper, label: Label): Run[] {
     line === lineBelow(paper, label.last) &&
     isLabelOnly(line) &&
     /^(?:[(/&]|(?:of|and|the) )/.test(line.plain);
-  if (cell && isRestOfLabel(cell)) cell = below(paper, cell);
+  const isScrap = (line: Cell) =>
+    !/[a-z]{3}|\d{3}|[a-z]{2} [a-z]{2}/.test(line.plain) &&
+    line.plain.length < 5 &&
+    /[^A-Z]/.test(line.text.slice(1));
+  if (cell && (isRestOfLabel(cell) || isScrap(cell))) cell = below(paper, cell, column);
   if (!cell) return [];
   // Where OCR ran a row's values together, this one starts under its own label.
   const neighbour = label.start > label.first.start + 4 ? label.first : leftOf(paper, label.last);
   const isShared =
     neighbour &&
     cell.left < Math.min(neighbour.right, column.left - 4 * heightOf(cell)) &&
-    !/\/ *$/.test(paper.plain.slice(label.first.start, label.start));
+    !/(?:[/&-]|and) *$/.test(paper.plain.slice(label.first.start, label.start));
   const word = isShared
     ? cell.words.find(({ left, right }) => (left + right) / 2 > column.left)
     : undefined;
   return [word ? { start: word.start, end: cell.end } : valueIn(cell)];
+}
+
+/** A form that is filled in on ruled lines has its labels under them. */
+function overSlot(paper: Paper, cell: Cell): Run[] {
+  const [upper, lower, row] = [above(paper, cell), below(paper, cell), rowOf(paper, cell)];
+  const isNearer = upper && (!lower || lineGap(upper, cell) <= lineGap(cell, lower));
+  return isNearer &&
+    row.length > 1 &&
+    row.every(isLabelOnly) &&
+    rowOf(paper, upper).length === row.length &&
+    cell.plain.includes('name')
+    ? [valueIn(upper)]
+    : [];
 }
 
 function neighbouringSlots(paper: Paper, label: Label): Run[] {
@@ -108,7 +122,10 @@ function neighbouringSlots(paper: Paper, label: Label): Run[] {
   const isFar =
     next && next.left - first.right > 10 * heightOf(first) && !next.plain.startsWith(':');
   const isInTable = next && nextBelow && Math.abs(next.left - nextBelow.left) < heightOf(next);
-  return isFar && !isInTable ? [...under, ...beside] : [...beside, ...under];
+  return [
+    ...(isFar && !isInTable ? [...under, ...beside] : [...beside, ...under]),
+    ...overSlot(paper, first),
+  ];
 }
 
 function slotsOf(paper: Paper, label: Label): Slot[] {
@@ -123,7 +140,9 @@ function slotsOf(paper: Paper, label: Label): Slot[] {
   if (wordBefore && label.isOneWord) {
     const isOwnLabel =
       !isFormWord(wordBefore) && (tail.includes(':') || (endsCell && !first.isProse));
-    if (!isOwnLabel) return [];
+    // In "we have issued policy AB/1234", the code shows that the word is a label.
+    const leadsToCode = first.isProse && /^[a-z/-]*\d[\w/-]{5}/.test(restText);
+    if (!isOwnLabel && !leadsToCode) return [];
   }
   const inline = restText
     ? [{ start: rest.start, end: reachOf(last), isLoose: !/[:.#-]/.test(tail) }]
@@ -150,7 +169,8 @@ export function following(paper: Paper, wording: Wording): Slot[] {
   return mentions(paper.plain, wording).map((run) => {
     const start =
       run.end + (/^[\s:,."'-]*/.exec(paper.plain.slice(run.end, run.end + 8))?.[0].length ?? 0);
-    return { start, end: Math.min(paper.plain.length, start + 120) };
+    const cell = cellOf(paper, { start });
+    return { start, end: cell ? reachOf(cell) : start };
   });
 }
 

@@ -1,6 +1,7 @@
 import type { PageText } from '../../types/page';
+import { MONTHS } from '../lexicon/calendarWords';
 import { JOINING_WORDS, wordsIn } from '../lexicon/formWords';
-import { lineBelow, rowOf } from './neighbours';
+import { hasValueBeside, lineBelow, rowOf } from './neighbours';
 import { latinPart, OTHER_SCRIPT, withoutNoise } from './noise';
 import type { Cell, Grid, Paper } from './paper';
 import { heightOf, median, rowsOf, type WordGroup } from './rows';
@@ -12,13 +13,18 @@ const MAX_WORDS_A_PAGE = 2000;
 const MAX_WORDS_A_CELL = 50;
 const MAX_CELLS_A_ROW = 20;
 
+const MONTH = MONTHS.join('|');
 /** A line that cannot end where it does, or cannot start where it does. */
-const UNFINISHED =
-  /(?:\b(?:to|till|until|from|of|on|at|and|the|midnight)|[&/-]|\d(?:st|nd|rd|th)|\d[ -][a-z]{3,9},?|(?:to|from|-) (?:\d\d?|[a-z]{3,9}(?: \d\d?,?)?))$/;
-const UNSTARTED = /^(?:(?:to|till|until|-)\W+(?:\d|midnight)|(?:of|and|&) )/;
+const UNFINISHED = new RegExp(
+  `(?:\\b(?:to|till|until|from|of|on|at|and|the)|[&/-]|\\d(?:st|nd|rd|th)|\\d[ -](?:${MONTH}),?|` +
+    `(?:to|from|of|on|-) (?:midnight|\\d\\d?|[\\d:]+ ?(?:hrs|hours|[ap]m)?,?|(?:${MONTH})(?: \\d\\d?,?)?))$`,
+);
+const UNSTARTED = /^(?:of|and|&) /;
 
 function readsAsProse(text: string): boolean {
-  const lowerCase = wordsIn(text.replace(/[A-Z][A-Za-z]*/g, ' '));
+  const lowerCase = wordsIn(
+    text.replace(/[A-Z\d][A-Za-z]*|\b(?:hrs|hours|midnight|noon|[ap]m)\b/g, ' '),
+  );
   const joining = lowerCase.filter((word) => JOINING_WORDS.has(word));
   const isTranslatedLabel = / ?\/ ?\p{L}+ .*\//u.test(text) && !/[,.] /.test(text);
   return (
@@ -79,7 +85,16 @@ function continuationOf(grid: Grid, cell: Cell, pageWidth: number): Cell | undef
   const next = lineBelow(grid, cell);
   if (!next || next.runsFrom || next.plain.startsWith(':')) return undefined;
   const startsField = /^[^:]{0,25}[a-z.] ?:/.test(next.plain);
-  if (UNSTARTED.test(next.plain) || (UNFINISHED.test(cell.plain) && !startsField)) return next;
+  const closesPeriod =
+    /^(?:to|till|until|-)\W+(?:\d|midnight)/.test(next.plain) && /\d{4}|\d[/.-]\d/.test(cell.plain);
+  if (
+    closesPeriod ||
+    UNSTARTED.test(next.plain) ||
+    (UNFINISHED.test(cell.plain) &&
+      !startsField &&
+      ![cell, next].every((line) => !/\d/.test(line.plain) && hasValueBeside(grid, line)))
+  )
+    return next;
   const [row, nextRow] = [rowOf(grid, cell.runsFrom ?? cell), rowOf(grid, next)];
   const isParagraph =
     cell.words.length > 6 && (cell.isProse || next.isProse || cell.runsFrom?.isProse);

@@ -1,3 +1,4 @@
+import { isFormWord, wordsIn } from '../lexicon/formWords';
 import type { Run } from '../wording';
 import { type Cell, type Grid, type Paper, wordsOf } from './paper';
 import { type Bounds, heightOf, sharedWidth } from './rows';
@@ -15,6 +16,13 @@ function beside(grid: Grid, cell: Cell, step: number): Cell | undefined {
 
 export const leftOf = (grid: Grid, cell: Cell) => beside(grid, cell, -1);
 export const rightOf = (grid: Grid, cell: Cell) => beside(grid, cell, 1);
+
+export const isLabelOnly = (cell: Cell) => !cell.isProse && !/\d{3}|:./.test(cell.plain);
+
+export function hasValueBeside(grid: Grid, cell: Cell): boolean {
+  const next = rightOf(grid, cell);
+  return next !== undefined && !(isLabelOnly(next) && wordsIn(next.plain).some(isFormWord));
+}
 
 /** The clear space between two lines, in text heights. */
 export const lineGap = (a: Bounds, b: Bounds) =>

@@ -31,10 +31,30 @@ export function isNoise({ text, confidence }: Word): boolean {
   );
 }
 
+/** The half of a bilingual label that OCR could not read. One doubtful word may be an initial. */
+function withoutNoisyEdges(group: WordGroup): WordGroup {
+  const noisyCount = (words: Word[]) => {
+    const noise = words.slice(
+      0,
+      words.findIndex((word) => !isNoise(word)),
+    );
+    const isPlausible = noise.every(({ text }) =>
+      /^(?:[^\p{Ll}]*|.|[A-Z][a-z]{1,2}\.?)$/u.test(text),
+    );
+    return isPlausible ? 0 : noise.length;
+  };
+  const { words } = group;
+  return {
+    ...group,
+    words: words.slice(noisyCount(words), words.length - noisyCount([...words].reverse())),
+  };
+}
+
 /** Drops cells of noise, and restores the colon before a value, which OCR reads as 1, + or ©. */
 export function withoutNoise(row: WordGroup[]): WordGroup[] {
   return row
     .filter(({ words }) => !words.every(isNoise))
+    .map(withoutNoisyEdges)
     .map((group, index) => {
       const [first, ...rest] = group.words;
       if (!first || index === 0 || rest.length === 0) return group;

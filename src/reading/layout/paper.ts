@@ -42,6 +42,8 @@ export interface Paper extends Grid {
 export const textOf = (paper: Paper, { start, end }: Run) => paper.text.slice(start, end);
 export const plainOf = (paper: Paper, { start, end }: Run) => paper.plain.slice(start, end);
 
+export const isInParagraph = (cell: Cell) => cell.isProse || cell.runsFrom?.isProse === true;
+
 /** Where a value that starts in a cell must end: it may wrap, but not far. */
 export const reachOf = (cell: Cell) => (cell.runsInto?.runsInto ?? cell.runsInto ?? cell).end;
 

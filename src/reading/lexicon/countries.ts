@@ -2,6 +2,7 @@ import { states } from 'mrz';
 
 import type { Wording } from '../kinds/kind';
 import { foldAccents } from '../letters';
+import { isFormWord } from './formWords';
 
 const SHORT_NAMES: Record<string, string> = {
   ARE: 'UAE',
@@ -56,6 +57,9 @@ export const COUNTRIES = Object.entries<string>(states)
   .map(([code, official]) => {
     const common = official.replace(/ \(.*|,.*/, '');
     const name = SHORT_NAMES[code] ?? common;
-    const printed = [code === 'PRK' ? name : common, name, OWN_NAMES[code]].filter(Boolean);
+    const loneCode = code.length === 3 && !isFormWord(code.toLowerCase()) && `^${code}$`;
+    const printed = [code === 'PRK' ? name : common, name, OWN_NAMES[code], loneCode].filter(
+      Boolean,
+    );
     return { code, name, wording: foldAccents(printed.join('|')).toLowerCase() };
   });

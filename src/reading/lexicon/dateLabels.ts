@@ -5,7 +5,7 @@ const UNTIL = 'to|till|til|until|up to|thru|through';
 /** Says by itself that something ends on the date. */
 export const ENDS: Wording =
   `expiry|expires?|expired|expiring|expiration|exp|valid (?:${UNTIL}|date)|validity|` +
-  `(?:valid|in force|in effect|effective|good|covered|cover|coverage|insured|protected|active|renewed)(?: [a-z]+){0,5}? (?:till|until|up to|thru|through)|` +
+  `(?:valid|in force|in effect|effective|good|covered|cover|coverage|insured|protected|active|renewed|warranted|guaranteed|runs)(?: [a-z]+){0,7}? (?:till|until|up to|thru|through)|` +
   '(?:cover|coverage|effective|insured|period|policy|insurance) to|' +
   'ends?|ending|ceases?|ceasing|cessation|terminates?|termination|lapses on|d o e|' +
   'gultig bis|ablaufdatum|valable jusqu|validite|geldig tot|scadenza|caducidad|vencimiento|' +
@@ -23,7 +23,7 @@ export const ISSUED: Wording =
   'ausstellungsdatum|ausgestellt|afgifte|rilascio|emissione|expedicion|emision|emissao|wydania';
 
 export const DATED: Wording =
-  '^[^a-z]*(?:dated?|dt|datum|fecha)(?: (?:and|&|/)? time)?[^a-z]*$|dated$|[\\d/&] date$|(?:place|#) and date';
+  '^[^a-z]*(?:dated?|dt|datum|fecha)(?: (?:and|&|/)? time)?[^a-z]*$|dated$|(?:[\\d/&]|\\b[mf]|male|yrs|years) (?:date|dt)$|(?:place|#) and date';
 
 export const PRINTED: Wording = 'printed|print|generated|downloaded|download|digitally signed';
 
@@ -33,12 +33,12 @@ export const PERIOD: Wording =
 
 /** Dates that are neither a paper's issue nor its end, however the rest of the label reads. */
 export const OTHER_DATES: Wording =
-  'birth|born|d o b|yob|age|naissance|geburtsdatum|geburtstag|nacimiento|due|payable|pay by|' +
+  'birth|born|d o b|yob|age(?! \\d)|naissance|geburtsdatum|geburtstag|nacimiento|due|payable|pay by|' +
   'maturity|matures|vesting|next|follow up|review|founded|established|estd|mfg|manufactur[a-z]+|since';
 
 /** Things that end while the paper itself goes on, or never was in force. */
 export const OTHER_ENDS: Wording =
-  'lock in|free look|cooling off|grace|waiting|revival|moratorium|(?:premium|payment) (?:paying|payment|term|end|ceas[a-z]+|cessation)|' +
+  'lock in|free look|cooling off|grace|waiting|revival|moratorium|conversion|payout|(?:premium|payment) (?:paying|payment|term|end|ceas[a-z]+|cessation)|' +
   'paid (?:up to|till|until)|last premium|riders?|road side|rsa|break down|add on|accredit[a-z]+|nabl|nabh|iso|' +
   '(?:credit|debit|payment) card|card ending|mandate|(?:agent|broker|agency|intermediary|irdai?|posp) (?:licence|license|registration|regn)|' +
   'stamp (?:duty|paper)|quote|quotation|idv|year \\d(?!\\d)|first (?:policy|inception|enrol[a-z]+)|original inception';
@@ -51,7 +51,13 @@ export const OFFERS: Wording =
 export const ITSELF: Wording =
   'policy|cover|covered|coverage|insurance|insured|indemnify|certificate|certification|licence|license|' +
   'licensed|registration|permit|permission|visa|passport|agreement|lease|tenancy|term|period|months|' +
-  'warranty|warranted|guarantee|membership|card|plan|credential|in force|(?:is|be|remains?) valid';
+  'warranty|warranted|guarantee|membership|card|plan|credential|contract|^valid|in force|(?:is|be|remains?) valid';
+
+/** Other words that may come before "period" or "expiry" in the label of a paper's own end. */
+export const OWN_SUBJECTS: Wording =
+  'the|and|for|your|this|date|time|risk|damage|party|liability|trip|travel|journey|effective|validity|' +
+  'current|new|renewed|renewal|operative|protection|assurance|rental|rent|document|schedule|benefit|final|' +
+  'fixed|test|authori[sz]ation|enlistment|service|support|member|package|comprehensive|start|issue|from';
 
 /** Signs of a country that writes the day first. The last is an Indian postcode. */
 export const DAY_FIRST_SIGNS: Wording =

@@ -1,4 +1,4 @@
-const wordSet = (words: string) => new Set(words.trim().split(/\s+/));
+export const wordSet = (words: string) => new Set(words.trim().split(/\s+/));
 
 /** Words that join other words, and the verbs and pronouns that only sentences have. */
 export const JOINING_WORDS = wordSet(`
@@ -16,7 +16,7 @@ export const FORM_WORDS = wordSet(`
   advice adviser advisor age aged agency agent agreement amount analyst annexure annual applicable
   applicant application appointee appointment approved area assessment assistant associate assurance
   assured attendant authorised authority authorized auto automobile available award awarded balance
-  bank base basic batch bearer beneficiary benefit bike bill billed billing birth blood board bond
+  bank base basic batch bearer beneficiary benefit bike bill billed billing birth blood board body bond
   bonus book born borrower branch bride broker brother building bundled business buyer candidate car
   card care cash cashier category centre center certificate certification certified chairman
   chancellor charge chassis cheque chief child citizen citizenship city claim class client closing
@@ -57,6 +57,14 @@ export const FORM_WORDS = wordSet(`
   transport travel traveller trip two type uhid uin union unique unit unknown vaccination valid
   validity value valued variant vehicle vendor verified vid village visa visit visitor ward warranty
   water website weight welcome wheeler wife witness work year yearly yes yrs zone
+  acceptance accountant allowance amt arrears assessee attention attn basis caste cell circle
+  compulsory confirmed conduct congratulations consignee contribution counter data deductor dependant
+  dependent depositor destination digital discharged electronic enclosed faculty foreign fund
+  further geographical health identifier included initial inspector interim introduction key
+  lessee lessor licensor list local mortgagee next northern occupant overview paying physician plate
+  preamble proof proposed quarter reading reason religion representative request required respect
+  second security southern specialist statutory stamp technician territory thanks toll town
+  underwriter verification version voluntary
   apellido nombre nom prenom vorname cognome nome naam voornamen nationalite sexe sexo fecha datum
 `);
 

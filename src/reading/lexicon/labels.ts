@@ -24,9 +24,13 @@ export const ADDRESS: Wording =
   'apartments?|suite|house #|h no|p o box|box \\d+|village|dist|near|opp|layout|enclave|vihar|' +
   'salai|(?<=[a-z][ ,-]{1,3})\\d{3}[ ]?\\d{2,3}(?![\\d/-])|^#?[a-z]?-?\\d{1,5}[a-z]?(?:[/-]\\d+)*,?[ ]+[a-z]{3,}[ ,]+[a-z]{2,}';
 
+export const ADVERTISES: Wording =
+  '(?:from|just|starting at) (?:rs|₹|£|\\$)|offer (?:valid|ends|expires)|limited (?:time|period) offer|' +
+  '(?:apply|buy|call|renew|book|enrol) (?:now|today)|save up to|\\d+% off|hurry|get a (?:free )?quote';
+
 export const LEGAL_FORM: Wording =
   '(?:company|co|private|pvt|pty|pte|public|\\(p\\)) (?:limited|ltd)|limited|ltd|company|llp|l l c|' +
-  'inc|incorporated|plc|gmbh|p j s c|p s c|n\\.a|s\\.a|b\\.v|fze|fzco|berhad';
+  'inc|corp|incorporated|plc|gmbh|p j s c|p s c|n\\.a|s\\.a|b\\.v|fze|fzco|berhad';
 
 export const SURNAME: Wording =
   'surnames?|(?:last|family) names?|nom|apellidos?|apelidos?|cognome|nachname|familienname|naam|' +

@@ -49,6 +49,8 @@ const UTILITIES = list(`
 
 const AGENCIES = list(`
   DVLA = dvla|driver (?:and|&) vehicle licensing agency; Home Office = home office|uk visas (?:and|&) immigration;
+  DVSA = dvsa|driver (?:and|&) vehicle standards agency;
+  CDC = cdc|centers for disease control; NHS;
   HMRC = hmrc|hm revenue; IRS = internal revenue service; RTA Dubai = rta dubai|roads (?:and|&) transport authority
 `);
 

@@ -14,4 +14,4 @@ export const TRIMS: Wording =
 
 /** The rest of a maker's legal name. */
 export const MAKER_WORDS =
-  /^(?:[\s/,&.()-]|(?:motors?|motocorp|motor ?cycles?|scooters?|and|auto|cars?|india|company|co|pvt|private|p|ltd|limited|kirloskar|mahindra|energy|electric|passenger|vehicles)\b)*/;
+  /^(?:\([^)]{6,40}\)|[\s/,&.()-]|(?:motors?|motocorp|motor ?cycles?|scooters?|and|auto|cars?|india|company|co|pvt|private|p|ltd|limited|kirloskar|mahindra|energy|electric|passenger|vehicles)\b)*/;
