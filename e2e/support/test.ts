@@ -9,8 +9,6 @@ import {
 import { watchContext } from './watchdog';
 
 interface Options {
-  /** Excuses calls to Firebase's hosts, which the test's own route answers from the emulators. */
-  allowEmulators: boolean;
   /** Console errors that the test causes on purpose, such as Chromium's own for a cut network. */
   expectedErrors: RegExp | null;
 }
@@ -23,12 +21,11 @@ interface Fixtures {
 }
 
 export const test = base.extend<Options & Fixtures>({
-  allowEmulators: [false, { option: true }],
   expectedErrors: [null, { option: true }],
 
-  async watch({ baseURL, allowEmulators, expectedErrors }, provide) {
+  async watch({ baseURL, expectedErrors }, provide) {
     const faults: string[] = [];
-    const rules = { appUrl: baseURL!, allowEmulators, expectedErrors };
+    const rules = { appUrl: baseURL!, expectedErrors };
     await provide((context) => watchContext(context, rules, (fault) => faults.push(fault)));
     expect(faults, 'errors and outside requests').toEqual([]);
   },
