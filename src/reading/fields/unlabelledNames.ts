@@ -1,7 +1,8 @@
 import type { Place, Wording } from '../kinds/kind';
 import { confidenceOf, doubted, firstOf, type Reading } from '../layout/findings';
 import { captionOf } from '../layout/labelled';
-import { above, below } from '../layout/neighbours';
+import { above, below, lineAbove } from '../layout/neighbours';
+import { isShouted } from '../letters';
 import { type Cell, cellOf, cellsOf, type Paper, reachOf } from '../layout/paper';
 import { COMMON_NAMES } from '../lexicon/commonNames';
 import { nameWords } from '../personNames';

@@ -42,9 +42,12 @@ export function isOwn(
   const words = `${context}\n${opener?.label ?? ''}`;
   const sentence = isInSentence ? context.replace(/.*[a-z]{4}\. /, '') : words;
   if (!isInSentence && isAboutSomethingElse(context, kind)) return false;
+  const isQuoted = says(isInSentence ? sentence.slice(-45) : words, rule?.not);
   return (
-    ![EARLIER, OTHER_ENDS, OFFERS, rule?.not].some((wording) => says(words, wording)) &&
-    !says(section, EARLIER)
+    !isQuoted &&
+    !says(words, OFFERS) &&
+    !says(sentence, OTHER_ENDS) &&
+    !says(`${sentence}\n${section}`, EARLIER)
   );
 }
 
