@@ -8,7 +8,7 @@ import { ADVERTISES } from './lexicon/labels';
 import type { MachineZone } from './machineZone';
 import { mentions, says } from './wording';
 
-const LEAST_TO_NAME = { record: 3.3, other: 6 };
+const LEAST_TO_NAME = { record: 4, other: 6.5 };
 const LEAST_TO_BE_SURE = 8;
 const CLEAR_LEAD = 1.5;
 
@@ -44,13 +44,14 @@ export interface Classification {
 export function classify(paper: Paper, zone: MachineZone | null): Classification {
   const [best, rival] = rankKinds(paper, zone);
   const lookalike = printedTitle(paper, LOOKALIKES, 6);
-  const ownTitle = best && printedTitle(paper, best.kind.evidence.titles, 6);
+  const ownTitle = best && printedTitle(paper, `^(?:${best.kind.evidence.titles})$`, 6);
   const isLookalike = lookalike && !(ownTitle && ownTitle.start < lookalike.start);
-  if (isLookalike) return { kind: UNKNOWN_KIND, docType: lookalike };
+  // A form or notice quotes the expiry of the paper that it is about.
+  if (isLookalike) return { kind: { ...UNKNOWN_KIND, expiry: null }, docType: lookalike };
   const isLeaflet =
     mentions(paper.plain, ADVERTISES).length > 1 && !says(paper.plain, '[a-z]+ #\\W+[a-z/-]*\\d+');
   const least = LEAST_TO_NAME[isRecord(paper) ? 'record' : 'other'] * (isLeaflet ? 4 : 1);
-  if (!best?.cited || best.score < least) {
+  if (!best?.cited || best.support < least) {
     return {
       kind: UNKNOWN_KIND,
       docType: isLeaflet ? null : printedTitle(paper, UNKNOWN_KIND.evidence.titles, 5),

@@ -68,19 +68,26 @@ function presence(paper: Paper, wordings: readonly Wording[], inProse: number): 
   return sum(strongest.map(([first = 0, second = 0]) => first + 0.3 * second));
 }
 
+const fromSigns = (weights: number[]) =>
+  MOST_FROM_SIGNS * (1 - Math.exp((-WEIGHTS.sign * sum(weights)) / MOST_FROM_SIGNS));
+
 const signWording = ({ signs }: Evidence) => `(?:${signs.trim().split(/,\s+/).join('|')})s?`;
 
 export interface RankedKind {
   kind: Kind;
+  /** For choosing between kinds. */
   score: number;
+  /** For telling it from no kind at all, so words that kinds share count in full. */
+  support: number;
   /** Where the paper best shows it. */
   cited: Run | undefined;
 }
 
 /** Every kind that the paper could be, the likeliest first. */
 export function rankKinds(paper: Paper, zone: MachineZone | null): RankedKind[] {
+  const hasSmallPrint = paper.cells.filter(isInParagraph).length > 6;
   const signsByKind = KNOWN_KINDS.map(({ evidence }) =>
-    waysPrinted(paper, signWording(evidence), evidence.isProse ? 0.9 : 0.5),
+    waysPrinted(paper, signWording(evidence), evidence.isProse ? 0.9 : hasSmallPrint ? 0.5 : 0.75),
   );
   // A word that many kinds share says little for any one of them.
   const rarity = (way: string) => signsByKind.filter((signs) => signs.has(way)).length ** -0.4;
@@ -90,17 +97,19 @@ export function rankKinds(paper: Paper, zone: MachineZone | null): RankedKind[] 
     if (needs && !says(paper.plain, needs)) return [];
     const title = bestTitle(paper, titles);
     const ownZone = zone && machineCodes?.includes(zone.code) ? zone : undefined;
-    const signs = sum([...(signsByKind[index] ?? [])].map(([way, weight]) => weight * rarity(way)));
-    const score =
+    const signs = [...(signsByKind[index] ?? [])];
+    const base =
       (title?.weight ?? 0) +
-      WEIGHTS.proof * presence(paper, proofs, 0.9) +
-      MOST_FROM_SIGNS * (1 - Math.exp((-WEIGHTS.sign * signs) / MOST_FROM_SIGNS)) -
+      WEIGHTS.proof * presence(paper, proofs, 0.9) -
       WEIGHTS.against * presence(paper, against, 0.3) +
       (ownZone ? WEIGHTS.machineZone : 0);
+    const score = base + fromSigns(signs.map(([way, weight]) => weight * rarity(way)));
+    const support = base + fromSigns(signs.map(([, weight]) => weight));
     return [
       {
         kind,
         score,
+        support,
         cited: title ?? ownZone ?? mentions(paper.plain, signWording(kind.evidence))[0],
       },
     ];

@@ -64,7 +64,7 @@ function topLabel(paper: Paper, cell: Cell, date: DatePlace): string {
     date.datedCells.has(other) ||
     /^(?:n\W?a|nil)\W?$/.test(other.plain) ||
     !withoutTimes(other.plain);
-  let head = above(paper, cell, column) ?? above(paper, cell);
+  let head = above(paper, cell, column);
   let climbed = 0;
   for (; head && isEntry(head) && climbed < 6; climbed++) head = above(paper, head, column);
   if (!head || isEntry(head)) return '';

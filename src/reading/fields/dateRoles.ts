@@ -15,7 +15,7 @@ const ROLES = [
 
 const CLOCK_TIME = /\d{1,2}[:.]\d\d(?::\d\d)?|\b\d{1,4} ?(?=[ap]\.?m|h(?:ou)?rs)/g;
 const TIME_WORDS =
-  /(?<![a-z])(?:[ap]\.? ?m|hrs?|hours|mid ?-?night|noon|ist|gmt|(?:(?:local|standard|and|&|\/) ?)?time|of|on|at|the|(?:mon|tues|wednes|thurs|fri|satur|sun)day)(?![a-z])/g;
+  /(?<![a-z])(?:[ap]\.? ?m|hrs?|hours|mid ?-?night|noon|ist|gmt|(?:(?:local|standard|and|&|\/) ?)?time|of|on|at|the|(?:mon|tues?|wed|wednes|thu|thurs|fri|sat|satur|sun)(?:day)?)(?![a-z])/g;
 
 /** "to 23:59 hrs on" becomes "to". */
 export const withoutTimes = (plain: string) =>

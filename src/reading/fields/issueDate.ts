@@ -86,7 +86,7 @@ export function readNamingDate(
       );
     }
     const isLabelled = ({ label, opener }: PrintedDate) =>
-      !opener && says(label.slice(-48).replace(/[ :-]+$/, ''), source.label);
+      !opener && says(label.slice(-80).replace(/[ :-]+$/, ''), source.label);
     const found = dates
       .filter(isLabelled)
       .sort((a, b) => Number(a.isInSentence) - Number(b.isInSentence));

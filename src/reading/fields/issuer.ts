@@ -107,7 +107,11 @@ function letterhead(paper: Paper, kind: Kind, holder: Run | null): Reading | nul
     const isBody =
       name.hasLegalForm ||
       words.some((word) => ORGANISATION_WORDS.has(word) && word !== 'department');
-    const isMostlyLabel = !isBody && 2 * words.filter(isFormWord).length > words.length;
+    const isMostlyLabel =
+      !isBody &&
+      (words.filter(isFormWord).length > 0.7 * words.length ||
+        says(plainOf(paper, name), '#|date|name') ||
+        name.value.includes('/'));
     const isSentence = /[?!]/.test(name.value) || says(plainOf(paper, name), 'your|dear|hi');
     return (
       standing(paper, name) +

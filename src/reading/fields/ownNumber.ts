@@ -9,7 +9,7 @@ import { EARLIER, OTHER_PEOPLE } from '../lexicon/labels';
 import { type Run, says } from '../wording';
 import { fitFormat } from './numberFormats';
 
-const NOT_OWN = `${EARLIER}|${OTHER_PEOPLE}|master|irdai?|company|vat|gst|tax(?! invoice)|vehicle|centre|center|tp|third party|vid|mobile|phone`;
+const NOT_OWN = `${EARLIER}|${OTHER_PEOPLE}|master|irdai?|company|vat|gst|tax(?! invoice)|vehicle|centre|center|tp|third party|vid|mobile|phone|^travel(?! insurance)`;
 /** Groups of capitals and digits. After a space, the next group must have a digit in it. */
 const NUMBER =
   /^(?:[A-Z]{1,5}[ .-]{1,2}){0,2}[A-Za-z\d][A-Za-z\d/.,-]*(?:(?: ?[/-]\s?|(?<=[/-])\s)(?![A-Z]{4}|\d{4}20\d\d\b)[A-Z\d][A-Z\d/-]*|\n\d[\d/-]*$| (?:[A-Z]{1,3} )?[A-Z]{0,4}\d[A-Z\d/-]*(?![a-z:.,]\w)| [A-Z]$)*/;
@@ -126,8 +126,8 @@ function formattedNumber(
 function loneNumber(paper: Paper): Reading | null {
   const cell = paper.cells.find(
     (top) =>
-      top.rowOnPage < 3 &&
-      /^(?=(?:\D*\d){5})[A-Z\d-]{7,12}$/.test(top.text) &&
+      top.rowOnPage < 5 &&
+      /^(?=(?:\D*\d){5})[A-Z\d-]{7,19}$/.test(top.text) &&
       !says(captionOf(paper, top, top), '#|date|phone|tel|mobile'),
   );
   const number = cell && numberAt(paper, cell);

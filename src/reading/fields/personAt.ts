@@ -21,7 +21,7 @@ const NEXT_FIELD =
   /^(?:[sdwc] ?\/ ?[odw]|(?:son|daughter|wife|aged?|dob|sex|gender|male|female|date|pan|has|have|having|is|was|who|and|of|for|on|in|with|bearing|resid[a-z]+)\b|[a-z .'/]{2,28}:|[a-z ]{2,20} (?:no|id|number)\b)/;
 /** Form words that are also common in names. */
 const ALSO_GIVEN_NAMES = /^(?:will|mark|bill|do|he|an)$/;
-const ALSO_SURNAMES = /^(?:ward|price|page|bond|long|banks|waters|marks|key|do|he|an|son|citizen)$/;
+const ALSO_SURNAMES = /^(?:ward|price|page|bond|long|banks|waters|marks|key|do|he|an|son)$/;
 
 function wordAt(paper: Paper, at: number, end: number, isFirst: boolean) {
   const text = paper.text.slice(at, Math.min(end, at + 40));
@@ -64,7 +64,7 @@ export function personAt(paper: Paper, run: Run): PrintedName | null {
     // "SMITH, JOHN" is one name, but a comma after a full name ends it.
     const gap =
       count === 0 &&
-      /^, ?[a-z]+(?: [a-z]+\.?)? *(?:[\r\n]|$)/.test(paper.plain.slice(end, end + 40))
+      /^, ?[a-z]+(?: [a-z]+\.?)? *(?:[\r\n(]|$)/.test(paper.plain.slice(end, end + 40))
         ? /^, ?/
         : /^ */;
     at = end + (gap.exec(paper.text.slice(end, end + 4))?.[0].length ?? 0);
@@ -79,6 +79,16 @@ export function personAt(paper: Paper, run: Run): PrintedName | null {
     !(count > 1 ? NEXT_FIELD : /^[sdwc] ?\/|:/).test(next.plain) &&
     paper.text[at - 1] !== '\n' &&
     !titles;
-  if (count > MOST_WORDS || runsOn || !/\p{L}{3}|\p{L}{2} \p{L}{2}/u.test(value)) return null;
+  const isTranslatedLabel =
+    count < 3 &&
+    isFormWord(/^\/\s*([a-z]+)/.exec(next.plain)?.[1] ?? '') &&
+    !/^\/\s*(?:fe)?male/.test(next.plain);
+  if (
+    count > MOST_WORDS ||
+    runsOn ||
+    isTranslatedLabel ||
+    !/\p{L}{3}|\p{L}{2} \p{L}{2}/u.test(value)
+  )
+    return null;
   return { start, end, value, hasTitle: titles !== '', isBusiness };
 }

@@ -59,7 +59,7 @@ function strength(date: PrintedDate, rule: ExpiryRule): number {
   if (!isEnd && !(role === 'closes' && opener)) return 0;
   if (opener?.date && date.date && date.date <= opener.date) return 0;
   if (says(cell.plain, OFFERS) && !opener) return 0;
-  if (isInSentence) return says(context, ITSELF) ? 1 : 0;
+  if (isInSentence) return says(context, ITSELF) && !rule.needsLabel ? 1 : 0;
   if (isEnd || says(`${context}\n${opener?.context}\n${date.section}`, PERIOD)) return 3;
   return 2;
 }

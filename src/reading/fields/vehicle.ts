@@ -93,7 +93,10 @@ function modelAt(paper: Paper, slot: Run, linesLeft = MOST_LINES): Run | null {
   const stops = [
     ...mentions(plain, TRIMS),
     ...[...plain.matchAll(/[a-z]{2,}/g)]
-      .filter(([word]) => isFormWord(word) && !/^(?:city|model|street|new)$/.test(word))
+      .filter(
+        ([word]) =>
+          isFormWord(word) && !/^(?:city|street|new)$/.test(word) && !/^model [3sxy]\b/.test(plain),
+      )
       .map(({ index }) => ({ start: index })),
   ];
   const length = Math.min(words.length, ...stops.map((stop) => stop.start));

@@ -206,7 +206,7 @@ export const FINANCE_KINDS = family('finance', [
     ],
     holder: [
       { label: '(?:bill|billed|sold|invoice|invoiced|issued) to|billing (?:address|details)' },
-      ...nameOf('buyer|customer|client|purchaser|recipient|party|consignee'),
+      ...nameOf('buyer|customer|cust|client|purchaser|recipient|party|consignee|patient|guest'),
       NAME,
       ...ADDRESSED,
     ],

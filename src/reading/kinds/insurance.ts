@@ -87,7 +87,7 @@ const POLICY = {
   dated: ['start', { label: 'policy date|date of (?:policy|acceptance|risk)|risk date' }, 'issue'],
   expiry: { not: 'licence|license|passport|puc|pucc|mot|fitness|permit|visa|registration valid' },
   numberField: 'policyNumber',
-  numberLabels: POLICY_NUMBER,
+  numberLabels: ['(?:renewal|renewed|new|current) (?:endorsement|policy) #', ...POLICY_NUMBER],
 } satisfies Partial<KindEntry>;
 
 export const INSURANCE_KINDS = family('insurance', [

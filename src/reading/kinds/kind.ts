@@ -17,7 +17,9 @@ export type Source =
   | { surname: Wording; given: Wording }
   /** Where a sentence goes on after these words. */
   | { after: Wording }
-  /** The last person named before these words. */
+  /** The party to a deed who is "hereinafter called" this. */
+  | { party: Wording }
+  /** The person named just before these words. */
   | { before: Wording }
   /** These words themselves. */
   | { phrase: Wording }
@@ -31,7 +33,7 @@ export type Source =
 
 /** Where a value is known by its position alone. */
 export type Place =
-  'letterhead' | 'headings' | 'addressee' | 'ownLine' | 'anywhere' | 'machineZone';
+  'letterhead' | 'headings' | 'addressee' | 'ownLine' | 'twoLines' | 'anywhere' | 'machineZone';
 
 /** A date: the start or end of the paper's period, its issue, its latest, or one with this label. */
 export type DateSource = 'start' | 'end' | 'issue' | 'latest' | { label: Wording };
@@ -64,6 +66,8 @@ export interface Evidence {
 export interface ExpiryRule {
   /** Labels that mean the end of validity on this kind alone. */
   labels?: Wording;
+  /** A sentence that gives an end is not enough. */
+  needsLabel?: boolean;
   /** Other things whose end this kind of paper quotes. */
   not?: Wording;
 }

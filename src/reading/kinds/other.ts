@@ -68,7 +68,7 @@ export const UNKNOWN_KIND = defineKind('other', {
     NAME,
     CERTIFIED,
   ],
-  expiry: { not: 'estimate|prices?|sale|policy|insurance|passport|visa|your' },
+  expiry: { needsLabel: true, not: 'estimate|prices?|sale|policy|insurance|passport|visa|your' },
   numberLabels: [
     `(?:membership|member|permit|pass|licence|license) (?:#|id)|${CERTIFICATE_NUMBER}`,
   ],

@@ -16,12 +16,7 @@ import {
 import { family, type Source, type Wording } from './kind';
 
 /** A party to a deed: named in a table, or in a sentence that ends by giving their role. */
-const party = (roles: Wording): Source[] => [
-  ...nameOf(roles),
-  {
-    before: `(?:called|referred to as|known as|termed)[ a-z]{0,8}[\\s"']{0,3}(?:the )?"?(?:${roles})s?|\\((?:hereinafter )?"?(?:the )?"?(?:${roles})s?"?\\)|, (?:as |the )?(?:${roles})s?(?=[,.;])`,
-  },
-];
+const party = (roles: Wording): Source[] => [...nameOf(roles), { party: roles }];
 const EXECUTED = {
   label:
     'made|executed|entered into|date of (?:execution|agreement|registration)|(?:agreement|execution|registration) date|registered on',

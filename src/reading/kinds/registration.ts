@@ -64,6 +64,7 @@ export const REGISTRATION_KINDS = family('registration', [
       NAME,
       ...nameOf('(?:licence |license )?holder|driver'),
       { label: '^1(?:[ ,.]+2)?(?!\\d)' },
+      { place: 'twoLines' },
       OWN_LINE,
     ],
     expiry: { labels: '^(?:nt|tr|non transport|transport)', not: 'hazardous|hill|badge' },

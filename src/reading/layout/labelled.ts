@@ -1,4 +1,5 @@
 import type { Source, Wording } from '../kinds/kind';
+import { englishShare } from '../lexicon/english';
 import { isFormWord } from '../lexicon/formWords';
 import { mentions, type Run, says } from '../wording';
 import { isNoise } from './noise';
@@ -76,7 +77,7 @@ function besideSlot(paper: Paper, cell: Cell): Run[] {
 
 function underSlot(paper: Paper, label: Label): Run[] {
   const column = columnOf(paper, label.last, label);
-  let cell = below(paper, label.last, column) ?? below(paper, label.last);
+  let cell = below(paper, label.last, column);
   const isRestOfLabel = (line: Cell) =>
     line === lineBelow(paper, label.last) &&
     isLabelOnly(line) &&
@@ -122,8 +123,13 @@ function neighbouringSlots(paper: Paper, label: Label): Run[] {
   const isFar =
     next && next.left - first.right > 10 * heightOf(first) && !next.plain.startsWith(':');
   const isInTable = next && nextBelow && Math.abs(next.left - nextBelow.left) < heightOf(next);
+  const row = rowOf(paper, first);
+  const isHeaderRow =
+    row.length > 2 &&
+    row.every(isLabelOnly) &&
+    row.filter(({ plain }) => englishShare(plain) >= 0.5).length > 0.76 * row.length;
   return [
-    ...(isFar && !isInTable ? [...under, ...beside] : [...beside, ...under]),
+    ...((isFar && !isInTable) || isHeaderRow ? [...under, ...beside] : [...beside, ...under]),
     ...overSlot(paper, first),
   ];
 }
@@ -149,7 +155,10 @@ function slotsOf(paper: Paper, label: Label): Slot[] {
     : [];
   const elsewhere = () =>
     first.isProse && last.runsInto ? [valueIn(last.runsInto)] : neighbouringSlots(paper, label);
-  return [...(endsCell ? elsewhere() : []), ...inline].map((slot) => ({
+  // "Accident cover for the owner" is another field, whose value is not the owner.
+  const isOtherField =
+    !first.isProse && says(lead, '(?:for|to|by|with|of) (?:the )?$') && !says(lead, 'name|details');
+  return [...(endsCell && !isOtherField ? elsewhere() : []), ...inline].map((slot) => ({
     ...slot,
     qualifier: `${lead} ${tail}`,
     labelCell: first,
@@ -183,12 +192,9 @@ export function slotsFor(paper: Paper, source: Source): Slot[] {
 export function captionOf(paper: Paper, cell: Cell, run: Run): string {
   const before = paper.plain.slice(Math.max(cell.start, run.start - 48), run.start);
   if (/[a-z]/.test(before)) return before;
-  const left = leftOf(paper, cell);
-  const label = left && isLabelOnly(left) ? left : above(paper, cell);
-  return label &&
-    isLabelOnly(label) &&
-    label.size < 1.3 * cell.size &&
-    (label === left || !hasValueBeside(paper, label))
-    ? label.plain
-    : '';
+  const [left, upper] = [leftOf(paper, cell), above(paper, cell)];
+  const isLabel = (other: Cell | undefined): other is Cell =>
+    other !== undefined && isLabelOnly(other) && other.size < 1.3 * cell.size;
+  const overhead = isLabel(upper) && !hasValueBeside(paper, upper) ? upper.plain : '';
+  return isLabel(left) && (englishShare(left.plain) > 0 || !overhead) ? left.plain : overhead;
 }

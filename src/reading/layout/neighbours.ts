@@ -31,7 +31,7 @@ export const lineGap = (a: Bounds, b: Bounds) =>
 function inColumn(grid: Grid, cell: Cell, step: number, column: Bounds): Cell | undefined {
   for (let distance = 1; distance <= ROWS_IN_REACH; distance++) {
     const [nearest] = (grid.rows[cell.row + step * distance] ?? [])
-      .filter((other) => other.page === cell.page && sharedWidth(other, column) > 0)
+      .filter((other) => other.page === cell.page && sharedWidth(other, cell) > 0)
       .sort((a, b) => sharedWidth(b, column) - sharedWidth(a, column));
     if (nearest) return lineGap(cell, nearest) <= REACH ? nearest : undefined;
   }

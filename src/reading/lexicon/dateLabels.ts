@@ -7,7 +7,7 @@ export const ENDS: Wording =
   `expiry|expires?|expired|expiring|expiration|exp|valid (?:${UNTIL}|date)|validity|` +
   `(?:valid|in force|in effect|effective|good|covered|cover|coverage|insured|protected|active|renewed|warranted|guaranteed|runs)(?: [a-z]+){0,7}? (?:till|until|up to|thru|through)|` +
   '(?:cover|coverage|effective|insured|period|policy|insurance) to|' +
-  'ends?|ending|ceases?|ceasing|cessation|terminates?|termination|lapses on|d o e|' +
+  'ends?|ending|last day (?:of )?(?:cover|insurance|validity)|ceases?|ceasing|cessation|terminates?|termination|lapses on|d o e|' +
   'gultig bis|ablaufdatum|valable jusqu|validite|geldig tot|scadenza|caducidad|vencimiento|' +
   'valid[oa] (?:hasta|ate)|validez|validade|expiracion|waznosci|platnost do|giltigt? (?:till|t o m)|gyldig til';
 
@@ -15,11 +15,11 @@ export const ENDS: Wording =
 export const CLOSES: Wording = `${UNTIL}|au|bis|hasta`;
 
 export const STARTS: Wording =
-  'from|starts?|starting|begins?|beginning|commence[a-z]*|commencing|inception|effective|eff|' +
+  'from|first day (?:of )?(?:cover|insurance|validity)|starts?|starting|begins?|beginning|commence[a-z]*|commencing|inception|effective|eff|' +
   'w e f|d o c|gultig ab';
 
 export const ISSUED: Wording =
-  'issued?|issuance|issuing|iss|d o i|granted|awarded|conferred|given|delivrance|delivre|' +
+  'issued?|issuance|issuing|iss|d o i|granted|awarded|conferred|given|(?<!digitally )signed|delivrance|delivre|' +
   'ausstellungsdatum|ausgestellt|afgifte|rilascio|emissione|expedicion|emision|emissao|wydania';
 
 export const DATED: Wording =
@@ -39,7 +39,7 @@ export const OTHER_DATES: Wording =
 /** Things that end while the paper itself goes on, or never was in force. */
 export const OTHER_ENDS: Wording =
   'lock in|free look|cooling off|grace|waiting|revival|moratorium|conversion|payout|(?:premium|payment) (?:paying|payment|term|end|ceas[a-z]+|cessation)|' +
-  'paid (?:up to|till|until)|last premium|riders?|road side|rsa|break down|add on|accredit[a-z]+|nabl|nabh|iso|' +
+  'paid (?:to|up to|till|until|through)|last premium|riders?|road side|rsa|break down|add on|accredit[a-z]+|nabl|nabh|iso|' +
   '(?:credit|debit|payment) card|card ending|mandate|(?:agent|broker|agency|intermediary|irdai?|posp) (?:licence|license|registration|regn)|' +
   'stamp (?:duty|paper)|quote|quotation|idv|year \\d(?!\\d)|first (?:policy|inception|enrol[a-z]+)|original inception';
 
@@ -49,7 +49,7 @@ export const OFFERS: Wording =
 
 /** How a sentence speaks of the paper that it is on. */
 export const ITSELF: Wording =
-  'policy|cover|covered|coverage|insurance|insured|indemnify|certificate|certification|licence|license|' +
+  'policy|cover|covered|coverage|insurance|insure[ds]|protection|indemnify|certificate|certification|licence|license|' +
   'licensed|registration|permit|permission|visa|passport|agreement|lease|tenancy|term|period|months|' +
   'warranty|warranted|guarantee|membership|card|plan|credential|contract|^valid|in force|(?:is|be|remains?) valid';
 

@@ -19,7 +19,7 @@ export const FORM_WORDS = wordSet(`
   bank base basic batch bearer beneficiary benefit bike bill billed billing birth blood board body bond
   bonus book born borrower branch bride broker brother building bundled business buyer candidate car
   card care cash cashier category centre center certificate certification certified chairman
-  chancellor charge chassis cheque chief child citizen citizenship city claim class client closing
+  chancellor charge chassis cheque chief child citizenship city claim class client closing
   code collected collection colour color commencement commercial commission communication company
   completion comprehensive condition confidential confirmation consultant consumer contact content
   contract controller copy correspondence cost country course cover coverage covered credit currency

@@ -7,6 +7,13 @@ export const OTHER_PEOPLE: Wording =
   'informant|attendant|dependant|dependent)s?|nomination|beneficiaries|witness(?:es)?|posp|' +
   'emergency|next of kin|co (?:applicant|borrower)|^co-|joint|second|[sdwc]/o|s/[dw]/[dw]';
 
+/** What else a paper gives the name of. */
+export const NAMED_THINGS: Wording =
+  'bank|branch|plan|product|scheme|company|insurer|employer|school|college|institution|hospital|centre|' +
+  'center|course|test|vaccine|model|makers?|make|vehicle|trade|shop|village|street|office|post|authority|' +
+  'partner|seller|vendor|landlord|contact|manager|cashier|server|sales|inspector|tpa|financier|user|file|fund|rider|drug|item|' +
+  'exam[a-z]*|address|city|place|district|state|location|rto|destination|description|particulars|brand|norms|fuel|class|category';
+
 /** An earlier paper, or another that this one quotes. */
 export const EARLIER: Wording =
   'previous|prev|prior|preceding|expiring (?!on)|old|earlier|existing|former|last (?:year|policy)|' +
@@ -33,7 +40,7 @@ export const LEGAL_FORM: Wording =
   'inc|corp|incorporated|plc|gmbh|p j s c|p s c|n\\.a|s\\.a|b\\.v|fze|fzco|berhad';
 
 export const SURNAME: Wording =
-  'surnames?|(?:last|family) names?|nom|apellidos?|apelidos?|cognome|nachname|familienname|naam|' +
+  'surnames?|primary identifier|(?:last|family) names?|nom|apellidos?|apelidos?|cognome|nachname|familienname|naam|' +
   'nazwisko|efternamn|etternavn|efternavn|sukunimi|prijmeni';
 
 export const GIVEN_NAMES: Wording =
