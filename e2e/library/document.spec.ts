@@ -1,12 +1,18 @@
 import { readFile } from 'node:fs/promises';
 
-import { expectAccessible, fileDocument, openApp } from '../support/app';
-import { textPdf } from '../support/files';
+import { expectAccessible, fileDocument, openApp, saveReview, waitForReview } from '../support/app';
+import { paperFile, textPdf } from '../support/files';
 import { panCard } from '../support/papers';
 import { expect, PHONE, test } from '../support/test';
 import { button } from './library';
 
 const widthOf = async (locator) => (await locator.boundingBox()).width;
+
+async function downloadBy(page, name) {
+  const download = page.waitForEvent('download');
+  await button(page, name).click();
+  return readFile(await (await download).path());
+}
 
 test.describe('on a phone', () => {
   test.use({ ...PHONE, permissions: ['clipboard-read', 'clipboard-write'] });
@@ -23,9 +29,7 @@ test.describe('on a phone', () => {
     await expect(page.getByText('PAN copied')).toBeVisible();
     expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('AKLPN7310C');
 
-    const download = page.waitForEvent('download');
-    await button(page, 'Share').click();
-    expect(await readFile(await (await download).path())).toEqual(paper.buffer);
+    expect(await downloadBy(page, 'Share')).toEqual(paper.buffer);
     await expectAccessible(page);
   });
 
@@ -77,4 +81,26 @@ test('a long document opens at the linked page, draws few pages and zooms in pla
 
   await page.mouse.wheel(0, 20_000);
   await expect(page.getByText('Page 12 of 12')).toBeVisible();
+});
+
+test('a PDF filed unread opens with its password later, and Share offers both copies', async ({
+  page,
+}) => {
+  await openApp(page);
+  const paper = await paperFile('t129.pdf');
+  await fileDocument(page, paper);
+
+  await button(page, 'Enter password').click();
+  await page.getByLabel('Password', { exact: true }).fill('NITI1982');
+  await button(page, 'Open').click();
+  await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible();
+  await waitForReview(page);
+  await saveReview(page);
+
+  await expect(button(page, 'Copy Aadhaar number')).toBeVisible();
+  await button(page, 'Share').click();
+  expect(await downloadBy(page, /^Share the original/)).toEqual(paper.buffer);
+  await button(page, 'Share').click();
+  const unlocked = await downloadBy(page, /^Share without the password/);
+  expect([unlocked.includes('%PDF'), unlocked.includes('/Encrypt')]).toEqual([true, false]);
 });

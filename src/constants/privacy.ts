@@ -1,3 +1,11 @@
+export const DISCLAIMER = {
+  icon: 'information-circle',
+  tone: 'neutral',
+  title: 'Paperkin is a filing tool only',
+  caption:
+    'It does not verify or certify documents. Always check dates and numbers on the original.',
+} as const;
+
 export const PRIVACY_STATEMENT = [
   {
     icon: 'phone-portrait',

@@ -12,7 +12,7 @@ import { useOpenTab } from '../hooks/useOpenTab';
 import type { ScreenProps } from '../types/navigation';
 
 export function DocumentScreen({ route: { params } }: ScreenProps<'Document'>) {
-  const { isWide } = useLayout();
+  const { isWide, isRoomy } = useLayout();
   const goBack = useGoBack();
   const openTab = useOpenTab();
   const document = useLibrary().document(params.documentId);
@@ -41,8 +41,8 @@ export function DocumentScreen({ route: { params } }: ScreenProps<'Document'>) {
   ) : (
     <DocumentButtons document={document} />
   );
-  // A phone's header has no room for a whole name.
-  const heading = !isWide && (
+  // A narrow header has no room for a whole name.
+  const heading = !isRoomy && (
     <AppText selectable variant="heading" heading={2}>
       {document.displayName}
     </AppText>
@@ -50,17 +50,17 @@ export function DocumentScreen({ route: { params } }: ScreenProps<'Document'>) {
 
   return (
     <Screen
-      title={isWide ? document.displayName : 'Document'}
+      title={isRoomy ? document.displayName : 'Document'}
       pageTitle="Document"
       width="full"
       scroll={false}
       actions={
         <>
-          {isWide && buttons}
+          {isRoomy && buttons}
           {!isBinned && <OwnerButtons document={document} onDeleted={goBack} />}
         </>
       }
-      footer={!isWide && buttons}
+      footer={!isRoomy && buttons}
     >
       <DocumentView
         key={document.id}

@@ -19,17 +19,14 @@ import { spacing } from '../theme/spacing';
 import { filterDocuments } from '../utils/documentLists';
 import { countOf } from '../utils/format';
 
-const TWO_COLUMNS_FROM = 1100;
-
 export function HomeScreen() {
-  const { isWide, width } = useLayout();
+  const { isWide, isRoomy } = useLayout();
   const library = useLibrary();
   const documents = useMemo(() => filterDocuments(library.documents), [library]);
   const hasShutDrawers = useHasShutDrawers();
   const isEmpty = documents.length === 0;
   // A shut drawer may hold every document, and then nobody should be asked for a first one.
   const isNew = isEmpty && !hasShutDrawers;
-  const twoColumns = width >= TWO_COLUMNS_FROM;
 
   return (
     <Screen
@@ -45,8 +42,8 @@ export function HomeScreen() {
     >
       {!isNew && <HomeShortcuts />}
       <UnfiledNotice />
-      <View style={[styles.sections, twoColumns && styles.columns]}>
-        <View style={[styles.sections, twoColumns && styles.main]}>
+      <View style={[styles.sections, isRoomy && styles.columns]}>
+        <View style={[styles.sections, isRoomy && styles.main]}>
           {isNew && <FirstDocumentCard />}
           <ExpiringSoon />
           <Drawers />
@@ -54,7 +51,7 @@ export function HomeScreen() {
           <VehicleStrip />
         </View>
         {!isNew && (
-          <View style={[styles.sections, twoColumns && styles.side]}>
+          <View style={[styles.sections, isRoomy && styles.side]}>
             <BackupNotice />
             {!isEmpty && <RecentDocuments documents={documents} />}
           </View>

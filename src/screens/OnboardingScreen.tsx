@@ -5,7 +5,6 @@ import { Button } from '../components/common/Button';
 import { ButtonRow } from '../components/common/ButtonRow';
 import { Permissions } from '../components/onboarding/Permissions';
 import { Welcome } from '../components/onboarding/Welcome';
-import { Disclaimer } from '../components/settings/Disclaimer';
 import { SyncOffer } from '../components/sync/SyncOffer';
 import { useLayout } from '../hooks/useLayout';
 import { useChangeSettings } from '../hooks/useSettings';
@@ -51,7 +50,6 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
         <View style={styles.column}>
           <Permissions />
           <SyncOffer />
-          <Disclaimer />
           {isWide && buttons}
         </View>
       </ScrollView>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { DISCLAIMER } from '../../constants/privacy';
 import { spacing } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { Logo } from '../common/Logo';
@@ -24,6 +25,7 @@ const PROMISES: RowProps[] = [
     title: 'No account, ads or tracking',
     caption: 'We never see your documents.',
   },
+  DISCLAIMER,
 ];
 
 export function Welcome() {
