@@ -1,4 +1,5 @@
 import type { Point, Quad } from '../../types/geometry';
+import { spread } from './numbers';
 
 /** A perspective transform: a 3 by 3 matrix, row by row. */
 export type Homography = [number, number, number, number, number, number, number, number, number];
@@ -31,4 +32,11 @@ export function invert([a, b, c, d, e, f, g, h, i]: Homography): Homography {
 export function project([a, b, c, d, e, f, g, h, i]: Homography, { x, y }: Point): Point {
   const depth = g * x + h * y + i;
   return { x: (a * x + b * y + c) / depth, y: (d * x + e * y + f) / depth };
+}
+
+/** An even grid over a quad, `count` points each way. */
+export function pointsWithin(quad: Quad, count: number): Point[] {
+  const transform = squareToQuad(quad);
+  const shares = spread(count);
+  return shares.flatMap((y) => shares.map((x) => project(transform, { x, y })));
 }

@@ -1,5 +1,11 @@
 import type { Plane } from './plane';
 
+interface Pass {
+  from: Float32Array;
+  to: Float32Array;
+  sign: number;
+}
+
 const HIGHEST = 1;
 const LOWEST = -1;
 
@@ -24,31 +30,48 @@ export function open(plane: Plane, radius: number): Plane {
 /** Each round triples the square covered so far, so a wide radius costs little more. */
 function extremeAround({ values, width, height }: Plane, radius: number, sign: number): Plane {
   const result = values.slice();
-  const turned = new Float32Array(values.length);
+  const halfway = new Float32Array(values.length);
   for (let reached = 0; reached < radius;) {
     const step = Math.min(2 * reached + 1, radius - reached);
-    spreadRowsIntoColumns(result, turned, width, step, sign);
-    spreadRowsIntoColumns(turned, result, height, step, sign);
+    spreadAcross({ from: result, to: halfway, sign }, width, step);
+    spreadDown({ from: halfway, to: result, sign }, width, step);
     reached += step;
   }
   return { values: result, width, height };
 }
 
-function spreadRowsIntoColumns(
-  from: Float32Array,
-  to: Float32Array,
-  width: number,
-  step: number,
-  sign: number,
-): void {
-  const height = from.length / width;
-  for (let y = 0; y < height; y++) {
-    const row = y * width;
-    for (let x = 0; x < width; x++) {
-      const left = from[row + Math.max(0, x - step)]!;
-      const right = from[row + Math.min(width - 1, x + step)]!;
-      to[x * height + y] = extreme(extreme(left, right, sign), from[row + x]!, sign);
+function spreadAcross(pass: Pass, width: number, step: number): void {
+  for (let row = 0; row < pass.from.length; row += width) {
+    for (let x = 0; x < width;) {
+      const left = Math.min(step, x);
+      const right = Math.min(step, width - 1 - x);
+      const count = left === step && right === step ? width - 2 * step : 1;
+      spreadRun(pass, row + x, count, left, right);
+      x += count;
     }
+  }
+}
+
+function spreadDown(pass: Pass, width: number, step: number): void {
+  const lastRow = pass.from.length - width;
+  for (let row = 0; row <= lastRow; row += width) {
+    spreadRun(pass, row, width, Math.min(step * width, row), Math.min(step * width, lastRow - row));
+  }
+}
+
+function spreadRun(
+  { from, to, sign }: Pass,
+  start: number,
+  count: number,
+  back: number,
+  ahead: number,
+): void {
+  for (let index = start; index < start + count; index++) {
+    to[index] = extreme(
+      extreme(from[index - back]!, from[index + ahead]!, sign),
+      from[index]!,
+      sign,
+    );
   }
 }
 

@@ -23,6 +23,10 @@ export function inFractions(quad: Quad, { width, height }: Size): Quad {
   return mapQuad(quad, ({ x, y }) => ({ x: x / width, y: y / height }));
 }
 
+export function midpoint(a: Point, b: Point): Point {
+  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+}
+
 /** A stretch of an outline that runs clockwise, so that the page lies to its right. */
 export type Side = [from: Point, to: Point];
 

@@ -35,7 +35,7 @@ interface Candidate {
 }
 
 /** The image's border may stand in for a side that runs out of the shot, and counts as a weak edge. */
-export const BORDER_SUPPORT = 0.35;
+export const BORDER_SUPPORT = 0.25;
 const WEAKEST_SIDE = 0.22;
 /** Shares of the image's long side. */
 const SHORTEST_SIDE = 0.1;
@@ -68,7 +68,7 @@ export function findCandidates(edges: Edges, lines: Side[]): Quad[] {
 function lineTrack(edges: Edges, line: Side): Track {
   const reach = Math.hypot(edges.width, edges.height) / distance(...line);
   const span: Side = [pointAlong(line, 1 - reach), pointAlong(line, reach)];
-  return createTrack(span, supportAlong(edges, span, 2));
+  return createTrack(span, supportAlong(edges, span));
 }
 
 function borderTrack(border: Side): Track {

@@ -1,19 +1,10 @@
 import type { Quad } from '../../../types/geometry';
 import { logLevel } from '../colour';
-import { mean, median, shareOf, spread } from '../numbers';
+import { mean, median, quantile, shareOf, spread } from '../numbers';
 import { indexAt } from '../plane';
-import { areaOf, depthInside, distance, pointAlong, type Side, sidesOf } from '../quad';
+import { areaOf, distance, pointAlong, type Side, sidesOf } from '../quad';
 import type { Edges } from './edges';
-import {
-  coloursAlong,
-  isOnBorder,
-  likeness,
-  MARGIN,
-  paperColour,
-  SIDE_SAMPLES,
-  stepAcross,
-} from './margins';
-import type { Mark } from './print';
+import { isOnBorder, MARGIN, SIDE_SAMPLES, stepAcross, surroundOf } from './margins';
 import { sideSupport } from './rating';
 import type { Scene } from '../scene';
 
@@ -22,18 +13,17 @@ const LEAST_SUPPORT = { side: 0.3, mean: 0.5 };
 const LEAST_STEP = 0.2;
 const RULE_DEPTH = 0.25;
 const SCANNER_WHITE = logLevel(238);
+const SCANNER_UNEVENNESS = 0.025;
 /** Opposite sides differ by more than this share in nearly any shot taken by hand. */
 const LEAST_PERSPECTIVE = 0.012;
-const MOST_PRINT_LEFT_OUT = 0.12;
 
 /** Whether the best quad is safe to trim to. Keeping the whole image loses nothing. */
-export function isBeyondDoubt(quad: Quad, scene: Scene, edges: Edges, marks: Mark[]): boolean {
+export function looksLikePage(quad: Quad, scene: Scene, edges: Edges): boolean {
   return !(
     fillsImage(quad, scene) ||
     lacksEdges(quad, edges) ||
     isPrintedFrame(quad, scene) ||
-    isOnScan(quad, scene) ||
-    leavesOutPrint(quad, scene, marks)
+    isOnScan(quad, scene)
   );
 }
 
@@ -68,24 +58,14 @@ function inkAlong({ ink }: Scene, side: Side): number {
   return median(SIDE_SAMPLES.map(deepestAt));
 }
 
-/** A true rectangle on pure white is a part of a scanned or computer-made page. */
+/** Pure white with no sign of a camera is a scanned or computer-made page. */
 function isOnScan(quad: Quad, scene: Scene): boolean {
   const [a, b, c, d] = quad;
   const perspective = Math.max(
     Math.abs(1 - distance(a, b) / distance(d, c)),
     Math.abs(1 - distance(a, d) / distance(b, c)),
   );
-  const surround = sidesOf(quad).flatMap((side) => coloursAlong(scene, side, -2 * MARGIN));
-  return (
-    perspective < LEAST_PERSPECTIVE && median(surround.map(({ light }) => light)) > SCANNER_WHITE
-  );
-}
-
-/** Print on paper outside the quad may be more of the document. Print on a keyboard is not. */
-function leavesOutPrint(quad: Quad, scene: Scene, marks: Mark[]): boolean {
-  const paper = paperColour(scene, quad);
-  const isLeftOut = ({ point, ground }: Mark) =>
-    depthInside(quad, point) < -MARGIN &&
-    (ground.light > paper.light || likeness(ground, paper) > 0.5);
-  return shareOf(marks, isLeftOut) > MOST_PRINT_LEFT_OUT;
+  const surround = surroundOf(scene, quad).map(({ light }) => light);
+  const isEvenlyLit = quantile(surround, 0.9) - quantile(surround, 0.1) < SCANNER_UNEVENNESS;
+  return median(surround) > SCANNER_WHITE && (isEvenlyLit || perspective < LEAST_PERSPECTIVE);
 }

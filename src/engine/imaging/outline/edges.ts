@@ -24,6 +24,8 @@ const TINT_WEIGHT = 2;
 const HAIRLINE_DEPTH = 0.06;
 const FAINTEST_CONTRAST = 0.01;
 const HALF_STRENGTH_CONTRAST = 0.02;
+/** Pixels that an edge may lie to either hand of a side that it supports. */
+const REACH = 2;
 /** The squared sine of the widest angle between an edge and a line that it supports. */
 const WIDEST_MISALIGNMENT = 0.12;
 
@@ -49,8 +51,8 @@ export function findEdges({ width, height, surface, ink }: Scene): Edges {
   return edges;
 }
 
-/** For each pixel's length of a side, how well an edge within `reach` runs along it: 0 to 1. */
-export function supportAlong(edges: Edges, [from, to]: Side, reach: number): number[] {
+/** For each pixel's length of a side, how well a nearby edge runs along it: 0 to 1. */
+export function supportAlong(edges: Edges, [from, to]: Side): number[] {
   const { width, height, strength, normalX, normalY } = edges;
   const length = distance(from, to);
   const alongX = (to.x - from.x) / length;
@@ -58,7 +60,7 @@ export function supportAlong(edges: Edges, [from, to]: Side, reach: number): num
   const support: number[] = [];
   for (let step = 0.5; step < length; step++) {
     let best = 0;
-    for (let offset = -reach; offset <= reach; offset++) {
+    for (let offset = -REACH; offset <= REACH; offset++) {
       const x = from.x + alongX * step - alongY * offset;
       const y = from.y + alongY * step + alongX * offset;
       if (x < 0 || y < 0 || x >= width || y >= height) continue;

@@ -1,5 +1,5 @@
 import type { Point } from '../../../types/geometry';
-import { insetFrom, type Side } from '../quad';
+import { distance, insetFrom, type Side } from '../quad';
 import type { Edges } from './edges';
 
 /** Edge pixels that lie on one straight line. */
@@ -10,12 +10,16 @@ interface Run {
 }
 
 const SHORTEST_RUN = 12;
+/** The contrast at which a pixel adds half as much to a line's weight as the boldest can. */
+const BOLD_CONTRAST = 0.1;
 const MOST_RUNS = 400;
 const MOST_LINES = 60;
 /** Cosine of the widest turn within a run. */
 const SAME_DIRECTION = Math.cos((14 * Math.PI) / 180);
 /** Pixels that a run's ends may lie off a line and still be part of it. */
 const SAME_LINE = 2;
+/** The gap that a run may jump to join a line, in its own lengths. */
+const WIDEST_GAP = 3;
 
 /** The most prominent straight edges, each joined up across fingers, glare and other gaps. */
 export function findLines(edges: Edges): Side[] {
@@ -31,7 +35,7 @@ function heaviest(runs: Run[], count: number): Run[] {
 }
 
 function traceRuns(edges: Edges): Run[] {
-  const { width, strength } = edges;
+  const { width, strength, contrast } = edges;
   const unclaimed = strength.slice();
   const runs: Run[] = [];
   for (let seed = 0; seed < unclaimed.length; seed++) {
@@ -42,7 +46,10 @@ function traceRuns(edges: Edges): Run[] {
       x: (index % width) + 0.5,
       y: Math.floor(index / width) + 0.5,
     }));
-    const weight = members.reduce((sum, index) => sum + strength[index]! ** 2, 0);
+    const weight = members.reduce(
+      (sum, index) => sum + contrast[index]! / (contrast[index]! + BOLD_CONTRAST),
+      0,
+    );
     runs.push({ points, span: fitSpan(points), weight });
   }
   return runs;
@@ -80,6 +87,8 @@ function absorb(line: Run, run: Run): boolean {
   if (strayFrom(line.span, run.span) > 4 * SAME_LINE) return false;
   const points = line.points.concat(run.points);
   const span = fitSpan(points);
+  const gap = distance(...span) - distance(...line.span) - distance(...run.span);
+  if (gap > WIDEST_GAP * run.points.length) return false;
   if (Math.max(strayFrom(span, line.span), strayFrom(span, run.span)) > SAME_LINE) return false;
   Object.assign(line, { points, span, weight: line.weight + run.weight });
   return true;

@@ -1,8 +1,8 @@
 import type { Quad, Size } from '../../../types/geometry';
 import { type Colour, medianColour, tintGap } from '../colour';
-import { project, squareToQuad } from '../homography';
+import { pointsWithin } from '../homography';
 import { mean, ramp, spread } from '../numbers';
-import { pointAlong, type Side } from '../quad';
+import { pointAlong, type Side, sidesOf } from '../quad';
 import { type Scene, surfaceAt } from '../scene';
 
 /** The share of a side, at each end, that a card's rounded corner may take. */
@@ -10,7 +10,7 @@ export const CORNER_SHARE = 0.05;
 /** Pixels from a side at which the colours on either hand are compared. */
 export const MARGIN = 5;
 export const SIDE_SAMPLES = spread(16, CORNER_SHARE, 1 - CORNER_SHARE);
-const FACE_SAMPLES = spread(7).flatMap((y) => spread(7).map((x) => ({ x, y })));
+const PAPER_SAMPLES_A_SIDE = 7;
 
 /** Light counts for less than tint in telling paper from table, since shadows change it. */
 const LIGHT_WEIGHT = 0.25;
@@ -20,13 +20,18 @@ const FAINT_STEP = 0.02;
 const CLEAR_STEP = 0.15;
 
 export function paperColour(scene: Scene, quad: Quad): Colour {
-  const transform = squareToQuad(quad);
-  return medianColour(FACE_SAMPLES.map((point) => surfaceAt(scene, project(transform, point))));
+  return medianColour(
+    pointsWithin(quad, PAPER_SAMPLES_A_SIDE).map((point) => surfaceAt(scene, point)),
+  );
 }
 
 /** The colours along a side, `inset` pixels inside it. */
 export function coloursAlong(scene: Scene, side: Side, inset: number): Colour[] {
   return SIDE_SAMPLES.map((share) => surfaceAt(scene, pointAlong(side, share, inset)));
+}
+
+export function surroundOf(scene: Scene, quad: Quad): Colour[] {
+  return sidesOf(quad).flatMap((side) => coloursAlong(scene, side, -2 * MARGIN));
 }
 
 /** 1 when a colour could be the same paper, down to 0 when it could not. */

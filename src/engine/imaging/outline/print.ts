@@ -1,19 +1,20 @@
 import type { Point, Quad } from '../../../types/geometry';
 import type { Colour } from '../colour';
-import { project, squareToQuad } from '../homography';
 import { spread, thinned } from '../numbers';
-import { distance, inPixels } from '../quad';
+import { distance, inPixels, midpoint, pointAlong, type Side, startingAt } from '../quad';
 import { type Scene, surfaceAt } from '../scene';
 
 /** A spot of print, with the colour of what it is printed on. */
 export interface Mark {
   point: Point;
   ground: Colour;
+  /** The line of text that it is part of, where OCR found it. */
+  line?: Side;
 }
 
 const CELL = 8;
 const MOST_MARKS = 400;
-const INK_DEPTH = 0.15;
+const INK_DEPTH = 0.18;
 /** Print lies on an even ground. In carpet, stone and wood the ground varies as much as the marks. */
 const ROUGHEST_GROUND = 0.25;
 /** A rule or a grain changes in one direction only; letters change in every direction. */
@@ -21,21 +22,26 @@ const LEAST_ISOTROPY = 0.25;
 
 /** Where the text is: along the OCR detector's lines when there are any, else wherever ink is. */
 export function findPrint(scene: Scene, textLines: Quad[]): Mark[] {
-  const points =
+  const spots =
     textLines.length > 0
-      ? textLines.flatMap((line) => pointsAlong(inPixels(line, scene)))
-      : inkedCells(scene);
-  return thinned(points, MOST_MARKS).map((point) => ({ point, ground: surfaceAt(scene, point) }));
+      ? textLines.flatMap((box) => spotsAlong(middleLine(inPixels(box, scene))))
+      : inkedCells(scene).map((point) => ({ point }));
+  return thinned(spots, MOST_MARKS).map((spot) => ({
+    ...spot,
+    ground: surfaceAt(scene, spot.point),
+  }));
 }
 
-function pointsAlong(line: Quad): Point[] {
-  const transform = squareToQuad(line);
-  const width = distance(line[0], line[1]);
-  const height = distance(line[0], line[3]);
-  if (width === 0 || height === 0) return [];
-  return spread(Math.ceil(Math.max(width, height) / CELL)).map((share) =>
-    project(transform, width > height ? { x: share, y: 0.5 } : { x: 0.5, y: share }),
-  );
+function middleLine(box: Quad): Side {
+  const [a, b, c, d] = startingAt(box, distance(box[0], box[1]) > distance(box[1], box[2]) ? 0 : 1);
+  return [midpoint(a, d), midpoint(b, c)];
+}
+
+function spotsAlong(line: Side): Omit<Mark, 'ground'>[] {
+  return spread(Math.ceil(distance(...line) / CELL)).map((share) => ({
+    point: pointAlong(line, share),
+    line,
+  }));
 }
 
 function inkedCells(scene: Scene): Point[] {

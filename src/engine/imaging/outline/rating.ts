@@ -52,7 +52,7 @@ export function ratePage(quad: Quad, scene: Scene, edges: Edges, marks: Mark[]):
 export function sideSupport(edges: Edges, side: Side): number {
   if (isOnBorder(edges, side)) return BORDER_SUPPORT;
   return mean(
-    supportAlong(edges, [pointAlong(side, CORNER_SHARE), pointAlong(side, 1 - CORNER_SHARE)], 2),
+    supportAlong(edges, [pointAlong(side, CORNER_SHARE), pointAlong(side, 1 - CORNER_SHARE)]),
   );
 }
 
@@ -73,7 +73,7 @@ function rateEdges(quad: Quad, edges: Edges): number {
 /** Edges run on past the corners of a check in a cloth, or of a page cut short at its banner. */
 function overrun(edges: Edges, side: Side): number {
   const beyond = (pixels: number) => pointAlong(side, 1 + pixels / distance(...side));
-  return mean(supportAlong(edges, [beyond(OVERRUN.from), beyond(OVERRUN.to)], 2));
+  return mean(supportAlong(edges, [beyond(OVERRUN.from), beyond(OVERRUN.to)]));
 }
 
 function rateColours(quad: Quad, scene: Scene): number {
