@@ -1,4 +1,4 @@
-const ESM_ONLY_PACKAGES = ['@noble', 'mrz'];
+const ESM_ONLY_PACKAGES = ['@noble', 'mrz', '@nkzw'];
 const NATIVE_PACKAGES = ['(jest-)?@?react-native', '@?expo', '@react-navigation', '@shopify'];
 
 const transformOnly = (packages) => [`/node_modules/(?!${packages.join('|')})`];
