@@ -1,4 +1,6 @@
-// SEED
+import { useReminderNotices } from '../../hooks/useReminderNotices';
+
 export function ReminderHost() {
+  useReminderNotices();
   return null;
 }

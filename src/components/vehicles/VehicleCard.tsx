@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { useToday } from '../../hooks/useToday';
+import { useVehiclePapers } from '../../hooks/useVehicles';
+import { radius } from '../../theme/radius';
+import { spacing } from '../../theme/spacing';
+import type { Vehicle } from '../../types/library';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { standingOf } from '../reminders/standingOf';
+import { SLOTS } from './slots';
+import { VehicleIdentity } from './VehicleIdentity';
+
+interface Props {
+  vehicle: Vehicle;
+}
+
+const MISSING = { label: 'Not added', tone: 'neutral' } as const;
+
+/** A vehicle with the state of its three papers. Of two in one slot, the first to expire speaks. */
+export function VehicleCard({ vehicle }: Props) {
+  const navigation = useNavigation();
+  const { tones } = useTheme();
+  const today = useToday();
+  const papers = useVehiclePapers(vehicle);
+
+  return (
+    <Card
+      onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}
+      style={styles.card}
+      contentStyle={styles.content}
+    >
+      <VehicleIdentity vehicle={vehicle} papers={papers} />
+      <View style={styles.slots}>
+        {SLOTS.map(({ id, shortTitle }) => {
+          const paper = papers.slots[id].at(-1);
+          const { label, tone } = paper ? standingOf(paper.document, today) : MISSING;
+          return (
+            <View key={id} style={[styles.slot, { backgroundColor: tones[tone].tint }]}>
+              <AppText variant="caption">{shortTitle}</AppText>
+              <AppText variant="captionStrong" color={tone}>
+                {label}
+              </AppText>
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  content: { justifyContent: 'space-between', gap: spacing.md },
+  slots: { flexDirection: 'row', gap: spacing.xs },
+  slot: { flexGrow: 1, flexShrink: 1, padding: spacing.sm, borderRadius: radius.sm },
+});
