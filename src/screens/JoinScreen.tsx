@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
@@ -24,14 +24,21 @@ const RECOVERING = {
   label: 'Recovery code',
 };
 
-function JoinForm({ navigation, route: { params } }: ScreenProps<'Join'>) {
+export function JoinScreen({ navigation, route: { params } }: ScreenProps<'Join'>) {
   const { previewCode, join } = useSyncActions();
   const { notify } = useFeedback();
-  const [code, setCode] = useState(params?.code ?? '');
+  const linkedCode = params?.code;
+  const [code, setCode] = useState('');
   const [name, setName] = useState('');
   const [nameError, setNameError] = useState<string>();
   const [checked, setChecked] = useState<{ code: string; preview: JoinPreview }>();
   const [checking, joining] = [useTask(), useTask()];
+
+  // A code is a secret, so it moves from the link into the field and out of the address bar.
+  if (linkedCode && linkedCode !== code) setCode(linkedCode);
+  useEffect(() => {
+    if (linkedCode) navigation.setParams({ code: undefined });
+  }, [linkedCode, navigation]);
 
   const words = params?.mode === 'recover' ? RECOVERING : JOINING;
   const preview = checked?.code === code ? checked.preview : undefined;
@@ -71,7 +78,7 @@ function JoinForm({ navigation, route: { params } }: ScreenProps<'Join'>) {
         value={code}
         hint="28 letters and digits. Capitals and dashes do not matter."
         error={checking.error ?? undefined}
-        autoFocus={!params?.code}
+        autoFocus={!code}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -100,9 +107,4 @@ function JoinForm({ navigation, route: { params } }: ScreenProps<'Join'>) {
       <TaskNotice task={joining} label="Joining the library" />
     </Screen>
   );
-}
-
-/** A second link, opened while this screen is up, starts the form afresh. */
-export function JoinScreen(props: ScreenProps<'Join'>) {
-  return <JoinForm key={props.route.params?.code} {...props} />;
 }
