@@ -1,5 +1,7 @@
-import type { Pixels } from '../imaging/pixels';
 import type { Grey } from './grey';
+
+/** The detector works on whole multiples of this many pixels. */
+export const DETECTOR_STRIDE = 32;
 
 /** A word or a character, between two columns of its strip. */
 export interface Piece {
@@ -9,12 +11,17 @@ export interface Piece {
   confidence: number;
 }
 
+export interface ReadStrip {
+  strip: Grey;
+  words: Piece[];
+}
+
 export type Script = 'latin' | 'devanagari';
 
 /** The trained models behind the browser's OCR. Each runs on a thread of its own. */
 export interface OcrModels {
   /** The belief, 0 to 255, that each pixel lies on the core of a line of print. */
-  mapText(pixels: Pixels): Promise<Grey>;
+  mapText(page: Grey): Promise<Grey>;
   /** For each strip, the chance that it is upside down. */
   upsideDown(strips: Grey[]): Promise<number[]>;
   /** Tesseract: quick, and good at words and the spaces between them. */

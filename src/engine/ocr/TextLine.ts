@@ -28,3 +28,16 @@ export const turnedOver = (line: TextLine): TextLine => ({
   angle: line.angle + Math.PI,
   bend: -line.bend,
 });
+
+export const isAlong = (angle: number, axis: number) =>
+  Math.abs(Math.cos(angle - axis)) > Math.SQRT1_2;
+
+/** The way that most of the lines lie, within a quarter turn of level. */
+export function mainAxis(lines: TextLine[]): number {
+  let [x, y] = [0, 0];
+  for (const { angle, length, height } of lines) {
+    x += (length - height) * Math.cos(2 * angle);
+    y += (length - height) * Math.sin(2 * angle);
+  }
+  return Math.atan2(y, x) / 2;
+}

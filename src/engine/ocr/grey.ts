@@ -29,3 +29,32 @@ export function columnsOf({ data, width, height }: Grey, from: number, to: numbe
   }
   return part;
 }
+
+export const rowsOf = ({ data, width }: Grey, from: number, to: number): Grey => ({
+  data: data.slice(from * width, to * width),
+  width,
+  height: to - from,
+});
+
+/** Each new pixel is the mean of the area that it covers. */
+export const resample = (source: Grey, { width, height }: Size) =>
+  resampleRows(resampleRows(source, width), height);
+
+/** Rows come out as columns, so that doing this twice resamples both ways. */
+function resampleRows({ data, width, height }: Grey, count: number): Grey {
+  const turned = createGrey(height, count);
+  const levels = turned.data;
+  const step = width / count;
+  const reach = Math.max(1, step) / 2;
+  const sums = new Int32Array(width + 2);
+  const sumTo = (x: number) => sums[x | 0]! + (x - (x | 0)) * (sums[(x | 0) + 1]! - sums[x | 0]!);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0, total = 0; x < width; x++) sums[x + 1] = total += data[y * width + x]!;
+    for (let x = 0; x < count; x++) {
+      const start = Math.max(0, (x + 0.5) * step - reach);
+      const end = Math.min(width, (x + 0.5) * step + reach);
+      levels[x * height + y] = (sumTo(end) - sumTo(start)) / (end - start);
+    }
+  }
+  return turned;
+}

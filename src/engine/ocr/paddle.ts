@@ -1,14 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 import { bytesToText } from '../../utils/bytes';
-import type { Pixels } from '../imaging/pixels';
 import { lazy } from '../lazy';
-import { createGrey, type Grey } from './grey';
-import type { OcrModels, Piece } from './OcrModels';
+import { columnsOf, createGrey, rowsOf, type Grey } from './grey';
+import { DETECTOR_STRIDE, type OcrModels, type Piece } from './OcrModels';
 
 export type PaddleModels = Omit<OcrModels, 'readWords'>;
 
-const DETECTOR_STRIDE = 32;
 const DETECTOR_MEANS = [0.485, 0.456, 0.406];
 const DETECTOR_DEVIATIONS = [0.229, 0.224, 0.225];
 const ANGLE_WIDTH = 192;
@@ -36,11 +34,11 @@ export function createPaddleModels(load: (name: string) => Promise<ArrayBuffer>)
   );
 
   return {
-    async mapText(pixels) {
-      const { values, dims } = await detect(pageTensor(pixels));
+    async mapText(page) {
+      const { values, dims } = await detect(pageTensor(page));
       const map = createGrey(dims[3]!, dims[2]!);
       for (let at = 0; at < values.length; at++) map.data[at] = values[at]! * 255;
-      return map;
+      return rowsOf(columnsOf(map, 0, page.width), 0, page.height);
     },
     upsideDown: (strips) =>
       Promise.all(
@@ -54,8 +52,8 @@ export function createPaddleModels(load: (name: string) => Promise<ArrayBuffer>)
   };
 }
 
-/** Blue, green and red planes, padded to the stride by repeating the last row and column. */
-function pageTensor({ data, width, height }: Pixels): Tensor {
+/** Three colour planes, padded to the stride by repeating the last row and column. */
+function pageTensor({ data, width, height }: Grey): Tensor {
   const [wide, tall] = [width, height].map(
     (side) => Math.ceil(side / DETECTOR_STRIDE) * DETECTOR_STRIDE,
   ) as [number, number];
@@ -66,7 +64,7 @@ function pageTensor({ data, width, height }: Pixels): Tensor {
     for (let y = 0; y < tall; y++) {
       const row = Math.min(y, height - 1) * width;
       for (let x = 0; x < wide; x++) {
-        values[to++] = data[4 * (row + Math.min(x, width - 1)) + 2 - plane]! * gain - offset;
+        values[to++] = data[row + Math.min(x, width - 1)]! * gain - offset;
       }
     }
   }

@@ -1,63 +1,71 @@
-import type { Quad } from '../../types/geometry';
+import { Semaphore } from 'async-mutex';
+import type { Size } from '../../types/geometry';
+import { throwIfCancelled } from '../../utils/errors';
 import type { ReadingWork } from '../Device';
-import { applyRecipe } from '../imaging/applyRecipe';
-import { mean } from '../imaging/numbers';
 import type { Pixels } from '../imaging/pixels';
 import type { PlacedLine } from '../text/placedWords';
-import { findLines } from './findLines';
+import { evenOut } from './cleanStrip';
+import { detectLines } from './detectLines';
+import { readBothScripts } from './devanagari';
 import { toGrey } from './grey';
-import type { OcrModels } from './OcrModels';
-import { cutStrip, evenOut } from './strip';
-import { pointOn, turnedOver } from './TextLine';
+import type { OcrModels, Piece, ReadStrip } from './OcrModels';
+import { createSecondOpinion } from './secondOpinion';
+import { setUpright } from './setUpright';
+import { cutStrip, withMargins } from './strip';
+import { pointOn, type TextLine } from './TextLine';
+import { eraseStrays, withoutNoise } from './noise';
 
+/** Enough to keep every thread fed, and few enough that a cancel is felt at once. */
+const LINES_AT_ONCE = 8;
+
+/** The browser's OCR: PP-OCR finds the lines, Tesseract reads them, PP-OCR checks the doubts. */
 export async function readText(
   pixels: Pixels,
-  small: Pixels,
   models: OcrModels,
-  work: ReadingWork,
+  { signal, onProgress }: ReadingWork,
 ): Promise<PlacedLine[]> {
-  const mapping = models.mapText(small);
   const page = toGrey(pixels);
-  let lines = findLines(await mapping, pixels.width / small.width);
-  if (lines.length === 0) return [];
-  const longest = [...lines].sort((a, b) => b.length - a.length).slice(0, 9);
-  const votes = await models.upsideDown(
-    longest.map((line) =>
-      evenOut(
-        cutStrip(
-          page,
-          { ...line, height: line.height * 1.3, length: Math.min(line.length, line.height * 5.2) },
-          48,
-        ),
-      ),
-    ),
-  );
-  if (mean(votes) > 0.5) lines = lines.map(turnedOver);
-  const read = await Promise.all(
+  const found = await detectLines(page, models);
+  throwIfCancelled(signal);
+  const lines = await setUpright(found, page, models);
+  // Short lines hold the names and numbers, so they have first call on the second opinion.
+  lines.sort((a, b) => a.length / a.height - b.length / b.height);
+
+  const turns = new Semaphore(LINES_AT_ONCE);
+  const secondOpinion = createSecondOpinion(models);
+  let done = 0;
+
+  async function read(line: TextLine): Promise<ReadStrip> {
+    throwIfCancelled(signal);
+    const strip = evenOut(cutStrip(page, withMargins(line)));
+    const words = await readBothScripts(eraseStrays(strip), models);
+    onProgress({ done: ++done, total: lines.length });
+    return { strip, words };
+  }
+
+  const placed = await Promise.all(
     lines.map(async (line) => {
-      const band = { ...line, height: line.height * 1.3, length: line.length + line.height * 0.6 };
-      const strip = evenOut(cutStrip(page, band, 48));
-      let words = await models.readWords(strip, 'latin');
-      const sure = (all: typeof words) =>
-        all.length ? mean(all.map((word) => word.confidence)) : 0;
-      if (sure(words) < 0.7) {
-        const hindi = await models.readWords(strip, 'devanagari');
-        if (sure(hindi) > sure(words) + 0.1 && sure(hindi) > 0.7) words = hindi;
-      }
-      const corner = (x: number, side: number) => {
-        const point = pointOn(
-          band,
-          (x / strip.width - 0.5) * band.length,
-          (side * line.height) / 2,
-        );
-        return { x: point.x / page.width, y: point.y / page.height };
-      };
-      return words.map(({ text, left, right, confidence }) => ({
-        text,
-        confidence,
-        quad: [corner(left, -1), corner(right, -1), corner(right, 1), corner(left, 1)] as Quad,
-      }));
+      const { strip, words } = await secondOpinion(turns.runExclusive(() => read(line)));
+      return place(withoutNoise(words), strip.width, line, page);
     }),
   );
-  return read.filter((line) => line.length > 0);
+  return placed.filter((line) => line.length > 0);
+}
+
+/** Every word takes its line's height, so that the words of a row line up. */
+function place(words: Piece[], stripWidth: number, line: TextLine, page: Size): PlacedLine {
+  const band = withMargins(line);
+  const corner = (column: number, side: number) => {
+    const { x, y } = pointOn(
+      band,
+      (column / stripWidth - 0.5) * band.length,
+      (side * line.height) / 2,
+    );
+    return { x: x / page.width, y: y / page.height };
+  };
+  return words.map(({ text, left, right, confidence }) => ({
+    text,
+    confidence,
+    quad: [corner(left, -1), corner(right, -1), corner(right, 1), corner(left, 1)],
+  }));
 }

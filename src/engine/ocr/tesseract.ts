@@ -3,21 +3,23 @@ import { textToBytes } from '../../utils/bytes';
 import type { Grey } from './grey';
 import type { Piece, Script } from './OcrModels';
 
+const LANGUAGES: Record<Script, string> = { latin: 'eng', devanagari: 'hin' };
 const WORD_LEVEL = '5';
 
 export async function startTesseract(
   script: Script,
   options: Partial<WorkerOptions>,
 ): Promise<Worker> {
-  const worker = await createWorker('eng', OEM.LSTM_ONLY, { ...options, cacheMethod: 'none' });
-  // The Hindi data names settings that this build lacks, so it loads once warnings are muted.
-  await worker.setParameters({ debug_file: '/dev/null' });
-  if (script === 'devanagari') await worker.reinitialize('hin');
+  const worker = await createWorker(LANGUAGES[script], OEM.LSTM_ONLY, {
+    ...options,
+    cacheMethod: 'none',
+  });
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_LINE,
     // Strips are black on white already, and trying the negative doubles the cost of hard lines.
     tessedit_do_invert: '0',
     user_defined_dpi: '300',
+    debug_file: '/dev/null',
   });
   return worker;
 }

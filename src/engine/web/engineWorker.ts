@@ -1,5 +1,4 @@
-import { decodeBitmap, drawBitmap, toImageData } from '../files/canvas';
-import { fitWithin } from '../imaging/pixels';
+import { decodeBitmap } from '../files/canvas';
 import { readText } from '../ocr/readText';
 import { serveJobs } from '../serveJobs';
 import { fetchAsset } from './assets';
@@ -16,11 +15,5 @@ serveJobs(() => ({
     return { bitmap, size: { width: bitmap.width, height: bitmap.height } };
   },
 
-  readText: async (pixels, work) =>
-    readText(
-      pixels,
-      drawBitmap(await createImageBitmap(toImageData(pixels)), fitWithin(pixels, 1280)),
-      models,
-      work,
-    ),
+  readText: (pixels, work) => readText(pixels, models, work),
 }));

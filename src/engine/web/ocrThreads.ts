@@ -50,7 +50,7 @@ const startReader = (script: Script) => {
 };
 
 export function createOcrThreads(): OcrModels {
-  const paddle = pool(1, startPaddle);
+  const paddle = pool(2, startPaddle);
   const readers = {
     latin: pool(clamp(navigator.hardwareConcurrency, 1, MOST_LATIN_THREADS), () =>
       startReader('latin'),

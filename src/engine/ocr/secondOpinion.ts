@@ -1,0 +1,109 @@
+import { foldAccents } from '../../reading/letters';
+import { isDevanagari } from './devanagari';
+import type { Grey } from './grey';
+import type { OcrModels, Piece, ReadStrip } from './OcrModels';
+import { confidenceOf, joined, textOf } from './pieces';
+import { readColumns, splitWords } from './spellOut';
+
+/** Tesseract's confidence under which each kind of word is read again. Codes always are. */
+const SURE = { number: 0.88, name: 0.88, word: 0.8, prose: 0.5 };
+const WORDS_IN_PROSE = 10;
+const CODE = /^(?=.{5}).*([a-z]\d|\d[a-z])/i;
+/** PP-OCR's mean confidence under which its reading is set aside. */
+const SURE_SECOND_READING = 0.85;
+/** Columns of strip on one page, at about 3,000 a second. Numbers go on after words have stopped. */
+const ALLOWANCE = { words: 2500, numbers: 6000 };
+const NARROWEST_STRETCH = 8;
+
+/** Neighbouring words that are all doubtful or all sure, and the columns that they own. */
+interface Stretch {
+  words: Piece[];
+  doubtful: boolean;
+  from: number;
+  to: number;
+}
+
+/** For one page: has PP-OCR, which is five times slower, read what Tesseract was unsure of. */
+export function createSecondOpinion(models: OcrModels) {
+  let spent = 0;
+  let previous: Promise<unknown> = Promise.resolve();
+
+  function affords({ words, from, to }: Stretch): boolean {
+    const text = textOf(words);
+    const allowance = /\d\d/.test(text) ? ALLOWANCE.numbers : ALLOWANCE.words;
+    if (/^\W+$/.test(text) || to - from < NARROWEST_STRETCH || spent + to - from > allowance)
+      return false;
+    spent += to - from;
+    return true;
+  }
+
+  function plan({ strip, words }: ReadStrip): Stretch[] {
+    if (isMachineLine(words)) return [{ words, doubtful: true, from: 0, to: strip.width }];
+    return stretchesOf(words, strip.width).map((part) => ({
+      ...part,
+      doubtful: part.doubtful && affords(part),
+    }));
+  }
+
+  return async (reading: Promise<ReadStrip>): Promise<ReadStrip> => {
+    // The allowance is spent in the order of asking, so that no result depends on timing.
+    const planned = Promise.all([reading, previous]).then(([first]) => plan(first));
+    previous = planned;
+    const [{ strip }, stretches] = await Promise.all([reading, planned]);
+    const parts = stretches.map(async ({ words, doubtful, from, to }) =>
+      doubtful ? settle(words, await readColumns(strip, from, to, models), strip) : words,
+    );
+    return { strip, words: (await Promise.all(parts)).flat() };
+  };
+}
+
+/** A line of the machine-readable zone of a passport or a card, whose `<` Tesseract cannot read. */
+function isMachineLine(pieces: Piece[]): boolean {
+  const text = textOf(pieces);
+  return (
+    text.includes('<') && text.replace(/[^A-Z\d<]/g, '').length >= Math.max(20, 0.8 * text.length)
+  );
+}
+
+function isDoubtful(word: Piece, line: Piece[]): boolean {
+  const { text, confidence } = word;
+  if (isDevanagari(word)) return false;
+  if (/\d/.test(text)) return CODE.test(text) || confidence < SURE.number;
+  if (line.length >= WORDS_IN_PROSE) return confidence < SURE.prose;
+  return confidence < (/^[A-Z]\w\w/.test(text) ? SURE.name : SURE.word);
+}
+
+function stretchesOf(words: Piece[], width: number): Stretch[] {
+  if (confidenceOf(words) < SURE.prose && !words.some(isDevanagari)) {
+    return [{ words, doubtful: true, from: 0, to: width }];
+  }
+  const stretches: Stretch[] = [];
+  for (const word of words) {
+    const doubtful = isDoubtful(word, words);
+    const last = stretches.at(-1);
+    if (last?.doubtful === doubtful) {
+      last.words.push(word);
+      continue;
+    }
+    // Tesseract can overstate where a word ends, but seldom where it starts.
+    if (last)
+      last.to = Math.round((Math.min(last.words.at(-1)!.right, word.left - 4) + word.left) / 2);
+    stretches.push({ words: [word], doubtful, from: last?.to ?? 0, to: width });
+  }
+  return stretches;
+}
+
+function settle(first: Piece[], characters: Piece[], strip: Grey): Piece[] {
+  const confidence = confidenceOf(characters);
+  if (isMachineLine(characters)) {
+    const line = joined(characters);
+    return [{ ...line, text: line.text.replaceAll(' ', '').toUpperCase(), confidence }];
+  }
+  if (confidence < SURE_SECOND_READING) return first;
+  const second = splitWords(characters, first, strip).map((word) => {
+    // Two readers that agree are surer than either, and only Tesseract knows accents.
+    const same = first.find(({ text }) => foldAccents(text) === word.text);
+    return same ? { ...same, confidence: 1 - (1 - same.confidence) * (1 - word.confidence) } : word;
+  });
+  return confidenceOf(second) >= confidenceOf(first) ? second : first;
+}
