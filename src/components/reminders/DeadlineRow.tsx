@@ -31,7 +31,8 @@ export function DeadlineRow({ document, note, compact = false }: Props) {
   const captureSheet = useCaptureSheet();
   const isOneLine = useLayout().width >= ONE_LINE_FROM || compact;
   const { id, displayName, docType, expiryDate } = document;
-  const { label, tone } = standingOf(document, useToday());
+  const { label, term, tone } = standingOf(document, useToday());
+  const date = compact && expiryDate ? formatDate(expiryDate) : term;
   const pill = <Pill label={label} tone={tone} />;
 
   return (
@@ -47,7 +48,7 @@ export function DeadlineRow({ document, note, compact = false }: Props) {
             {(compact && docType) || displayName}
           </AppText>
           <AppText variant="caption" color="secondary" numberOfLines={1}>
-            {[expiryDate && formatDate(expiryDate), note].filter(Boolean).join(' · ')}
+            {[date, note].filter(Boolean).join(' · ')}
           </AppText>
           {!isOneLine && pill}
         </View>

@@ -6,11 +6,10 @@ import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme/spacing';
 import type { LibraryDocument } from '../../types/library';
-import { formatDate } from '../../utils/calendar';
 import { hasExpiry, isCurrent } from '../../utils/deadlines';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
-import { ListRow } from '../common/ListRow';
+import { Button } from '../common/Button';
 import { RowGroup } from '../common/RowGroup';
 import { SwitchRow } from '../common/SwitchRow';
 import { describeReminder } from './reminderWords';
@@ -41,7 +40,7 @@ export function ExpiryCard({ document }: Props) {
   }
   if (!isCurrent(document)) return null;
 
-  const { label, tone } = standingOf(document, today);
+  const { label, term, tone } = standingOf(document, today);
   const reminder = reminderOf(document);
   const hasExpired = document.expiryDate < today;
   const isInAppOnly = reminder.state === 'scheduled' && status !== 'granted';
@@ -50,12 +49,20 @@ export function ExpiryCard({ document }: Props) {
     <View role="region" aria-label="Expiry">
       <RowGroup footnote={isInAppOnly ? IN_APP_ONLY : undefined}>
         <View style={[styles.countdown, { backgroundColor: tones[tone].tint }]}>
-          <AppText variant="heading" color={tone}>
-            {label}
-          </AppText>
-          <AppText variant="captionStrong" color={tone}>
-            {`${hasExpired ? 'Expired' : 'Until'} ${formatDate(document.expiryDate)}`}
-          </AppText>
+          <View style={styles.words}>
+            <AppText variant="heading" color={tone}>
+              {label}
+            </AppText>
+            <AppText variant="caption">{term}</AppText>
+          </View>
+          {!hasExpired && (
+            <Button
+              label="Add to calendar"
+              variant="outlined"
+              size="small"
+              onPress={() => addToCalendar([document])}
+            />
+          )}
         </View>
         <SwitchRow
           icon="notifications"
@@ -65,14 +72,6 @@ export function ExpiryCard({ document }: Props) {
           value={reminder.state !== 'cancelled'}
           onValueChange={(isOn) => setMuted(document, !isOn)}
         />
-        {!hasExpired && (
-          <ListRow
-            icon="calendar"
-            tone="sky"
-            title="Add to calendar"
-            onPress={() => addToCalendar([document])}
-          />
-        )}
       </RowGroup>
     </View>
   );
@@ -84,7 +83,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    gap: spacing.sm,
     padding: spacing.md,
   },
+  words: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../../types/calendar';
 import type { Library, LibraryDocument } from '../../types/library';
 import type { Reminder } from '../../types/reminders';
+import { MAX_LEAD_DAYS } from '../../types/settings';
 import { daysBetween, formatDate } from '../../utils/calendar';
 import { describeDistance } from '../../utils/deadlines';
 import { fieldValue } from '../../utils/documents';
@@ -16,12 +17,16 @@ export const subjectOf = (document: LibraryDocument, library: Library) =>
   fieldValue(document, 'name');
 
 export function describeReminder({ date, state, deliveredOn }: Reminder, today: CalendarDate) {
-  const distance = describeDistance(daysBetween(today, date));
   if (state === 'cancelled') return 'Off on this device';
   if (deliveredOn === date) return `Sent on ${formatDate(date)}`;
-  if (date >= today && !deliveredOn) return `${formatDate(date)} at 9 am, ${distance}`;
+
+  const daysAway = daysBetween(today, date);
+  if (!deliveredOn && daysAway >= 0) {
+    const moment = `${formatDate(date)} at 9 am`;
+    return daysAway > MAX_LEAD_DAYS ? moment : `${moment}, ${describeDistance(daysAway)}`;
+  }
   const outcome = deliveredOn
-    ? `Sent on ${formatDate(deliveredOn)}`
+    ? `Sent ${describeDistance(daysBetween(today, deliveredOn))}`
     : 'It comes when you next open Paperkin';
-  return `Due ${formatDate(date)}, ${distance}. ${outcome}.`;
+  return `Was due ${formatDate(date)}. ${outcome}.`;
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasShutDrawers } from '../../hooks/useLocks';
 import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { useVehiclePapers } from '../../hooks/useVehicles';
@@ -17,14 +18,16 @@ interface Props {
   vehicle: Vehicle;
 }
 
-const MISSING = { label: 'Not added', tone: 'neutral' } as const;
-
 /** A vehicle with the state of its three papers. Of two in one slot, the first to expire speaks. */
 export function VehicleCard({ vehicle }: Props) {
   const navigation = useNavigation();
   const { tones } = useTheme();
   const today = useToday();
   const papers = useVehiclePapers(vehicle);
+  const missing = {
+    label: useHasShutDrawers() ? 'None shown' : 'Not added',
+    tone: 'neutral',
+  } as const;
 
   return (
     <Card
@@ -36,7 +39,7 @@ export function VehicleCard({ vehicle }: Props) {
       <View style={styles.slots}>
         {SLOTS.map(({ id, shortTitle }) => {
           const paper = papers.slots[id].at(-1);
-          const { label, tone } = paper ? standingOf(paper.document, today) : MISSING;
+          const { label, tone } = paper ? standingOf(paper.document, today) : missing;
           return (
             <View key={id} style={[styles.slot, { backgroundColor: tones[tone].tint }]}>
               <AppText variant="caption">{shortTitle}</AppText>
@@ -55,5 +58,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   content: { justifyContent: 'space-between', gap: spacing.md },
   slots: { flexDirection: 'row', gap: spacing.xs },
-  slot: { flexGrow: 1, flexShrink: 1, padding: spacing.sm, borderRadius: radius.sm },
+  slot: { flex: 1, padding: spacing.sm, borderRadius: radius.sm },
 });

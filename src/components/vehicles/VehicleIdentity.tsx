@@ -14,9 +14,11 @@ import { IconTile } from '../common/IconTile';
 interface Props {
   vehicle: Vehicle;
   papers: VehiclePapers;
+  /** Off where the screen's title names it already. */
+  named?: boolean;
 }
 
-export function VehicleIdentity({ vehicle, papers }: Props) {
+export function VehicleIdentity({ vehicle, papers, named = true }: Props) {
   const { colors } = useTheme();
   const owner = useLibrary().person(vehicle.personId);
   const plate = formatPlate(vehicle.registrationNo);
@@ -27,13 +29,13 @@ export function VehicleIdentity({ vehicle, papers }: Props) {
       <IconTile icon={papers.isTwoWheeler ? 'bicycle' : 'car'} tone="cyan" size={44} />
       <View style={styles.words}>
         <View style={styles.names}>
-          {vehicle.label !== plate && (
+          {named && vehicle.label !== plate && (
             <AppText variant="subtitle" numberOfLines={2} style={styles.label}>
               {vehicle.label}
             </AppText>
           )}
           <View style={[styles.plate, { borderColor: colors.text }]}>
-            <AppText variant="captionStrong">{plate}</AppText>
+            <AppText variant={named ? 'captionStrong' : 'subtitle'}>{plate}</AppText>
           </View>
         </View>
         <AppText variant="caption" color="secondary" numberOfLines={1}>

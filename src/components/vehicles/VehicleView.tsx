@@ -59,7 +59,7 @@ export function VehicleView({ vehicle }: Props) {
     <>
       <Card contentStyle={[styles.summary, isWide && styles.across]}>
         <View style={isWide && styles.identity}>
-          <VehicleIdentity vehicle={vehicle} papers={papers} />
+          <VehicleIdentity vehicle={vehicle} papers={papers} named={false} />
         </View>
         <ButtonRow
           buttons={[

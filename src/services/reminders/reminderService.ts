@@ -9,6 +9,7 @@ import { coalesce } from '../../utils/coalesce';
 import { unique } from '../../utils/collections';
 import { deadlinesOf } from '../../utils/deadlines';
 import { idsOf } from '../../utils/documentLists';
+import { messageOf } from '../../utils/errors';
 import { deriveStore } from '../../utils/store';
 import type { Core } from '../core';
 import { requireDocument } from '../library/documentService';
@@ -21,11 +22,18 @@ import { wordNotice } from './wordNotice';
 
 const TAB_LOCK = 'reminders';
 
+/** Lets the first screen draw first. */
+export const FIRST_RUN_DELAY_MS = 1000;
+
 // As strings, so that only a real change is heard.
 const leadsOf = ({ policyLeadDays, otherLeadDays }: Settings) =>
   [policyLeadDays, otherLeadDays].join();
 const locksOf = ({ appLock }: Settings, library: Library) =>
   [appLock, idsOf(deadlinesOf(library).filter(({ locked }) => locked))].join();
+
+function explainFailure(cause: unknown): never {
+  throw new Error(`Reminders could not be set. ${messageOf(cause)}`, { cause });
+}
 
 /** Keeps notices and the widget in step with the library. No other service has to call it. */
 export async function createReminderService(
@@ -39,18 +47,19 @@ export async function createReminderService(
   const permission = createStore<NoticePermission>(() => 'undetermined');
   const tappedId = createStore<string | null>(() => null);
 
+  const readPermission = async () => permission.setState(await notifier.permission());
   const reconcile = createReconciler(core, log, notifier);
   let asked: Extras = {};
   const refresh = coalesce(async () => {
     const extras = asked;
     asked = {};
-    permission.setState(await notifier.permission());
+    await readPermission();
     await tabs.exclusive(TAB_LOCK, () => reconcile(permission.getState() === 'granted', extras));
   });
 
   function request(extras?: Extras) {
     asked = { ...asked, ...extras };
-    problems.watch(refresh());
+    problems.watch(refresh().catch(explainFailure));
   }
 
   notifier.onTap((id) => tappedId.setState(id));
@@ -59,7 +68,8 @@ export async function createReminderService(
   deriveStore([settings, library.whole], locksOf).subscribe(() => request({ withdraw: true }));
   lifecycle.onChange((presence) => request(presence === 'active' ? { catchUp: true } : {}));
   onEveryMorning(clock, () => request({ catchUp: true }));
-  request({ catchUp: true, rearm: true });
+  clock.after(FIRST_RUN_DELAY_MS, () => request({ catchUp: true, rearm: true }));
+  problems.watch(readPermission());
   if (widget) keepWidgetCurrent(core, muted, widget);
 
   const takeUnconfirmed = () =>

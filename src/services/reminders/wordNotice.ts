@@ -4,7 +4,7 @@ import { type DatedDocument, DIGEST_ID, type NoticeWords } from '../../types/rem
 import { daysBetween, formatDate } from '../../utils/calendar';
 import { describeDistance } from '../../utils/deadlines';
 import { countOf } from '../../utils/format';
-import { publicName, publicType } from './publicName';
+import { publicName, publicSubject, publicType } from './publicName';
 
 const NAMES_IN_DIGEST = 3;
 const NEUTRAL_BODY = 'Open Paperkin to see which.';
@@ -21,7 +21,9 @@ function wordOne(document: DatedDocument, date: CalendarDate, { library, discree
   const daysLeft = daysBetween(date, document.expiryDate);
   return {
     title: `${publicType(document)} ${daysLeft < 0 ? 'expired' : 'expires'} ${describeDistance(daysLeft)}`,
-    body: `${publicName(document, library)}, valid to ${formatDate(document.expiryDate)}`,
+    body: [publicSubject(document, library), formatDate(document.expiryDate)]
+      .filter(Boolean)
+      .join(' · '),
   };
 }
 
