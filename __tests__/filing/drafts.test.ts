@@ -96,6 +96,20 @@ test('a password is asked again when wrong, and a locked PDF can be filed unread
   });
 });
 
+test('a PDF that was filed unread is named once its password is given', async () => {
+  const { drafts, file, save } = await openFilingDesk();
+  const unread = await file({ ...PAN, password: 'x' }, { detail: 'Reprint' });
+  const draftId = await drafts.startEdit(unread.id);
+  await drafts.unlock(draftId, unread.files[0], 'x');
+  await settle();
+
+  expect(await save(draftId)).toMatchObject({
+    id: unread.id,
+    displayName: 'PAN Card – Reprint – Asha Rao',
+    folderId: 'identity',
+  });
+});
+
 test('editing pages keeps the original and drops the pictures that are no longer used', async () => {
   const { core, drafts, capture, file, save } = await openFilingDesk();
   const before = await file({ ...PAN, pages: 2 }, { detail: 'Typed' });

@@ -99,7 +99,7 @@ export async function fileDraft(core: Core, draftId: string, filing: Filing): Pr
     const saved = documentBodyOf(records.get(transaction, id)) ?? undefined;
     const personId =
       form.person === 'new' ? addPerson(core, transaction, form.owner) : idOf(form.person);
-    const keepsLinks = saved && !('editionId' in current.edits);
+    const keepsLinks = saved && !proposal && !('editionId' in current.edits);
     const body: DocumentBody = {
       originalFilename: current.files[0]?.name ?? '',
       createdAt: clock.now(),

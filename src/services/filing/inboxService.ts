@@ -48,6 +48,7 @@ export function createInboxService(
     const named = unsettled.map((item) => ({
       draftId: item.draft.id,
       name: item.filing.form.owner,
+      isDoubtful: item.filing.doubtful.includes('owner'),
     }));
     return findPilePeople(named, shelves.people);
   });

@@ -48,7 +48,7 @@ export function factsOf(
     return printedExpiry ? 'ocr' : 'user';
   }
 
-  const issueDate = saved ? fieldValue(saved, 'issue_date') : proposal?.issueDate?.value;
+  const issueDate = (saved && fieldValue(saved, 'issue_date')) ?? proposal?.issueDate?.value;
   return {
     kind: form.kind,
     docType: singleSpaced(form.docType),

@@ -7,6 +7,7 @@ import { fullWords, mostAlike } from './likeness';
 interface Named {
   draftId: string;
   name: string;
+  isDoubtful?: boolean;
 }
 
 interface Group extends PilePerson {
@@ -55,7 +56,8 @@ export function findPilePeople(papers: Named[], people: Person[]): PilePerson[] 
   for (const [name, named] of inMatchingOrder(papers)) {
     const draftIds = named.map(({ draftId }) => draftId);
     const group = groupFor(name, groups);
-    if (group === undefined) {
+    // A name that was only ever read with doubt may not be a holder's at all.
+    if (group === undefined && named.some(({ isDoubtful }) => !isDoubtful)) {
       groups.push({ name, personId: null, knownNames: [], spellings: [name], draftIds });
     }
     group?.spellings.push(name);

@@ -1,3 +1,4 @@
+import { FALLBACK_FOLDER_ID } from '../../constants/folders';
 import { kindFacts, kindForLabel } from '../../reading/catalogue';
 import type { Draft, FilingForm } from '../../types/draft';
 import { type Filing, type NameHints, PRINTED_FIELDS } from '../../types/filing';
@@ -112,13 +113,27 @@ function suggestNew(renewed: LibraryDocument | undefined, sources: Sources): Sug
   };
 }
 
+/** A document that was filed unread gets its proposal now, around whatever was typed then. */
+function suggestLate(saved: LibraryDocument, sources: Sources): Suggestion {
+  const unset: unknown[] = ['', null, 'none', 'unknown', FALLBACK_FOLDER_ID];
+  const typed = Object.entries(suggestEdit(saved, sources).form).filter(
+    ([, value]) => !unset.includes(value),
+  );
+  const edits = { ...Object.fromEntries(typed), ...sources.draft.edits };
+  return {
+    ...suggestNew(undefined, { ...sources, draft: { ...sources.draft, edits } }),
+    duplicate: null,
+  };
+}
+
 /** Everything that Review shows for a draft. What the user set always wins over what was read. */
 export function suggestFiling(sources: Sources): Filing {
   const { draft, library, region } = sources;
   const { purpose, edits, files, createdAt } = draft;
   const subject = purpose.type === 'new' ? undefined : library.document(purpose.documentId);
   const saved = purpose.type === 'edit' ? subject : undefined;
-  const suggestion = saved ? suggestEdit(saved, sources) : suggestNew(subject, sources);
+  const suggestAgain = saved?.pages.some(({ wordsId }) => wordsId) ? suggestEdit : suggestLate;
+  const suggestion = saved ? suggestAgain(saved, sources) : suggestNew(subject, sources);
 
   const { form, proposal, personQuestion } = suggestion;
   const facts = factsOf(form, proposal, region, saved);
