@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
-import type { PileChoice } from '../types/filing';
+import type { InboxItem, PileChoice, PilePerson } from '../types/filing';
 import { countOf } from '../utils/format';
 import { useFeedback } from './useFeedback';
 import { useServices } from './useServices';
@@ -14,8 +15,12 @@ export function useInbox() {
   const saving = useTask();
   const items = useStoreValue(inbox.items);
   const people = useStoreValue(inbox.people);
+  const [chosen, setChosen] = useState<ReadonlyMap<string, PileChoice>>(new Map());
 
-  const idsWhere = (test: (item: (typeof items)[number]) => boolean) =>
+  const choiceFor = ({ name, personId }: PilePerson): PileChoice =>
+    chosen.get(name) ?? (personId ? { id: personId } : 'new');
+
+  const idsWhere = (test: (item: InboxItem) => boolean) =>
     items.filter(test).map(({ draft }) => draft.id);
   const sureIds = idsWhere(({ concern }) => concern === null);
   const unreadIds = idsWhere(({ reading }) => !reading.settled);
@@ -34,8 +39,13 @@ export function useInbox() {
     readAgain: () => reader.retry(failedIds),
     open: (draftId: string) => navigation.navigate('Review', { draftId }),
 
-    confirmPeople: (choices: ReadonlyMap<string, PileChoice>) =>
-      attempt(() => inbox.confirmPeople(people, choices)),
+    choiceFor,
+    choose: ({ name }: PilePerson, choice: PileChoice) =>
+      setChosen(new Map(chosen).set(name, choice)),
+    confirmPeople: () =>
+      attempt(() =>
+        inbox.confirmPeople(people, new Map(people.map((each) => [each.name, choiceFor(each)]))),
+      ),
 
     saveSure: () =>
       saving.run(async (options) => {

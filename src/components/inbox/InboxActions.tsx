@@ -44,6 +44,17 @@ export function InboxActions({ inbox, picked, onUsePicked }: Props) {
   if (saving.busy)
     return <ProgressCard label="Saving" progress={saving.progress} onCancel={saving.cancel} />;
 
+  if (inbox.people.length > 0) {
+    return (
+      <Button
+        label="Confirm people"
+        icon="people-outline"
+        size="large"
+        onPress={inbox.confirmPeople}
+      />
+    );
+  }
+
   const next = items.find(({ reading }) => reading.settled);
   return (
     <>

@@ -32,7 +32,7 @@ export function InboxStatus({ inbox }: Props) {
           action={{ label: 'Read again', onPress: inbox.readAgain }}
         />
       )}
-      {people.length > 0 && <PilePeople pile={people} onConfirm={inbox.confirmPeople} />}
+      {people.length > 0 && <PilePeople inbox={inbox} />}
     </View>
   );
 }

@@ -1,27 +1,22 @@
 import { useState } from 'react';
 
+import type { Inbox } from '../../hooks/useInbox';
 import { useLibrary } from '../../hooks/useLibrary';
 import type { PileChoice, PilePerson } from '../../types/filing';
 import { countOf } from '../../utils/format';
 import { Avatar } from '../common/Avatar';
-import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';
 import { PickerSheet } from '../common/PickerSheet';
 import { RowGroup } from '../common/RowGroup';
 
 interface Props {
-  pile: PilePerson[];
-  onConfirm: (choices: ReadonlyMap<string, PileChoice>) => void;
+  inbox: Inbox;
 }
 
 /** Everybody whom the pile names, to be confirmed once for all of their papers. */
-export function PilePeople({ pile, onConfirm }: Props) {
+export function PilePeople({ inbox: { people: pile, choiceFor, choose } }: Props) {
   const { people } = useLibrary();
-  const [changed, setChanged] = useState<ReadonlyMap<string, PileChoice>>(new Map());
   const [asked, setAsked] = useState<PilePerson>();
-
-  const choiceFor = ({ name, personId }: PilePerson): PileChoice =>
-    changed.get(name) ?? (personId ? { id: personId } : 'new');
 
   function pickerFor(person: PilePerson) {
     const newcomers = pile.filter(
@@ -66,18 +61,13 @@ export function PilePeople({ pile, onConfirm }: Props) {
           />
         ))}
       </RowGroup>
-      <Button
-        label="Confirm people"
-        icon="people-outline"
-        onPress={() => onConfirm(new Map(pile.map((each) => [each.name, choiceFor(each)])))}
-      />
       {asked && picker && (
         <PickerSheet
           visible
           title={`Who is ${asked.name}?`}
           options={picker.options}
           value={picker.chosen?.value}
-          onChange={(choice) => setChanged(new Map(changed).set(asked.name, choice))}
+          onChange={(choice) => choose(asked, choice)}
           onClose={() => setAsked(undefined)}
         />
       )}
