@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { LibraryReport } from '../types/backup';
@@ -24,7 +24,10 @@ export function useLibraryCheck() {
     });
 
   const checkOnArrival = useEffectEvent(checkAfter);
-  useEffect(() => checkOnArrival(), []);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) checkOnArrival();
+  }, [isFocused]);
 
   return {
     ...task,

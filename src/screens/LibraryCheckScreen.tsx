@@ -64,12 +64,12 @@ export function LibraryCheckScreen({ navigation }: ScreenProps<'LibraryCheck'>) 
             icon="help-outline"
             tone="warning"
             title={countOf(strayIds.length, 'stray file')}
-            caption="No document uses them. A save may have been cut short. Pictures and PDFs among them can go to the inbox."
+            caption="A stray belongs to no document, perhaps because a save was cut short. Recover sends pictures and PDFs to the inbox."
           >
             <ButtonRow
               buttons={[
-                { label: 'Recover', onPress: recoverStrays },
-                { label: 'Delete', variant: 'danger', onPress: deleteStrays },
+                { label: 'Recover', icon: 'file-tray-outline', onPress: recoverStrays },
+                { label: 'Delete', icon: 'trash-outline', onPress: deleteStrays },
               ]}
             />
           </StatusCard>

@@ -9,13 +9,13 @@ import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { useBackup } from '../hooks/useBackup';
 import { useTask } from '../hooks/useTask';
-import type { FoundBackup } from '../types/backup';
+import type { BackupKind, FoundBackup } from '../types/backup';
 
 export function RestoreScreen() {
   const { findBackup } = useBackup();
   const { run, busy, error, cancel } = useTask();
   const [found, setFound] = useState<FoundBackup | null>(null);
-  const find = (kind: 'folder' | 'zip') =>
+  const find = (kind: BackupKind) =>
     run(async ({ signal }) => setFound(await findBackup(kind, signal)));
 
   return (

@@ -26,6 +26,8 @@ export interface RestoreReport {
   damaged: number;
 }
 
+export type BackupKind = 'folder' | 'zip';
+
 /** A backup that has been opened, and is waiting for the user's go-ahead. */
 export interface FoundBackup {
   name: string;

@@ -1,8 +1,10 @@
 import { textToBytes } from './bytes';
 
 /** With a person's and a folder's name before it, a path still fits Windows's 260 characters. */
-const MAX_FILE_BYTES = 140;
-const MAX_FOLDER_BYTES = 90;
+const MAX_FILE_CHARACTERS = 120;
+const MAX_FOLDER_CHARACTERS = 50;
+/** File systems allow 255, and a copy's number and an extension may follow. */
+const MAX_BYTES = 240;
 
 // Separators, what Windows and memory cards refuse, control characters, halves of a character,
 // and the marks that reverse text to disguise an extension.
@@ -12,31 +14,33 @@ const LOOSE_ENDS = /^[\s.~\p{Cf}]+|[\s.~\p{Cf}]+$/gu;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|clock\$|com\d|lpt\d)(?=\s*(\.|$))/i;
 const EXTENSIONS = /(\.(pdf|jpe?g|png|webp|hei[cf]|tiff?)[\s.]*)+$/i;
 
-function cutToBytes(text: string, maxBytes: number): string {
-  if (text.length * 3 <= maxBytes) return text;
-  const characters = [...text].slice(0, maxBytes);
-  while (textToBytes(characters.join('')).length > maxBytes) characters.pop();
+function shorten(text: string, maxCharacters: number): string {
+  if (text.length <= Math.min(maxCharacters, MAX_BYTES / 3)) return text;
+  const characters = [...text].slice(0, maxCharacters);
+  while (textToBytes(characters.join('')).length > MAX_BYTES) characters.pop();
   return characters.join('');
 }
 
-function clean(text: string, maxBytes: number): string {
+function clean(text: string, maxCharacters: number): string {
   const safe = text
     .normalize('NFC')
     .replace(/\s+/g, ' ')
     .replace(SEPARATORS, '-')
     .replace(FORBIDDEN, '')
     .replace(LOOSE_ENDS, '');
-  return cutToBytes(safe, maxBytes).replace(LOOSE_ENDS, '');
+  return shorten(safe, maxCharacters).replace(LOOSE_ENDS, '');
 }
 
 const usable = (name: string) => name.replace(WINDOWS_DEVICE, '$1_') || 'Untitled';
 
 /** Any text as one folder name that every file system takes. */
-export const cleanFolderName = (text: string) => usable(clean(text, MAX_FOLDER_BYTES));
+export const cleanFolderName = (text: string) => usable(clean(text, MAX_FOLDER_CHARACTERS));
 
 /** Any title as a file name. From the second `copyNumber` on it ends in " (2)", " (3)". */
 export function cleanFileName(title: string, extension: string, copyNumber = 1): string {
-  const stem = usable(clean(title, MAX_FILE_BYTES).replace(EXTENSIONS, '').replace(LOOSE_ENDS, ''));
+  const stem = usable(
+    clean(title, MAX_FILE_CHARACTERS).replace(EXTENSIONS, '').replace(LOOSE_ENDS, ''),
+  );
   return `${stem}${copyNumber > 1 ? ` (${copyNumber})` : ''}.${extension}`;
 }
 

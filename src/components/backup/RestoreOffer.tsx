@@ -16,13 +16,19 @@ interface Props {
   onChooseAnother: () => void;
 }
 
-function describe({ repaired, alreadyHere }: RestoreReport): string {
-  const facts = [
-    repaired > 0 && `${countOf(repaired, 'document')} repaired.`,
+function describe({ restored, repaired, alreadyHere }: RestoreReport) {
+  const done = [
+    restored > 0 && `${countOf(restored, 'document')} restored`,
+    repaired > 0 && `${countOf(repaired, 'document')} repaired`,
+  ];
+  const remarks = [
     alreadyHere > 0 && `${countOf(alreadyHere, 'was', 'were')} already here.`,
     'Locks and settings are not part of a backup.',
   ];
-  return facts.filter(Boolean).join(' ');
+  return {
+    title: done.filter(Boolean).join(', ') || 'No documents were added',
+    caption: remarks.filter(Boolean).join(' '),
+  };
 }
 
 /** A found backup, from the offer to restore it to how that went. */
@@ -38,12 +44,7 @@ export function RestoreOffer({ backup, onChooseAnother }: Props) {
         <StatusCard
           icon={report.damaged > 0 ? 'warning-outline' : 'checkmark'}
           tone={report.damaged > 0 ? 'warning' : 'success'}
-          title={
-            report.restored > 0
-              ? `${countOf(report.restored, 'document')} restored`
-              : 'No documents were added'
-          }
-          caption={describe(report)}
+          {...describe(report)}
         />
         {report.damaged > 0 && (
           <Banner

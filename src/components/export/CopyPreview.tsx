@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../../hooks/useLayout';
 import { stage } from '../../theme/colors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
@@ -14,7 +15,11 @@ interface Props {
   preview: FinishedCopy['preview'] | undefined;
 }
 
+/** Of the window, so that a whole page shows between the header and the footer. */
+const PAGE_HEIGHT_SHARE = 0.74;
+
 export function CopyPreview({ preview }: Props) {
+  const maxHeight = useLayout().height * PAGE_HEIGHT_SHARE;
   if (!preview) {
     return (
       <View style={[styles.stage, styles.waiting]}>
@@ -35,7 +40,10 @@ export function CopyPreview({ preview }: Props) {
           accessibilityLabel={`Page ${index + 1} of the copy`}
           accessible
           cachePolicy="none"
-          style={[styles.page, { aspectRatio: width / height }]}
+          style={[
+            styles.page,
+            { aspectRatio: width / height, maxWidth: (maxHeight * width) / height },
+          ]}
         />
       ))}
       {unseen > 0 && <AppText style={styles.remark}>and {countOf(unseen, 'more page')}</AppText>}

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { EmptyState } from '../common/EmptyState';
 
 export function NothingToExport() {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   return (
     <EmptyState
       icon="share-outline"
@@ -11,7 +10,7 @@ export function NothingToExport() {
       message="Choose documents in the Library, then tap Export."
       action={{
         label: 'Open the Library',
-        onPress: () => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true }),
+        onPress: () => openTab({ screen: 'Library' }),
       }}
     />
   );

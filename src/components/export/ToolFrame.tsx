@@ -26,7 +26,7 @@ interface Props {
   children?: ReactNode;
 }
 
-const CONTROLS_WIDTH = 400;
+const CONTROLS_WIDTH = 360;
 
 /** What every tool shows: its source, its choices, the result, and the way out. */
 export function ToolFrame({ tool, source, choices, children }: Props) {

@@ -12,7 +12,7 @@ const REAL_SIZES = {
 };
 
 /** A crop by hand is never exact. Past this, the picture holds more than the paper. */
-const SHAPE_TOLERANCE = 0.12;
+const SHAPE_TOLERANCE = 0.1;
 
 export const isPortrait = ({ width, height }: Size) => height > width;
 

@@ -57,7 +57,7 @@ function place(paper: NamedPaper, page: Page, text: PageText | null): Placement 
   const isWholePdfPage =
     !page.recipe.crop &&
     files.some(({ mediaId, format }) => mediaId === page.fileId && format === 'pdf');
-  if (isWholePdfPage && (!fits || isPortrait(picture))) return wholeSheet;
+  if (isWholePdfPage && (!fits || (paperSize === 'passport' && sideways))) return wholeSheet;
   return fits
     ? { turn, size: real, fit: 'actualSize' }
     : { turn, size: scaledToFit(picture, real), fit: 'uncropped' };

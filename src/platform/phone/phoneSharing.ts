@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, type File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share as TextShare } from 'react-native';
 import FileAndTextShare from 'react-native-share';

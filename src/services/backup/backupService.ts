@@ -1,7 +1,7 @@
 import { openBackupRepository } from '../../database/repositories/backupRepository';
 import type { BackupSource } from '../../platform/BackupFolders';
 import type { Platform } from '../../platform/Platform';
-import type { BackupStatus, FoundBackup } from '../../types/backup';
+import type { BackupKind, BackupStatus, FoundBackup } from '../../types/backup';
 import type { BackupFrequency } from '../../types/settings';
 import type { WorkOptions } from '../../types/work';
 import { dateOf } from '../../utils/calendar';
@@ -129,7 +129,7 @@ export async function createBackupService(
     },
 
     /** Lets the user pick a backup. `null` when they close the picker. */
-    async findBackup(kind: 'folder' | 'zip', signal?: AbortSignal): Promise<FoundBackup | null> {
+    async findBackup(kind: BackupKind, signal?: AbortSignal): Promise<FoundBackup | null> {
       if (kind === 'folder') {
         const folder = await folders.chooseToRead();
         return folder && open(folder, signal);

@@ -31,14 +31,18 @@ function isPageText(bytes: Uint8Array): boolean {
 }
 
 /** By media id. An original must match its checksum, and what was made from it must be whole. */
-export async function findFileFaults({ media, crypto }: Core, { files, pages }: Paper) {
+export async function findFileFaults(
+  { media, crypto }: Core,
+  { files, pages }: Paper,
+  covers: (mediaId: string) => boolean = () => true,
+) {
   const faults = new Map<string, FileFault>();
 
   async function check(
     id: string | null,
     isSound: (bytes: Uint8Array) => boolean | Promise<boolean>,
   ) {
-    if (!id) return;
+    if (!id || !covers(id)) return;
     const bytes = await readIfPresent(media, id);
     if (!bytes) faults.set(id, 'missing');
     else if (!(await isSound(bytes))) faults.set(id, 'damaged');

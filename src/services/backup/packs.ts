@@ -1,13 +1,14 @@
 import { documentBodyOf } from '../../database/repositories/recordRepository';
 import type { BackupSource } from '../../platform/BackupFolders';
 import type { Cryptography } from '../../platform/Cryptography';
+import type { Paper } from '../../types/copyJobs';
 import type { StoredRecord } from '../../types/records';
 import { textToBytes } from '../../utils/bytes';
 import { isPresent, sum, unique } from '../../utils/collections';
 import { concatenate } from '../../utils/concatenate';
 import { mediaIdsOf } from '../../utils/documents';
 import type { Core } from '../core';
-import { readIfPresent } from './fileFaults';
+import { findFileFaults, readIfPresent } from './fileFaults';
 import type { Entry, Pack } from './manifest';
 import { packPath } from './sideFolder';
 
@@ -65,17 +66,12 @@ async function makePacks(core: Core, entry: Omit<Entry, 'packs'>, ids: string[],
   return packs;
 }
 
-/** A pack with a dropped part is made anew, unless it holds the last copy of another part. */
-async function isWorthKeeping(
-  { media }: Core,
-  pack: Pack,
-  mediaIds: Set<string>,
-  textId: string | null,
-) {
+/** A pack with a dropped part is made anew, unless it holds the last sound copy of another part. */
+async function isWorthKeeping(core: Core, pack: Pack, paper: Paper, wantedIds: Set<string>) {
   const ids = partIdsOf([pack]);
-  if (ids.every((id) => id === textId || mediaIds.has(id))) return true;
-  const sizes = await Promise.all(ids.filter((id) => mediaIds.has(id)).map((id) => media.size(id)));
-  return sizes.includes(null);
+  if (ids.every((id) => wantedIds.has(id))) return true;
+  const faults = await findFileFaults(core, paper, (id) => ids.includes(id));
+  return faults.size > 0;
 }
 
 /** A record's entry in the manifest. Only what `earlier` does not hold is read and stored. */
@@ -85,20 +81,21 @@ export async function packRecord(
   earlier: Entry | undefined,
   store: StorePack,
 ): Promise<Entry> {
-  if (!documentBodyOf(record)) return { record, textId: null, packs: [] };
+  const paper = documentBodyOf(record);
+  if (!paper) return { record, textId: null, packs: [] };
   const hasText = earlier?.textId && partIdsOf(earlier.packs).includes(earlier.textId);
   if (hasText && isComplete(earlier) && isSame(earlier.record, record)) return earlier;
 
   const text = await readText(core, record.id);
   const textId = text && `text-${await core.crypto.sha256(text)}`;
-  const mediaIds = new Set(mediaIdsIn(record));
+  const wantedIds = new Set([...mediaIdsIn(record), textId].filter(isPresent));
   const kept: Pack[] = [];
   for (const pack of earlier?.packs ?? []) {
-    if (await isWorthKeeping(core, pack, mediaIds, textId)) kept.push(pack);
+    if (await isWorthKeeping(core, pack, paper, wantedIds)) kept.push(pack);
   }
 
   const packed = new Set(partIdsOf(kept));
-  const unpacked = [...mediaIds, textId].filter(isPresent).filter((id) => !packed.has(id));
+  const unpacked = [...wantedIds].filter((id) => !packed.has(id));
   return {
     record,
     textId,

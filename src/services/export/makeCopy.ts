@@ -100,7 +100,7 @@ async function photocopy(order: Order, { pageIds, paperSize }: ChoicesOf<'photoc
       `${countOf(copy.uncropped, 'page is', 'pages are')} not the shape of this paper, and will not print at actual size. Crop to its edges under Edit, or choose another size.`,
     );
   }
-  return finish({ ...order, warnings }, copy, 'A4 at 300 dpi');
+  return finish({ ...order, warnings, title: `Photocopy – ${order.title}` }, copy, 'A4 at 300 dpi');
 }
 
 /** A PDF that already fits is left alone, so that its signature holds. */

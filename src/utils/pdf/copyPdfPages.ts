@@ -1,4 +1,13 @@
-import { PDFDict, PDFDocument, PDFName, type PDFPage, PDFRawStream } from 'pdf-lib/cjs';
+import {
+  arrayAsString,
+  PDFBool,
+  PDFDict,
+  PDFDocument,
+  PDFInvalidObject,
+  PDFName,
+  type PDFPage,
+  PDFRawStream,
+} from 'pdf-lib/cjs';
 
 import { isPresent } from '../collections';
 
@@ -25,15 +34,26 @@ function removeCameraData({ context }: PDFDocument): void {
   }
 }
 
+/** An unlocked copy keeps the old cross-reference stream, garbled and unused. */
+const isFullyParsed = ({ context }: PDFDocument) =>
+  context.enumerateIndirectObjects().every(([, object]) => {
+    if (!(object instanceof PDFInvalidObject)) return true;
+    const bytes = new Uint8Array(object.sizeInBytes());
+    object.copyBytesInto(bytes, 0);
+    return arrayAsString(bytes).includes('/XRef');
+  });
+
 /** Such a field is drawn by the reader from the file's form, which a copied page leaves behind. */
 function hasUndrawnField({ node, doc }: PDFPage): boolean {
+  const redrawsAll = doc.catalog.AcroForm()?.lookup(PDFName.of('NeedAppearances')) === PDFBool.True;
   return (node.Annots()?.asArray() ?? [])
     .map((annotation) => doc.context.lookup(annotation))
     .some(
       (annotation) =>
         annotation instanceof PDFDict &&
         annotation.get(PDFName.of('Subtype')) === PDFName.of('Widget') &&
-        !annotation.has(PDFName.of('AP')),
+        annotation.get(PDFName.of('FT')) !== PDFName.of('Sig') &&
+        (redrawsAll || !annotation.has(PDFName.of('AP'))),
     );
 }
 
@@ -54,9 +74,8 @@ export async function copyPdfPages(
   try {
     const source = await PDFDocument.load(file.bytes, {
       updateMetadata: false,
-      throwOnInvalidObject: true,
     });
-    if (source.getPageCount() !== file.pageCount) return new Map();
+    if (!isFullyParsed(source) || source.getPageCount() !== file.pageCount) return new Map();
     const taken = indices.filter((index) => !hasUndrawnField(source.getPage(index)));
     source.getPages().forEach((page, index) => taken.includes(index) || emptyPage(page));
     removeCameraData(source);
