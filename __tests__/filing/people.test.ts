@@ -44,6 +44,7 @@ test('a pile gives the same people in any order', () => {
       'Anil Gopal Joshl',
     ],
     'Gopal Hari Joshi': ['Gopal Hari Joshi', 'G H Joshi', 'Gopal Joshi'],
+    'Gita Anil Joshi': ['Gita Anil Joshi', 'Gita Joshi'],
     'Sia Anil Joshi': ['Sia Anil Joshi', 'Sia Joshi'],
     'Tia Anil Joshi': ['Tia Anil Joshi', 'Tia Joshi'],
   };

@@ -61,12 +61,12 @@ export function mostAlike<Holder>(
 ): { likeness: Likeness; holders: Holder[] } | null {
   const found = holders.map((holder) => {
     const names = namesOf(holder);
-    const fullest = Math.max(...names.map((each) => fullWords(each).length));
-    // "N Rao" is a variant of Nitin Rao, and Neha Rao must not fit him through it.
-    const mayFit = (each: string) => fullWords(each).length >= Math.min(fullest, 2);
+    // "M V Rao" fits "Meera Rao", but not once she is known to be Meera Anil Rao.
+    const hasFuller = (each: string) =>
+      names.some((other) => other.length > each.length && likenessOf(each, other) === 'fits');
     return names.map((each) => {
       const likeness = likenessOf(name, each);
-      return likeness === 'same' || mayFit(each) ? likeness : null;
+      return likeness === 'fits' && hasFuller(each) ? null : likeness;
     });
   });
   for (const likeness of LIKENESSES) {
