@@ -1,8 +1,9 @@
 import type { Point, Quad, Size } from '../../types/geometry';
 import type { Framing } from '../../types/page';
+import { UNCROPPED } from '../../utils/cropping';
 import { trueShape } from './camera';
 import { type Homography, invert, project, squareToQuad } from './homography';
-import { distance, inPixels, startingAt, WHOLE_IMAGE } from './quad';
+import { distance, inPixels, startingAt } from './quad';
 
 /** The size of the framed page at the source's own sharpness, in the paper's true proportions. */
 export function framedSize(source: Size, { crop, rotation }: Framing): Size {
@@ -17,7 +18,7 @@ export function toFramed(framing: Framing): (point: Point) => Point {
 }
 
 export function framedToSource({ crop, rotation }: Framing): Homography {
-  return squareToQuad(startingAt(crop ?? WHOLE_IMAGE, (360 - rotation) / 90));
+  return squareToQuad(startingAt(crop ?? UNCROPPED, (360 - rotation) / 90));
 }
 
 function croppedSize(source: Size, crop: Quad): Size {

@@ -1,3 +1,5 @@
+import { sum } from '../../utils/collections';
+
 export function clamp(value: number, low: number, high: number): number {
   return value < low ? low : value > high ? high : value;
 }
@@ -8,7 +10,7 @@ export function ramp(value: number, from: number, to: number): number {
 }
 
 export function mean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
+  return sum(values) / Math.max(1, values.length);
 }
 
 export function shareOf<T>(items: T[], test: (item: T) => boolean): number {
@@ -17,7 +19,7 @@ export function shareOf<T>(items: T[], test: (item: T) => boolean): number {
 
 /** The value that `share` of the values lie under. 0 when there are none. */
 export function quantile(values: ArrayLike<number>, share: number): number {
-  return new Float32Array(values).sort()[Math.round(share * (values.length - 1))] ?? 0;
+  return new Float64Array(values).sort()[Math.round(share * (values.length - 1))] ?? 0;
 }
 
 export function median(values: ArrayLike<number>): number {

@@ -1,12 +1,5 @@
 import type { Point, Quad, Size } from '../../types/geometry';
 
-export const WHOLE_IMAGE: Quad = [
-  { x: 0, y: 0 },
-  { x: 1, y: 0 },
-  { x: 1, y: 1 },
-  { x: 0, y: 1 },
-];
-
 export function mapQuad([a, b, c, d]: Quad, move: (corner: Point) => Point): Quad {
   return [move(a), move(b), move(c), move(d)];
 }

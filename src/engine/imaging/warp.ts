@@ -1,11 +1,14 @@
 import type { Size } from '../../types/geometry';
+import { UNCROPPED } from '../../utils/cropping';
 import { type Homography, project } from './homography';
 import { clamp } from './numbers';
 import { createPixels, type Pixels } from './pixels';
-import { distance, inPixels, mapQuad, WHOLE_IMAGE } from './quad';
+import { distance, inPixels, mapQuad } from './quad';
 
 /** Blending four neighbours skips no source pixel while samples lie less than this far apart. */
 const WIDEST_STEP = 1.8;
+/** Past this, halving the source first costs no sharpness. */
+const HALVING_STEP = 2.4;
 /** Pixels are blended as 32-bit words, two channels at a time. */
 const ALTERNATE_BYTES = 0x00ff00ff;
 
@@ -13,13 +16,13 @@ const ALTERNATE_BYTES = 0x00ff00ff;
 export function warp(source: Pixels, transform: Homography, size: Size): Pixels {
   const step = widestStep(source, transform, size);
   if (step <= WIDEST_STEP) return sample(source, transform, size);
-  if (step > 2 * WIDEST_STEP) return warp(halve(source), transform, size);
+  if (step > HALVING_STEP) return warp(halve(source), transform, size);
   return halve(sample(source, transform, { width: size.width * 2, height: size.height * 2 }));
 }
 
 function widestStep(source: Size, transform: Homography, { width, height }: Size): number {
   const [a, b, c, d] = inPixels(
-    mapQuad(WHOLE_IMAGE, (corner) => project(transform, corner)),
+    mapQuad(UNCROPPED, (corner) => project(transform, corner)),
     source,
   );
   return Math.max(

@@ -18,8 +18,11 @@ const STEEP_RIM = 0.06;
 
 /** A printed edge makes most of its step within a pixel; a shadow's edge takes several. */
 const CRISPNESS = 0.6;
-const PICTURE_DETAIL = 0.3;
 const PENUMBRA = 5;
+const PICTURE_DETAIL = 0.3;
+/** A share of the page. More than this is the page's own background. */
+const LARGEST_PICTURE = 0.35;
+/** Takes in the light letters on a banner. */
 const LETTERING_RADIUS = 10;
 const SAMPLES = 500;
 const FRINGE = 2;
@@ -53,11 +56,13 @@ export function findArtwork({ surface, ink }: Scene, paper: Colour, fingers: Pla
     ),
     ...dark.filter((region) => hasCrispRim(region, light) || isPicture(region, light)),
   ];
-  return dilate(close(maskOf(light, printed), LETTERING_RADIUS), FRINGE);
+  const mask = maskOf(light, printed);
+  return printed.length > 0 ? dilate(close(mask, LETTERING_RADIUS), FRINGE) : mask;
 }
 
 /** A face has many tones, and slopes between them all over. A shadow or a tinted cell is level. */
 function isPicture({ members }: Region, light: Plane): boolean {
+  if (members.length > LARGEST_PICTURE * light.values.length) return false;
   const samples = thinned(members, SAMPLES);
   const tones = samples.map((index) => light.values[index]!);
   return (

@@ -1,4 +1,5 @@
 import type { Point, Quad, Size } from '../../../types/geometry';
+import { UNCROPPED } from '../../../utils/cropping';
 import { clamp } from '../numbers';
 import {
   areaOf,
@@ -9,7 +10,6 @@ import {
   pointAlong,
   type Side,
   sidesOf,
-  WHOLE_IMAGE,
 } from '../quad';
 import { type Edges, supportAlong } from './edges';
 
@@ -35,7 +35,7 @@ interface Candidate {
 }
 
 /** The image's border may stand in for a side that runs out of the shot, and counts as a weak edge. */
-export const BORDER_SUPPORT = 0.25;
+export const BORDER_SUPPORT = 0.35;
 const WEAKEST_SIDE = 0.22;
 /** Shares of the image's long side. */
 const SHORTEST_SIDE = 0.1;
@@ -50,7 +50,7 @@ const MOST_CANDIDATES = 120;
 export function findCandidates(edges: Edges, lines: Side[]): Quad[] {
   const tracks = [
     ...lines.map((line) => lineTrack(edges, line)),
-    ...sidesOf(inPixels(WHOLE_IMAGE, edges)).map(borderTrack),
+    ...sidesOf(inPixels(UNCROPPED, edges)).map(borderTrack),
   ];
   joinTracks(tracks, edges);
   const ranked = tracks

@@ -17,7 +17,7 @@ const SCANNER_UNEVENNESS = 0.025;
 /** Opposite sides differ by more than this share in nearly any shot taken by hand. */
 const LEAST_PERSPECTIVE = 0.012;
 
-/** Whether the best quad is safe to trim to. Keeping the whole image loses nothing. */
+/** Whether the quad is a sheet that lies on something, and not a part of a page. */
 export function looksLikePage(quad: Quad, scene: Scene, edges: Edges): boolean {
   return !(
     fillsImage(quad, scene) ||
@@ -43,7 +43,7 @@ function lacksEdges(quad: Quad, edges: Edges): boolean {
 }
 
 /** A table or a certificate's border has the same paper on both sides of its lines. */
-function isPrintedFrame(quad: Quad, scene: Scene): boolean {
+export function isPrintedFrame(quad: Quad, scene: Scene): boolean {
   const level = sidesOf(quad).filter((side) => stepAcross(scene, side) < LEAST_STEP);
   return level.length > 2 || level.some((side) => inkAlong(scene, side) > RULE_DEPTH);
 }

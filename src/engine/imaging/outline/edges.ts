@@ -22,6 +22,8 @@ interface Gradients {
 const TINT_WEIGHT = 2;
 /** White paper on a white table shows only as a faint line. Print may count no more than that. */
 const HAIRLINE_DEPTH = 0.06;
+/** At this size, a thin shape darker than print is a gap between two things, and keeps its edges. */
+const DEEPEST_PRINT = 0.55;
 const FAINTEST_CONTRAST = 0.01;
 const HALF_STRENGTH_CONTRAST = 0.02;
 /** Pixels that an edge may lie to either hand of a side that it supports. */
@@ -33,7 +35,11 @@ export function findEdges({ width, height, surface, ink }: Scene): Edges {
   const blank = () => new Float32Array(width * height);
   const gradients = { xx: blank(), xy: blank(), yy: blank() };
   const hairlines = planeOf(ink, (index) => Math.min(HAIRLINE_DEPTH, ink.values[index]!));
-  addGradients(gradients, surface.light, 1);
+  const light = planeOf(
+    ink,
+    (index) => surface.light.values[index]! - Math.max(0, ink.values[index]! - DEEPEST_PRINT),
+  );
+  addGradients(gradients, light, 1);
   addGradients(gradients, surface.redness, TINT_WEIGHT);
   addGradients(gradients, surface.yellowness, TINT_WEIGHT);
   addGradients(gradients, hairlines, 1);

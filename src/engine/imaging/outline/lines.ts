@@ -9,7 +9,7 @@ interface Run {
   weight: number;
 }
 
-const SHORTEST_RUN = 12;
+const SHORTEST_RUN = 8;
 /** The contrast at which a pixel adds half as much to a line's weight as the boldest can. */
 const BOLD_CONTRAST = 0.1;
 const MOST_RUNS = 400;

@@ -1,7 +1,15 @@
 import type { Point, Quad } from '../../../types/geometry';
 import type { Colour } from '../colour';
 import { spread, thinned } from '../numbers';
-import { distance, inPixels, midpoint, pointAlong, type Side, startingAt } from '../quad';
+import {
+  depthInside,
+  distance,
+  inPixels,
+  midpoint,
+  pointAlong,
+  type Side,
+  startingAt,
+} from '../quad';
 import { type Scene, surfaceAt } from '../scene';
 
 /** A spot of print, with the colour of what it is printed on. */
@@ -30,6 +38,10 @@ export function findPrint(scene: Scene, textLines: Quad[]): Mark[] {
     ...spot,
     ground: surfaceAt(scene, spot.point),
   }));
+}
+
+export function marksInside(quad: Quad, marks: Mark[]): Mark[] {
+  return marks.filter(({ point }) => depthInside(quad, point) > 0);
 }
 
 function middleLine(box: Quad): Side {

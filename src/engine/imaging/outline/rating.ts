@@ -13,7 +13,7 @@ import {
   paperColour,
   stepAcross,
 } from './margins';
-import type { Mark } from './print';
+import { type Mark, marksInside } from './print';
 import type { Scene } from '../scene';
 
 /** What each sign, measured from 0 to 1, counts for or against a quad being the page. */
@@ -39,14 +39,9 @@ const CENTRE_DEPTH = { missed: -60, held: 20 };
 /** Added to the count of marks, so that a few stray ones decide nothing. */
 const STRAY_MARKS = 5;
 
-/** The higher, the more the quad looks like the photographed page. */
-export function ratePage(quad: Quad, scene: Scene, edges: Edges, marks: Mark[]): number {
-  return (
-    rateEdges(quad, edges) +
-    rateColours(quad, scene) +
-    rateShape(quad, scene) +
-    ratePrint(quad, marks)
-  );
+/** The higher, the more the quad looks like a sheet or card lying in the middle of the shot. */
+export function rateLook(quad: Quad, scene: Scene, edges: Edges): number {
+  return rateEdges(quad, edges) + rateColours(quad, scene) + rateShape(quad, scene);
 }
 
 export function sideSupport(edges: Edges, side: Side): number {
@@ -103,7 +98,7 @@ function rateShape(quad: Quad, scene: Scene): number {
   );
 }
 
-function ratePrint(quad: Quad, marks: Mark[]): number {
-  const held = marks.filter(({ point }) => depthInside(quad, point) > 0);
-  return (WEIGHTS.printHeld * held.length) / (marks.length + STRAY_MARKS);
+/** What the print inside a quad adds to its look. */
+export function ratePrint(quad: Quad, marks: Mark[]): number {
+  return (WEIGHTS.printHeld * marksInside(quad, marks).length) / (marks.length + STRAY_MARKS);
 }

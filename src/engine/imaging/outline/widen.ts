@@ -7,13 +7,14 @@ import { depthInside, distance, insetFrom, pointAlong, type Side, startingAt } f
 import type { Scene } from '../scene';
 import { type Edges, supportAlong } from './edges';
 import { coloursAlong, likeness, MARGIN } from './margins';
+import { type Mark, marksInside } from './print';
 import { sideSupport } from './rating';
 
 /** Pixels within which two quads share a corner. */
 const SHARED_CORNER = 10;
 const NARROWEST_STRIP = 7;
 const LEAST_EVENNESS = 0.7;
-const LEAST_SUPPORT = { flank: 0.3, farSide: 0.45 };
+const LEAST_SUPPORT = { flank: 0.4, farSide: 0.45 };
 /** The rest of a flank may be a card's round corner. */
 const STRAIGHT_SHARE = 0.65;
 const MOST_LIKENESS = 0.35;
@@ -25,7 +26,7 @@ const STARTS = [0, 1, 2, 3];
  * Takes in any lettered strip that carries on the page's sides. The edge of a dark banner
  * or of a passport's fold is often bolder than the true edge beyond it.
  */
-export function widen(page: Quad, others: Quad[], scene: Scene, edges: Edges): Quad {
+export function widen(page: Quad, others: Quad[], scene: Scene, edges: Edges, marks: Mark[]): Quad {
   const wider = others.find((other) => {
     const strip = addedStrip(page, other);
     return (
@@ -33,7 +34,7 @@ export function widen(page: Quad, others: Quad[], scene: Scene, edges: Edges): Q
       isEvenlyWide(strip) &&
       isEdged(strip, edges) &&
       standsOut(strip, scene) &&
-      isLettered(strip, scene)
+      isLettered(strip, scene, marks)
     );
   });
   return wider
@@ -42,6 +43,7 @@ export function widen(page: Quad, others: Quad[], scene: Scene, edges: Edges): Q
         others.filter((other) => other !== wider),
         scene,
         edges,
+        marks,
       )
     : page;
 }
@@ -83,7 +85,8 @@ function standsOut(strip: Quad, scene: Scene): boolean {
   );
 }
 
-function isLettered(strip: Quad, { ink }: Scene): boolean {
+function isLettered(strip: Quad, { ink }: Scene, marks: Mark[]): boolean {
+  if (marks.some(({ line }) => line)) return marksInside(strip, marks).length > 0;
   const clearOfEdges = pointsWithin(strip, 24).filter((point) => depthInside(strip, point) > 3);
   return (
     shareOf(clearOfEdges, ({ x, y }) => ink.values[indexAt(ink, x, y)]! > LETTER_DEPTH) >
