@@ -11,13 +11,16 @@ import { chromiumPath } from '../../scripts/chromium';
 const POLICY = "default-src 'self'; script-src 'self' 'wasm-unsafe-eval'";
 const PAGE = '<!doctype html><title>Page engine</title><script src="/harness.js"></script>';
 
+export function harnessScript(): string {
+  const entryPoints = [join(__dirname, 'harness.ts')];
+  return buildSync({ entryPoints, bundle: true, write: false }).outputFiles[0]!.text;
+}
+
 /** Opens, in `page`, the built engine and its production client with no app around them. */
 export async function openHarness(page: Page) {
-  const entryPoints = [join(__dirname, 'harness.ts')];
-  const script = buildSync({ entryPoints, bundle: true, write: false }).outputFiles[0]!.contents;
   const served = new Map<string | undefined, string | Uint8Array>([
     ['/', PAGE],
-    ['/harness.js', script],
+    ['/harness.js', harnessScript()],
     ['/favicon.ico', ''],
   ]);
   const serveEngine = sirv(join(__dirname, '../../public'), { dev: true });

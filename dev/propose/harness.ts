@@ -16,7 +16,8 @@ const BLANK_PDF = `%PDF-1.4
 1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
 2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1>> endobj
 3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 595 842]>> endobj
-trailer <</Root 1 0 R>>`;
+trailer <</Root 1 0 R>>
+%%EOF`;
 
 function store(bytes: Uint8Array): string {
   const mediaId = crypto.randomUUID();

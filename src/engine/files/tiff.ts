@@ -14,6 +14,7 @@ const TAGS = {
   orientation: 't274',
   stripByteCounts: 't279',
 };
+const BYTES_PER_TAG = 12;
 const THUMBNAIL = 1;
 const TURN_BY_ORIENTATION: Record<number, QuarterTurn> = { 3: 180, 6: 90, 8: 270 };
 
@@ -29,7 +30,23 @@ const framingOf = (page: IFD) => ({
   rotation: TURN_BY_ORIENTATION[number(page, 'orientation')] ?? 0,
 });
 
+/** Each page points to the next. The decoder would follow a loop until memory ran out. */
+function checkPageChain(file: ArrayBuffer): void {
+  const view = new DataView(file);
+  const isLittleEndian = view.getUint8(0) === 0x49;
+  const visited = new Set<number>();
+  for (let link = 4; link + 4 <= file.byteLength && !visited.has(link);) {
+    visited.add(link);
+    const page = view.getUint32(link, isLittleEndian);
+    if (page === 0) return;
+    if (page + 2 > file.byteLength) break;
+    link = page + 2 + BYTES_PER_TAG * view.getUint16(page, isLittleEndian);
+  }
+  throw damagedFile();
+}
+
 function pagesOf(file: ArrayBuffer): IFD[] {
+  checkPageChain(file);
   const pages = decode(file).filter((page) => number(page, 'subfileType') !== THUMBNAIL);
   const isWhole = (page: IFD) =>
     number(page, 'width') * number(page, 'height') > 0 &&

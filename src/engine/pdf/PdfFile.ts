@@ -5,6 +5,14 @@ import { PdfPage } from './PdfPage';
 
 const FPDF_ERR_PASSWORD = 4;
 const FPDF_ERR_SECURITY = 5;
+/** Some portals send a whole web page after the PDF's last line. */
+const LONGEST_TRAILING_JUNK = 512 * 1024;
+
+/** PDFium opens what it can of half a download, and says nothing of the pages that are lost. */
+function isCutOff(bytes: Uint8Array): boolean {
+  const tail = new TextDecoder('latin1').decode(bytes.subarray(-LONGEST_TRAILING_JUNK));
+  return !/%%EOF|startxref/.test(tail.slice(tail.lastIndexOf('endobj') + 1));
+}
 
 /** An open PDF. Its memory is PDFium's, so it must be closed. */
 export class PdfFile {
@@ -13,6 +21,7 @@ export class PdfFile {
 
   /** `null` when the password is wrong. */
   static open(lib: Pdfium, bytes: Uint8Array, password: string): PdfFile | null {
+    if (isCutOff(bytes)) throw damagedFile();
     const address = allocate(lib, bytes.length);
     lib.pdfium.HEAPU8.set(bytes, address);
     const handle = lib.FPDF_LoadMemDocument(address, bytes.length, password);
