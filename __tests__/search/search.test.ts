@@ -62,6 +62,16 @@ test.each([
   ]);
 });
 
+test('a given name ranks above the same name in the middle of another', async () => {
+  const { core, ids } = await libraryOf({ hers: { kind: 'pan', mine: true } });
+  await addDocument(core, {
+    id: 'daughters',
+    kind: 'pan',
+    personId: await addPerson(core, 'Riya Meera Nair'),
+  });
+  expect(ids('meera pan')).toEqual(['hers', 'daughters']);
+});
+
 test('a snippet marks the match and knows its page', async () => {
   const { searcher, find } = await libraryOf({
     a: { text: 'first page\fIssued for MH 12 UX 4827 today' },

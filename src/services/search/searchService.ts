@@ -1,13 +1,13 @@
 import type { Library, LibraryDocument } from '../../types/library';
 import type { FoundNumber, Searcher } from '../../types/search';
 import { chunk } from '../../utils/collections';
-import { holds, termsOf } from '../../utils/searchKey';
+import { fold, holds, termsOf } from '../../utils/searchKey';
 import type { Core } from '../core';
 import { askedNumber, kindsNamedBy } from './askedNumber';
 import { createHeadingKeys } from './headingKeys';
 import { findSnippet } from './snippet';
 
-const POINTS = { namedKind: 100, termInHeading: 10, current: 1 };
+const POINTS = { namedKind: 100, termInHeading: 10, givenName: 5, current: 1 };
 const HEADINGS_PER_PAUSE = 250;
 
 export function createSearchService({ library, texts, clock }: Core) {
@@ -36,7 +36,10 @@ export function createSearchService({ library, texts, clock }: Core) {
         const body = bodies.get(document.id) ?? '';
         const elsewhere = terms.filter((term) => !holds(heading, term));
         if (!elsewhere.every((term) => holds(body, term))) continue;
+        // A father's name is often in his children's, and "anil pan" means his own card.
+        const holder = fold(shelves.person(document.personId)?.displayName ?? '');
         const points =
+          (terms.some(({ text }) => holder.startsWith(text)) ? POINTS.givenName : 0) +
           (terms.length - elsewhere.length) * POINTS.termInHeading +
           (kinds.has(document.kind) ? POINTS.namedKind : 0) +
           (document.status === 'active' ? POINTS.current : 0);
