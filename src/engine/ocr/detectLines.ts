@@ -1,12 +1,21 @@
+import type { Point, Size } from '../../types/geometry';
+import { boundsOf, centreOf, rotateAbout } from '../../utils/boxes';
 import { range } from '../../utils/collections';
+import { quantile } from '../imaging/numbers';
 import { busyParts, pick, putBack } from './blankSpace';
 import { findLines } from './findLines';
 import { createGrey, resample, rowsOf, type Grey } from './grey';
 import { DETECTOR_STRIDE, type OcrModels } from './OcrModels';
-import type { TextLine } from './TextLine';
+import { cutOut } from './strip';
+import { mainAxis, pointOn, type TextLine } from './TextLine';
 
 /** About 1280 by 960. With fewer, the small print of a photographed policy is missed. */
 const MOST_PIXELS = 1_230_000;
+const MOST_PIXELS_CLOSE_UP = 1_900_000;
+/** In the map's pixels: the least at which the detector keeps lines apart, and where it does best. */
+const PRINT_HEIGHT = { level: 8.5, sideways: 12, best: 15 };
+const STEEPEST_LEVEL = Math.PI / 12;
+const FEWEST_SMALL_LINES = 5;
 /** A small picture is enlarged, because the detector overlooks print under about 8 pixels. */
 const FEWEST_PIXELS = 600_000;
 const MOST_ENLARGEMENT = 2;
@@ -18,14 +27,58 @@ const LONGEST_SHEET = 2.2;
 
 export async function detectLines(page: Grey, models: OcrModels): Promise<TextLine[]> {
   const scale = scaleFor(page);
-  const view = resample(page, {
-    width: Math.ceil(page.width * scale),
-    height: Math.ceil(page.height * scale),
-  });
+  const view = resample(page, scaled(page, scale));
+  const lines = findLines(await mapText(view, models), page.width / view.width);
+
+  const smallPrint = quantile(
+    lines.map(({ height }) => height),
+    0.25,
+  );
+  const isSideways = Math.abs(mainAxis(lines)) > STEEPEST_LEVEL;
+  const needed = isSideways ? PRINT_HEIGHT.sideways : PRINT_HEIGHT.level;
+  if (lines.length < FEWEST_SMALL_LINES || smallPrint * scale >= needed) return lines;
+  return lookCloser(page, frameAround(lines), PRINT_HEIGHT.best / smallPrint, models);
+}
+
+/** Tiny lines run together on the first map, so their part of the page is mapped again, level. */
+async function lookCloser(page: Grey, frame: TextLine, wantedScale: number, models: OcrModels) {
+  const { length, height, angle } = frame;
+  const scale = Math.min(wantedScale, Math.sqrt(MOST_PIXELS_CLOSE_UP / (length * height)));
+  const view = cutOut(page, frame, scaled({ width: length, height }, scale));
+  return findLines(await mapText(view, models), height / view.height).map((line) => ({
+    ...line,
+    centre: pointOn(frame, line.centre.x - length / 2, line.centre.y - height / 2),
+    angle: line.angle + angle,
+  }));
+}
+
+function frameAround(lines: TextLine[]): TextLine {
+  const angle = mainAxis(lines);
+  const turn = (point: Point, radians: number) =>
+    rotateAbout({ x: 0, y: 0 }, point, (radians * 180) / Math.PI);
+  const ends = lines.flatMap((line) =>
+    [-0.5, 0.5].map((end) => pointOn(line, end * line.length, end * line.height)),
+  );
+  const box = boundsOf(ends.map((end) => turn(end, -angle)));
+  const margins = 0.06 * Math.max(box.width, box.height);
+  return {
+    centre: turn(centreOf(box), angle),
+    angle,
+    length: box.width + margins,
+    height: box.height + margins,
+    bend: 0,
+  };
+}
+
+const scaled = ({ width, height }: Size, scale: number): Size => ({
+  width: Math.ceil(width * scale),
+  height: Math.ceil(height * scale),
+});
+
+async function mapText(view: Grey, models: OcrModels): Promise<Grey> {
   const busy = busyParts(view);
-  if (busy.rows.length === 0 || busy.columns.length === 0) return [];
-  const map = await mapInBands(pick(view, busy), models);
-  return findLines(putBack(map, busy, view), page.width / view.width);
+  const print = pick(view, busy);
+  return putBack(print.data.length > 0 ? await mapInBands(print, models) : print, busy, view);
 }
 
 function scaleFor({ width, height }: Grey): number {

@@ -1,8 +1,9 @@
 import { foldAccents } from '../../reading/letters';
 import { isDevanagari } from './devanagari';
 import type { Grey } from './grey';
+import { isMachineLine, readMachineLine } from './machineLine';
 import type { OcrModels, Piece, ReadStrip } from './OcrModels';
-import { confidenceOf, joined, textOf } from './pieces';
+import { confidenceOf, textOf } from './pieces';
 import { readColumns, splitWords } from './spellOut';
 
 /** Tesseract's confidence under which each kind of word is read again. Codes always are. */
@@ -38,7 +39,7 @@ export function createSecondOpinion(models: OcrModels) {
   }
 
   function plan({ strip, words }: ReadStrip): Stretch[] {
-    if (isMachineLine(words)) return [{ words, doubtful: true, from: 0, to: strip.width }];
+    if (isMachineLine(words)) return [];
     return stretchesOf(words, strip.width).map((part) => ({
       ...part,
       doubtful: part.doubtful && affords(part),
@@ -49,20 +50,13 @@ export function createSecondOpinion(models: OcrModels) {
     // The allowance is spent in the order of asking, so that no result depends on timing.
     const planned = Promise.all([reading, previous]).then(([first]) => plan(first));
     previous = planned;
-    const [{ strip }, stretches] = await Promise.all([reading, planned]);
+    const [{ strip, words: first }, stretches] = await Promise.all([reading, planned]);
+    if (isMachineLine(first)) return { strip, words: await readMachineLine(strip, models) };
     const parts = stretches.map(async ({ words, doubtful, from, to }) =>
       doubtful ? settle(words, await readColumns(strip, from, to, models), strip) : words,
     );
     return { strip, words: (await Promise.all(parts)).flat() };
   };
-}
-
-/** A line of the machine-readable zone of a passport or a card, whose `<` Tesseract cannot read. */
-function isMachineLine(pieces: Piece[]): boolean {
-  const text = textOf(pieces);
-  return (
-    text.includes('<') && text.replace(/[^A-Z\d<]/g, '').length >= Math.max(20, 0.8 * text.length)
-  );
 }
 
 function isDoubtful(word: Piece, line: Piece[]): boolean {
@@ -94,12 +88,7 @@ function stretchesOf(words: Piece[], width: number): Stretch[] {
 }
 
 function settle(first: Piece[], characters: Piece[], strip: Grey): Piece[] {
-  const confidence = confidenceOf(characters);
-  if (isMachineLine(characters)) {
-    const line = joined(characters);
-    return [{ ...line, text: line.text.replaceAll(' ', '').toUpperCase(), confidence }];
-  }
-  if (confidence < SURE_SECOND_READING) return first;
+  if (confidenceOf(characters) < SURE_SECOND_READING) return first;
   const second = splitWords(characters, first, strip).map((word) => {
     // Two readers that agree are surer than either, and only Tesseract knows accents.
     const same = first.find(({ text }) => foldAccents(text) === word.text);

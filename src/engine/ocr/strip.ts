@@ -1,3 +1,4 @@
+import type { Size } from '../../types/geometry';
 import { clamp } from '../imaging/numbers';
 import { createGrey, type Grey } from './grey';
 import { pointOn, type TextLine } from './TextLine';
@@ -12,33 +13,36 @@ const MOST_SAMPLES_A_SIDE = 3;
 export const withMargins = (line: TextLine): TextLine => ({
   ...line,
   height: line.height * 1.55,
-  length: line.length + line.height * 0.6,
+  length: line.length + line.height * 0.9,
 });
 
-/** The line cut out of the page and straightened. */
+/** One line, cut out of the page and straightened, at the size that the readers take. */
 export function cutStrip(page: Grey, line: TextLine): Grey {
-  const height = STRIP_HEIGHT;
+  const width = Math.max(1, Math.round((SQUEEZE * STRIP_HEIGHT * line.length) / line.height));
+  return cutOut(page, line, { width, height: STRIP_HEIGHT });
+}
+
+export function cutOut(page: Grey, line: TextLine, { width, height }: Size): Grey {
+  const strip = createGrey(width, height);
   const step = line.height / height;
-  const strip = createGrey(Math.max(1, Math.round((SQUEEZE * line.length) / step)), height);
   // Large print is averaged down, or thin strokes would fall between the samples.
   const samples = clamp(Math.round(step), 1, MOST_SAMPLES_A_SIDE);
   const fine = step / samples;
   const [downX, downY] = [-Math.sin(line.angle) * fine, Math.cos(line.angle) * fine];
   const column = new Float32Array(height);
-  for (let x = 0; x < strip.width; x++) {
+  for (let x = 0; x < width; x++) {
     column.fill(0);
     for (let part = 0; part < samples; part++) {
       const top = pointOn(
         line,
-        ((x + (part + 0.5) / samples) / strip.width - 0.5) * line.length,
+        ((x + (part + 0.5) / samples) / width - 0.5) * line.length,
         (fine - line.height) / 2,
       );
       for (let y = 0; y < height * samples; y++) {
         column[(y / samples) | 0]! += levelAt(page, top.x + y * downX, top.y + y * downY);
       }
     }
-    for (let y = 0; y < height; y++)
-      strip.data[y * strip.width + x] = column[y]! / (samples * samples);
+    for (let y = 0; y < height; y++) strip.data[y * width + x] = column[y]! / (samples * samples);
   }
   return strip;
 }
