@@ -124,6 +124,15 @@ test('keeps its copy of a file that the device has lost', async () => {
   expect((await restoredState(folder)).files).toEqual(before.files);
 });
 
+test('does not replace a sound original with one that has decayed on the device', async () => {
+  const [{ mediaId, sha256 }] = documentOf(core, ids.photo).files;
+  await core.media.put(mediaId, textToBytes('noise'));
+  await changeDocument(core, ids.photo, { pages: [await newPage(core, mediaId)] });
+  await backup.backUpNow();
+
+  expect((await restoredState(folder)).files[mediaId]).toBe(sha256);
+});
+
 test('keeps its copy of a record that the device can no longer read', async () => {
   const before = await stateOf(core);
   const { values } = device.platform.storage;

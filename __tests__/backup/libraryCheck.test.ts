@@ -1,3 +1,4 @@
+import { DOWNLOADS } from '../../src/database/repositories/syncRepository';
 import { textToBytes } from '../../src/utils/bytes';
 import { documentOf, keep, newJpeg } from '../export/papers';
 import { settle, testPlatform } from '../support/testCore';
@@ -44,7 +45,7 @@ test('finds missing, damaged and stray files', async () => {
 });
 
 test('files that sync has not brought yet are not damage', async () => {
-  await core.settings.update({ syncEnabled: true });
+  await core.database.write((transaction) => transaction.put(DOWNLOADS, ids.photo, 'downloading'));
   await core.media.delete(firstPage(ids.photo).rendering.imageId);
 
   expect(await backup.checkLibrary()).toMatchObject({ faults: [], waiting: 1 });

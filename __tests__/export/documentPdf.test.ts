@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { documentPdf } from '../../src/services/export/documentPdf';
 import { textToBytes } from '../../src/utils/bytes';
 import { openTestCore } from '../support/testCore';
-import { addFiles, addPdf, addScan, documentOf, keep, newFile } from './papers';
+import { addFiles, addPdf, addScan, documentOf, keep, newFile, newPdf } from './papers';
 
 let core;
 beforeEach(async () => {
@@ -89,6 +89,16 @@ test('a photo inside a copied PDF page loses its camera data', async () => {
 test('pages of a PDF that cannot be taken apart go as their pictures', async () => {
   const id = await addStoredPdf(textToBytes('%PDF-1.4 flawed'), { pageCount: 3 });
   expect(await pictureCount(await pdfOf(id, (pages) => pages.slice(1)))).toBe(2);
+});
+
+test('an unlocked copy keeps its own pages despite its stale cross-reference stream', async () => {
+  const stale =
+    '\n90 0 obj <</Type/XRef/Filter/FlateDecode/Length 4/Size 1/W[1 1 1]>>stream\nxxxx\nendstream endobj';
+  const unlockedId = await keep(core, Buffer.concat([await newPdf(2), textToBytes(stale)]));
+  const id = await addStoredPdf(textToBytes('locked'), { lock: 'user', unlockedId, pageCount: 2 });
+  jest.spyOn(console, 'warn').mockImplementation();
+
+  expect(await pictureCount(await pdfOf(id, ([first]) => [first]))).toBe(0);
 });
 
 test('a scan gives the same bytes every time, with a page for each photo', async () => {

@@ -1,4 +1,5 @@
 import { PURGES, schedulePurge } from '../../database/repositories/purgeRepository';
+import { DOWNLOADS } from '../../database/repositories/syncRepository';
 import type { LibraryReport } from '../../types/backup';
 import type { WorkOptions } from '../../types/work';
 import { isCancelled } from '../../utils/errors';
@@ -15,7 +16,7 @@ export function createLibraryCheck(
   locks: Pick<LockService, 'confirmOwner'>,
   drafts: DraftService,
 ) {
-  const { database, media, library, settings } = core;
+  const { database, media, library } = core;
 
   async function straysAmong(mediaIds: string[]): Promise<string[]> {
     const purging = await database.load(PURGES);
@@ -40,6 +41,7 @@ export function createLibraryCheck(
       const pace = createPacer(core.clock, signal);
       // Listed first, so that a file being added right now has its record by the end.
       const storedIds = await media.list();
+      const downloads = await database.load(DOWNLOADS);
       const whole = library.whole.getState();
       const documents = [...whole.documents, ...whole.binned];
       const faults: LibraryReport['faults'] = [];
@@ -49,7 +51,8 @@ export function createLibraryCheck(
         onProgress?.({ done, total: documents.length });
         const found = new Set((await findFileFaults(core, document)).values());
         if (found.has('damaged')) faults.push({ documentId: document.id, fault: 'damaged' });
-        else if (found.has('missing') && settings.getState().syncEnabled) waiting += 1;
+        else if (found.has('missing') && downloads.getState().get(document.id) === 'downloading')
+          waiting += 1;
         else if (found.has('missing')) faults.push({ documentId: document.id, fault: 'missing' });
         await pace();
       }

@@ -5,14 +5,12 @@ import type { BackupSource } from '../../platform/BackupFolders';
 import type { RestoreReport } from '../../types/backup';
 import type { StoredRecord } from '../../types/records';
 import type { WorkOptions } from '../../types/work';
-import { bytesToText, textToBytes } from '../../utils/bytes';
+import { textToBytes } from '../../utils/bytes';
 import type { Core } from '../core';
-import { namedMediaIds } from '../library/purgeFiles';
-import { findFileFaults } from './fileFaults';
 import type { Entry } from './manifest';
 import { createPacer } from './pacer';
-import { mediaIdsIn, packSize, partIdsOf, readPack, unpack } from './packs';
 import { planMerge } from './planMerge';
+import { type Brought, RestoredFiles } from './RestoredFiles';
 
 interface Plan {
   /** Into an empty library, records go back as they were, owners and revisions too. */
@@ -43,20 +41,10 @@ function planRestore(
     : { exact: false, records: planMerge(backedUp, { local, spareIds, ...member.getState() }) };
 }
 
-/** Hands over the wanted parts of a document. False when a pack is missing or damaged. */
-async function readParts(
-  { crypto }: Core,
-  source: BackupSource,
-  { packs }: Entry,
-  isWanted: (id: string) => boolean,
-  take: (id: string, bytes: Uint8Array) => Promise<void>,
-): Promise<boolean> {
-  for (const pack of packs.filter((each) => partIdsOf([each]).some(isWanted))) {
-    const whole = await readPack(source, crypto, pack.sha256);
-    if (whole?.length !== packSize(pack)) return false;
-    for (const [id, bytes] of unpack(pack, whole)) if (isWanted(id)) await take(id, bytes);
-  }
-  return true;
+function outcomeOf(files: Brought, isComing: boolean, exact: boolean): keyof RestoreReport {
+  if (!isComing) return files.count > 0 ? 'repaired' : 'alreadyHere';
+  // Files that sync had not yet brought can still arrive, but only for the very same record.
+  return files.sound && (exact || files.complete) ? 'restored' : 'damaged';
 }
 
 function putRecord(
@@ -78,56 +66,33 @@ export async function restoreBackup(
   { signal, onProgress }: WorkOptions,
   alsoWrite: (transaction: Transaction, report: RestoreReport) => void,
 ): Promise<RestoreReport> {
-  const { database, media } = core;
   const pace = createPacer(core.clock, signal);
   const documents = entries.filter(({ record }) => documentBodyOf(record));
   const spareIds = await makeSpareIds(core, entries);
   const expected = planRestore(core, entries, spareIds);
-  const written: string[] = [];
-  const texts = new Map<string, string>();
-
-  async function bringFiles(entry: Entry): Promise<keyof RestoreReport> {
-    const { record, textId } = entry;
-    const isComing = expected.records.has(record.id);
-    // Only the record that is already here may call a file of this device damaged.
-    const local = core.records.getState();
-    const here =
-      documentBodyOf(local.get(record.id)) ??
-      documentBodyOf(local.get(spareIds.get(record.id) ?? ''));
-    const lacking = new Set(here ? (await findFileFaults(core, here)).keys() : []);
-    for (const id of isComing ? mediaIdsIn(record) : [])
-      if ((await media.size(id)) === null) lacking.add(id);
-    const lacked = lacking.size;
-
-    const isWanted = (id: string) => lacking.has(id) || (isComing && id === textId);
-    const sound = await readParts(core, source, entry, isWanted, async (id, bytes) => {
-      if (!lacking.delete(id)) return void texts.set(record.id, bytesToText(bytes));
-      written.push(id);
-      await media.put(id, bytes);
-    });
-
-    if (!isComing) return lacking.size < lacked ? 'repaired' : 'alreadyHere';
-    // Files that sync had not yet brought can still arrive, but only for the very same record.
-    return sound && (expected.exact || lacking.size === 0) ? 'restored' : 'damaged';
-  }
+  const files = new RestoredFiles(core, source);
+  const paperHere = (id = '') => documentBodyOf(core.records.getState().get(id));
 
   const report: RestoreReport = { restored: 0, repaired: 0, alreadyHere: 0, damaged: 0 };
   const held = new Set<string>();
   try {
     for (const [done, entry] of documents.entries()) {
       onProgress?.({ done, total: documents.length });
-      const outcome = await bringFiles(entry);
+      const { id } = entry.record;
+      const isComing = expected.records.has(id);
+      const here = paperHere(id) ?? paperHere(spareIds.get(id));
+      const outcome = outcomeOf(await files.bring(entry, here, isComing), isComing, expected.exact);
       report[outcome] += 1;
-      if (outcome !== 'restored') held.add(entry.record.id);
+      if (outcome !== 'restored') held.add(id);
       await pace();
     }
 
-    await database.write((transaction) => {
+    await core.database.write((transaction) => {
       const { exact, records } = planRestore(core, entries, spareIds);
       for (const [backupId, record] of records) {
         if (held.has(backupId)) continue;
         putRecord(core, transaction, record, exact ? memberId : null);
-        const text = texts.get(backupId);
+        const text = files.texts.get(backupId);
         if (text !== undefined) core.texts.put(transaction, record.id, text);
       }
       if (exact) core.member.patch(transaction, { memberId });
@@ -136,8 +101,6 @@ export async function restoreBackup(
     });
     return report;
   } finally {
-    // What cannot be deleted here shows in the library check.
-    const named = namedMediaIds(core);
-    await Promise.allSettled(written.filter((id) => !named.has(id)).map((id) => media.delete(id)));
+    await files.dropUnused();
   }
 }
