@@ -35,7 +35,7 @@ const SPELT_DAY = `(?:(?:twenty|thirty)[\\s-]{0,2})?(?:${ORDINALS.join('|')}|thi
 const DAY = `(\\d{1,2}|${SPELT_DAY})(?: ?(?:st|nd|rd|th|er|"))?`;
 // Passports print the month twice: "16 AUG /AOÛT 29", "02 SRP/AUG 2031".
 const MONTH = `(?:[a-z]{3,5} ?/ ?|(?<= )\\d\\d?[a-z]? ?/(?=[a-z]{3} \\d{4}))??(${MONTHS.join('|')})(?: ?/ ?[a-z]{1,9}| (?:${MONTHS.join('|')}))?(?![a-z])`;
-const YEAR = `((?:19|2[01])\\d\\d|\\d\\d(?![:,./]\\d|-\\d\\d?-\\d|,? (?:19|20)\\d\\d\\b(?! ?h)|[ -](?:${MONTHS.join('|')})\\b)|${SPELT_YEAR})`;
+const YEAR = `((?:19|2[01])\\d\\d|\\d\\d(?![a-z]|[:,./]\\d|-\\d\\d?-\\d|,? (?:19|20)\\d\\d\\b(?! ?h)|[ -](?:${MONTHS.join('|')})\\b)|${SPELT_YEAR})`;
 const FULL_YEAR = '((?:19|2[01])\\d\\d)';
 const MARK = ' ?[./,-]\\s?';
 

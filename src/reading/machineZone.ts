@@ -2,120 +2,135 @@ import { parse } from 'mrz';
 
 import type { CalendarDate } from '../types/calendar';
 import { findDates } from './dates';
-import { firstOf, type Reading } from './layout/findings';
-import type { Paper } from './layout/paper';
+import type { Reading } from './layout/findings';
+import type { Cell, Paper } from './layout/paper';
+import { heightOf } from './layout/rows';
 import { COUNTRIES } from './lexicon/countries';
+import { asDigit, asLetter } from './lookalikes';
 import type { Run } from './wording';
 
-/** What the machine-readable lines of a passport, visa or card say. Check digits vouch for them. */
+/** What the machine-readable lines of a passport, visa or card say. */
 export interface MachineZone extends Run {
   /** P for a passport, V for a visa, and I, A or C for a card. */
   code: string;
   country: Reading | null;
   /** As OCR read it, fillers and all: no check digit covers the name. */
   name: Reading | null;
+  /** These two are given only where their check digits hold. */
   number: Reading | null;
   expiry: Reading<CalendarDate> | null;
 }
 
 type Line = Reading;
 
-const NO_LINE: Line = { start: 0, end: 0, value: '' };
-const DIGIT = '[\\dOISBZG]';
-const DATES = `[\\dOISBZG<]{7}[MFXHNE<]${DIGIT}{7}`;
+const LINE_LENGTH = 44;
+const DIGIT = '[\\dODQISBZG]';
+const DATES = `(?:${DIGIT}|<){7}[MFXHNEP<]${DIGIT}{7}`;
 const BOOKLET_DATA = new RegExp(
   `([A-Z\\d<]{9}${DIGIT})(?:[A-Z01<]{3}|(?<=^.{10}).{1,5})(${DATES})`,
 );
-const CARD_DATA = new RegExp(`(?<=^.{0,2})${DATES}[A-Z01<]{3}.*`);
-const LOOKALIKES: Record<string, string> = {
-  O: '0',
-  0: 'O',
-  I: '1',
-  1: 'I',
-  S: '5',
-  5: 'S',
-  Z: '2',
-  2: 'Z',
-  B: '8',
-  8: 'B',
-};
+const CARD_DATA = new RegExp(`(?<=^.{0,2})${DATES}`);
+
+const asLetters = (text: string) => text.replace(/\d/g, asLetter);
+const countryOf = ({ value }: Line) =>
+  COUNTRIES.find(({ code }) => code === asLetters(value.slice(2, 5)).replace(/</g, ''));
+
+/** The cells of a row that are one machine-readable line. Its wide spacing may split it. */
+function machineCells(row: Cell[]): Cell[] {
+  const isCode = ({ text }: Cell) =>
+    /[<«]|^(?:[A-Z\d] ?){28}/.test(text) && !/[abd-jm-rt-z]{3}|[:/]/.test(text);
+  const touches = (a: Cell, b: Cell) =>
+    Math.max(a.left - b.right, b.left - a.right) < 2.5 * heightOf(a);
+  return row.filter((cell) => row.some((other) => isCode(other) && touches(other, cell)));
+}
 
 function linesOf(paper: Paper): Line[] {
-  return paper.rows.flatMap((row) => {
-    const printed = row.map(({ text }) => text).join('');
+  return paper.rows.map(machineCells).flatMap((cells) => {
+    const printed = cells
+      .map(({ text }) => text)
+      .join('')
+      .toUpperCase();
     const value = printed
-      .toUpperCase()
       .replace(/«/g, '<<')
       .replace(/[‹([{]/g, '<')
       .replace(/[^A-Z\d<]/g, '');
-    const isMachineLine =
-      value.length >= 15 &&
-      (value.includes('<') || BOOKLET_DATA.test(value)) &&
-      !/[a-z]{4}.*[a-z]{4}|[:/].*[:/]/.test(printed.replace(/[ckes]{3,}/g, ''));
-    return isMachineLine ? [{ start: row[0]?.start ?? 0, end: row.at(-1)?.end ?? 0, value }] : [];
-  });
-}
-
-function nameIn(line: Line, from: number): Line | null {
-  const value = line.value.slice(from).replace(/0/g, 'O').replace(/1/g, 'I').replace(/5/g, 'S');
-  return value.includes('<') ? { ...line, value } : null;
-}
-
-const fieldsOf = (lines: string[], width: number) =>
-  parse(
-    lines.map((line) => line.slice(0, width).padEnd(width, '<')),
-    { autocorrect: true },
-  ).fields;
-
-/** The line as read, then with each lookalike in its number swapped. */
-function respellings(line: string, from: number): string[] {
-  const respelt = (number: string) => line.slice(0, from) + number + line.slice(from + 9);
-  const number = line.slice(from, from + 9);
-  const swaps = [...number].flatMap((character, at) => {
-    const other = LOOKALIKES[character];
-    return other && (at < 2 || /\d/.test(other))
-      ? [number.slice(0, at) + other + number.slice(at + 1)]
+    return value.length >= 15
+      ? [{ start: cells[0]?.start ?? 0, end: cells.at(-1)?.end ?? 0, value }]
       : [];
   });
-  return [number, number.replace(/O/g, '0'), ...swaps].map(respelt);
 }
 
-function zoneAround(lines: Line[], index: number): MachineZone | null {
-  const [head = NO_LINE, data = NO_LINE, foot = NO_LINE] = [
-    lines[index - 1],
-    lines[index],
-    lines[index + 1],
+/** OCR adds and drops characters, so each checked part is set back in its place before it is parsed. */
+function checked(number: string, dates: string) {
+  const lines = ['P', `${number.padEnd(10, '<')}<<<${dates}`].map((line) =>
+    line.padEnd(LINE_LENGTH, '<'),
+  );
+  return parse(lines).fields;
+}
+
+/** The number as read, or with one lookalike swapped, whichever its check digit bears out. */
+function checkedNumber(paper: Paper, printed: string): string | undefined {
+  const [number, check] = [printed.slice(0, 9), asDigit(printed.charAt(9))];
+  const swapAt = (at: number, swap: (character: string) => string) =>
+    number.slice(0, at) + swap(number.charAt(at)) + number.slice(at + 1);
+  const swaps = [
+    swapAt(0, asLetter),
+    swapAt(1, asLetter),
+    ...[...number].map((_, at) => swapAt(at, asDigit)),
   ];
-  const [card] = CARD_DATA.exec(data.value) ?? [];
-  // OCR often adds or drops a character, so the checked parts are set back in their places.
-  const booklet = BOOKLET_DATA.exec(data.value)?.slice(1).join('<<<');
-  const readings = card
-    ? respellings(head.value, 5).map((line) => fieldsOf([line, card, foot.value], 30))
-    : respellings(booklet ?? '', 0).map((line) => fieldsOf([head.value, line], 44));
-  const [fields] = readings;
-  if (!(card ?? booklet) || !(fields?.expirationDateCheckDigit ?? fields?.birthDateCheckDigit))
-    return null;
-  const number = readings.find((reading) => reading.documentNumberCheckDigit)?.documentNumber;
-  const expires =
-    fields?.expirationDateCheckDigit &&
-    fields.expirationDate?.replace(/(..)(..)(..)/, '20$1-$2-$3');
-  const expiry = expires && findDates(expires, 'dayFirst')[0]?.date;
-  const state = head.value.slice(2, 5).replace(/0/g, 'O').replace(/1/g, 'I').replace(/</g, '');
-  const country = COUNTRIES.find(({ code }) => code === state);
-  return {
-    start: data.start,
-    end: data.end,
-    code: /^[PVIAC]/.exec(head.value)?.[0] ?? (card ? 'I' : 'P'),
-    country: country ? { ...head, value: country.name, doubtful: false } : null,
-    name: card ? nameIn(foot, 0) : nameIn(head, 5),
-    number: number ? { ...(card ? head : data), value: number, doubtful: false } : null,
-    expiry: expiry ? { ...data, value: expiry, doubtful: false } : null,
-  };
+  const sound = [
+    ...new Set([number.replace(/(?<=.)O/g, '0'), number, number.replace(/O/g, '0'), ...swaps]),
+  ]
+    .map((spelling) => checked(spelling + check, ''))
+    .flatMap((fields) =>
+      fields.documentNumberCheckDigit && fields.documentNumber ? [fields.documentNumber] : [],
+    );
+  return (
+    sound.find((spelling) =>
+      paper.cells.some(({ words }) => words.some(({ text }) => text === spelling)),
+    ) ?? sound[0]
+  );
 }
 
+function checkedExpiry(dates: string): CalendarDate | null | undefined {
+  const { expirationDate, expirationDateCheckDigit } = checked(
+    '',
+    dates.slice(0, 8) + dates.slice(8).replace(/\D/g, asDigit),
+  );
+  const dayFirst = expirationDateCheckDigit && expirationDate?.replace(/(..)(..)(..)/, '$3/$2/$1');
+  return dayFirst ? findDates(dayFirst, 'dayFirst')[0]?.date : null;
+}
+
+const sure = <Value>(line: Line | undefined, value: Value | null | undefined) =>
+  line && value ? { ...line, value, doubtful: false } : null;
+
+/** Each line is found by itself, so one that OCR spoilt does not lose the others. */
 export function readMachineZone(paper: Paper): MachineZone | null {
   const lines = linesOf(paper);
-  const isData = (index: number) =>
-    [CARD_DATA, BOOKLET_DATA].some((data) => data.test(lines[index]?.value ?? ''));
-  return firstOf([...lines.keys()].filter(isData), (index) => zoneAround(lines, index));
+  const head = lines.find((line) => /^[PVIAC1].{4}.*<</.test(line.value) && countryOf(line));
+  const data = lines.find(
+    ({ value }) => /\d{4}/.test(value) && (BOOKLET_DATA.test(value) || CARD_DATA.test(value)),
+  );
+  const top = head ?? (data && lines[lines.indexOf(data) - 1]);
+  const cited = data ?? head;
+  if (!cited) return null;
+
+  const [, bookletNumber, bookletDates] = BOOKLET_DATA.exec(data?.value ?? '') ?? [];
+  const isCard = data ? !bookletDates : /\d{4}/.test(cited.value);
+  const code = /^[PVIAC]/.exec(top?.value ?? '')?.[0] ?? (isCard ? 'I' : 'P');
+  const number = isCard ? top?.value.slice(5, 15) : bookletNumber;
+  const dates = bookletDates ?? CARD_DATA.exec(data?.value ?? '')?.[0];
+  const nameLine = isCard
+    ? lines.find((line) => line.start > cited.start && !/\d{3}/.test(line.value))
+    : top;
+  return {
+    start: cited.start,
+    end: cited.end,
+    code,
+    country: sure(top, top && countryOf(top)?.name),
+    name: nameLine ? { ...nameLine, value: asLetters(nameLine.value.slice(isCard ? 0 : 5)) } : null,
+    // Many visas carry the passport's number there.
+    number: code === 'V' ? null : sure(isCard ? top : data, number && checkedNumber(paper, number)),
+    expiry: sure(data, dates && checkedExpiry(dates)),
+  };
 }

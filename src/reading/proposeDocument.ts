@@ -3,7 +3,7 @@ import type { Proposal } from '../types/proposal';
 import { classify } from './classify';
 import { monthOf, readDetail } from './fields/detail';
 import { readHolder } from './fields/holder';
-import { readNamingDate } from './fields/issueDate';
+import { readNamingDate } from './fields/namingDate';
 import { readIssuer } from './fields/issuer';
 import { readOwnNumber, readPreviousPolicyNumber } from './fields/ownNumber';
 import { printedDates } from './fields/printedDates';
@@ -26,12 +26,12 @@ export function proposeDocument(pages: PageText[], region: string): Proposal {
   const zone = anyZone && kind.evidence.machineCodes?.includes(anyZone.code) ? anyZone : null;
 
   const dates = printedDates(paper, region);
-  const validity = readValidity(paper, dates, kind);
-  const [expiry, ...otherExpiries] = zone?.expiry ? [zone.expiry] : validity.ends;
+  const validity = readValidity(paper, dates, kind, zone);
+  const [expiry, ...otherExpiries] = validity.ends;
   const dated = readNamingDate(paper, dates, kind, validity);
 
   const holder = readHolder(paper, kind, zone);
-  const issuer = readIssuer(paper, kind, holder, zone);
+  const issuer = readIssuer({ paper, kind, holder, zone });
   const number = zone?.number ?? readOwnNumber(paper, kind);
   const plate = kind.hasPlate ? readPlate(paper) : null;
   const model = kind.detail === 'vehicle' ? readVehicleModel(paper) : null;

@@ -25,10 +25,16 @@ export const withoutTimes = (plain: string) =>
     .replace(/[\s.,:;()[\]|]+/g, ' ')
     .trim();
 
+/** Licences number their dates: 4a is the issue and 4b the expiry. */
+export function licenceField(label: string): '4a' | '4b' | null {
+  const [, letter] = /(?:^|\s)(?:4 ?|^[da](?=[ab]\W*$))([abh])\W*$/.exec(label) ?? [];
+  return letter ? (letter === 'a' ? '4a' : '4b') : null;
+}
+
 /** What a label says of its date. The wording nearest the date decides: "Validity: from" is a start. */
 export function roleOf(label: string, isInSentence = false): DateRole {
-  const [, field] = /(?:^|\s)4 ?([ab])\W*$/.exec(label) ?? [];
-  if (field) return field === 'a' ? 'issued' : 'ends';
+  const field = licenceField(label);
+  if (field) return field === '4a' ? 'issued' : 'ends';
   const bare = withoutTimes(label);
   if (
     !isInSentence &&

@@ -8,7 +8,7 @@ import { MONTHS } from '../lexicon/calendarWords';
 import { isGeneric } from '../lexicon/formWords';
 import { ADDRESS, EARLIER, LEGAL_FORM, OTHER_PEOPLE } from '../lexicon/labels';
 import { mentions, type Run, says } from '../wording';
-import type { NamingDate } from './issueDate';
+import type { NamingDate } from './namingDate';
 
 /** The parts of the name that are already read, which the detail must not repeat. */
 export interface Taken {
@@ -66,7 +66,7 @@ function distinctiveTitle(paper: Paper, run: Run, taken: Taken): Reading | null 
     title && part?.value.toLowerCase().includes(title.value.toLowerCase());
   const isDistinct =
     title &&
-    !says(plainOf(paper, title), 'linked|participating') &&
+    !says(plainOf(paper, title), 'linked|participating|your?|our|we|please|this') &&
     !isGeneric(plainOf(paper, title).replace(/\./g, '')) &&
     !repeats(taken.issuer) &&
     !repeats(taken.holder);

@@ -30,10 +30,17 @@ function nameInSlot(paper: Paper, slot: Slot): HolderName | null {
   if (isInPhrase && (englishShare(plain) === 1 || (isOneWord && !isShouted(textOf(paper, name)))))
     return /^\d/.test(slot.labelCell?.plain ?? '') ? name : null;
   const saysName = slot.labelCell?.plain.includes('name') === true;
+  const isFilledIn =
+    slot.qualifier?.includes(':') === true &&
+    !isOneWord &&
+    cellOf(paper, slot)?.row === slot.labelCell?.row;
   const isWeak =
-    englishShare(plain) > (saysName ? 0.9 : 0.4) ||
+    (!isFilledIn && englishShare(plain) > (saysName ? 0.9 : 0.4)) ||
     (isOneWord && !saysName && !hasCommonName(plain));
-  return { ...doubted(name, name.isBusiness), isWeak: isWeak && !name.isBusiness };
+  return {
+    ...doubted(name, name.isBusiness),
+    isWeak: isWeak && !(name.isBusiness && (saysName || englishShare(plain) < 0.7)),
+  };
 }
 
 function namesLabelled(paper: Paper, label: Wording): HolderName[] {

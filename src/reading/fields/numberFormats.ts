@@ -1,26 +1,5 @@
 import type { NumberFormat } from '../kinds/kind';
-
-const AS_DIGIT: Record<string, string> = {
-  O: '0',
-  Q: '0',
-  D: '0',
-  I: '1',
-  L: '1',
-  Z: '2',
-  S: '5',
-  G: '6',
-  B: '8',
-};
-const AS_LETTER: Record<string, string> = {
-  0: 'O',
-  1: 'I',
-  2: 'Z',
-  4: 'A',
-  5: 'S',
-  6: 'G',
-  7: 'Z',
-  8: 'B',
-};
+import { asDigit, asLetter } from '../lookalikes';
 
 const DOUBLED = /O(?=0)|(?<=0)O|S(?=5)|(?<=5)S|I(?=1)|(?<=1)I|B(?=8)|(?<=8)B/;
 
@@ -65,7 +44,8 @@ export function fitMask(printed: string, mask: string): { value: string; repairs
     const character = characters.shift() ?? '';
     if (slot === 'X' || /\d/.test(character) === (slot === '9')) return character;
     repairs += 1;
-    return (slot === '9' ? AS_DIGIT : AS_LETTER)[character] ?? '?';
+    const swapped = slot === '9' ? asDigit(character) : asLetter(character);
+    return swapped === character ? '?' : swapped;
   });
   return value.includes('?') ? null : { value, repairs };
 }

@@ -19,7 +19,7 @@ const PAPER_WORDS =
 
 /** Laws and officials borrow an organisation's words: "Insurance Act", "Municipal Commissioner". */
 const NOT_A_BODY =
-  'act|rules|regulations|law|commissioner|officer|ombudsman|premium|assured|insured';
+  'act|rules|regulations|law|commissioner|officer|in charge|technician|director|manager|ombudsman|premium|assured|insured';
 
 const bare = (paper: Paper, word: PlacedWord) => plainOf(paper, word).replace(/[^a-z&\d]/g, '');
 
@@ -79,7 +79,7 @@ function nameAround(paper: Paper, cell: Cell, keyword: Run): Run | null {
         !PAPER_WORDS.test(bare(paper, word)) &&
         !JOINING_WORDS.has(bare(paper, word))));
   const endsClause = (word: PlacedWord | undefined) =>
-    /[,:;!]$|\p{L}{5}\.$/u.test(word?.text ?? '');
+    /[,:;!]$|\p{L}{4}(?<![Gg]ovt|GOVT)\.$/u.test(word?.text ?? '');
   let first = words.findIndex(({ end }) => end > keyword.start);
   let last = words.findIndex(({ end }) => end >= keyword.end);
   if (!fits(words[first]) || last < 0) return null;

@@ -1,6 +1,7 @@
 import type { Reading } from '../layout/findings';
 import { cellOf, type Paper } from '../layout/paper';
-import { isFormWord, ORGANISATION_WORDS } from '../lexicon/formWords';
+import { hasCommonName } from '../lexicon/english';
+import { isFormWord, JOINING_WORDS, ORGANISATION_WORDS } from '../lexicon/formWords';
 import { tidyName, TITLES } from '../personNames';
 import type { Run } from '../wording';
 
@@ -23,7 +24,8 @@ const NEXT_FIELD =
 const ALSO_GIVEN_NAMES = /^(?:will|mark|bill|do|he|an)$/;
 const ALSO_SURNAMES = /^(?:ward|price|page|bond|long|banks|waters|marks|key|do|he|an|son)$/;
 
-function wordAt(paper: Paper, at: number, end: number, isFirst: boolean) {
+function wordAt(paper: Paper, at: number, end: number, before: string) {
+  const isFirst = before === '';
   const text = paper.text.slice(at, Math.min(end, at + 40));
   const [word] = PARTICLE.exec(text) ?? WORD.exec(text) ?? [];
   if (!word || /^[\d@]/.test(text.slice(word.length)) || /\d.*\d|^.\d$/.test(word)) return null;
@@ -32,9 +34,10 @@ function wordAt(paper: Paper, at: number, end: number, isFirst: boolean) {
   const [plain = ''] = parts;
   const endsLine = /^ *(?:[\r\n,]|$)/.test(rest.slice(word.length));
   const isBusiness = !isFirst && ORGANISATION_WORDS.has(plain);
+  const followsGivenName = hasCommonName(before) || /^(?:sample|specimen) $/.test(before);
   const isAlsoName = isFirst
     ? ALSO_GIVEN_NAMES.test(plain) && !endsLine
-    : ALSO_SURNAMES.test(plain) && endsLine;
+    : endsLine && (ALSO_SURNAMES.test(plain) || (followsGivenName && !JOINING_WORDS.has(plain)));
   if (
     /^[sdwc] ?\/ ?[odw]\b/.test(rest) ||
     (isFirst ? /^ *:/ : /^ *:./).test(rest.slice(word.length))
@@ -57,7 +60,7 @@ export function personAt(paper: Paper, run: Run): PrintedName | null {
   const start = run.start + leadIn.length;
   let [at, end, count, isBusiness] = [start, start, 0, titles.startsWith('m/s')];
   for (; count <= MOST_WORDS; count++) {
-    const word = wordAt(paper, at, run.end, count === 0);
+    const word = wordAt(paper, at, run.end, paper.plain.slice(start, at));
     if (!word) break;
     end = at + word.length;
     isBusiness ||= word.isBusiness;

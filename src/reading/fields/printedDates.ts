@@ -5,14 +5,14 @@ import { heightOf } from '../layout/rows';
 import { CLOSES, DAY_FIRST_SIGNS, MONTH_FIRST_SIGNS } from '../lexicon/dateLabels';
 import { mentions, says } from '../wording';
 import { captionOfDate, type DateCaption } from './dateCaptions';
-import { withoutTimes } from './dateRoles';
+import { licenceField, withoutTimes } from './dateRoles';
 
 export interface PrintedDate extends DateInText, DateCaption {
   cell: Cell;
   /** The heading that it stands under. */
   section: string;
-  /** Day and month could be the other way round, and nothing on the paper says which. */
-  isAmbiguous: boolean;
+  /** Day and month could be the other way round, or only its place says what date it is. */
+  isGuess: boolean;
   /** The start of the period that this date ends. */
   opener?: PrintedDate;
 }
@@ -49,6 +49,14 @@ function pairUp(paper: Paper, dates: PrintedDate[]) {
       const { context, isInSentence, section } = previous;
       previous.role = 'starts';
       Object.assign(date, { role: 'closes', opener: previous, context, isInSentence, section });
+    } else if (
+      date.role === 'none' &&
+      previous &&
+      licenceField(previous.label) === '4a' &&
+      date.year > previous.year
+    ) {
+      // On a licence, 4b comes next even where OCR lost its number.
+      Object.assign(date, { role: 'ends', isGuess: true });
     } else if (date.role === 'ends' || date.role === 'closes') {
       date.opener = nearestStart(dates.slice(Math.max(0, index - 4), index), date);
     }
@@ -71,8 +79,8 @@ export function printedDates(paper: Paper, region: string): PrintedDate[] {
       after: found[index - 1]?.end ?? 0,
       datedCells,
     });
-    const isAmbiguous = !order && readAs('dayFirst') !== readAs('monthFirst');
-    return [{ ...date, ...caption, cell, section: sectionOf(paper, cell, 4), isAmbiguous }];
+    const isGuess = !order && readAs('dayFirst') !== readAs('monthFirst');
+    return [{ ...date, ...caption, cell, section: sectionOf(paper, cell, 4), isGuess }];
   });
   pairUp(paper, dates);
   return dates;

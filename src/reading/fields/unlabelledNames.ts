@@ -16,7 +16,7 @@ const SIGNS_OFF =
   '(?<!(?:paid|held|owned|bought|purchased|taken|made|occupied) )by\\W*$';
 const POSTS =
   'chancellor|registrar|president|principal|dean|secretary|signatory|chair|chairman|controller|' +
-  'instructor|pathologist|m b b s|ceo|founder';
+  'instructor|pathologist|in charge|technician|dmlt|m b b s|m d|ceo|founder';
 const KIN = '(?:son|daughter|wife|husband|care) of|[sdwc]/o|late|and smt|born to';
 const PLACES = [...NAME_LISTS.states, ...NAME_LISTS.countries]
   .map(({ wording }) => wording)
@@ -107,6 +107,7 @@ function addressee(paper: Paper): Reading | null {
       2 * Number(words.some((word) => word.length > 2 && greeting.includes(word))) +
       2 * Number(says(linesUnder(paper, cell, 3), ADDRESS)) +
       Number(says(linesUnder(paper, cell, 1), `${ADDRESS}|${KIN}`)) +
+      2 * Number(says(linesUnder(paper, cell, 2), '^(?:age|sex|gender)')) +
       Number(isFamiliar(paper, name)) -
       2 * Number(words.length === 1) -
       3 * Number(isLetterhead)
@@ -175,7 +176,9 @@ function firstPersonNamed(paper: Paper): Reading | null {
       holdsPost(paper, cell, `${POSTS}|manager|officer|director`);
     return isPerson && !isOthers ? name : null;
   };
-  const cells = paper.cells.filter(({ page, rowOnPage }) => page < 2 && rowOnPage > 0);
+  const cells = paper.cells.filter(
+    ({ page, rowOnPage }) => page < 2 && rowOnPage > 0 && rowOnPage < 25,
+  );
   return firstOf(cells, (cell) => {
     const openers = cell.words.filter(
       (_, index) => !/^\p{Lu}[\p{L}.]*$/u.test(cell.words[index - 1]?.text ?? ''),

@@ -4,6 +4,7 @@ import { confidenceOf, doubted, type Reading } from '../layout/findings';
 import type { Paper } from '../layout/paper';
 import { ITSELF, OFFERS, OTHER_ENDS, OWN_SUBJECTS, PERIOD } from '../lexicon/dateLabels';
 import { EARLIER } from '../lexicon/labels';
+import type { MachineZone } from '../machineZone';
 import { says } from '../wording';
 import type { PrintedDate } from './printedDates';
 
@@ -15,22 +16,21 @@ export interface Validity {
 
 type FullDate = PrintedDate & { date: CalendarDate };
 
+/** How plainly a date is said to be an end. Only the plainest on a paper count. */
+const STRENGTH = { none: 0, inSentence: 1, bareRange: 2, labelled: 3 };
 /** Under this, a digit is as likely wrong as right, and a blank beats a wrong expiry. */
 const LEAST_CONFIDENCE = 0.3;
 const PAYMENT_CARD =
   '(?:debit|credit|prepaid) card|master card|rupay|^\\d{4}[ ]\\d{4}[ ]\\d{4}[ ]\\d{4}$';
+const SUBJECT = /^[^:\n/]*?([a-z]{3,}) +(?:period|expiry|expires|end date|ends|valid|validity)\b/m;
 
 /** "Conversion period ends" and "Payout period" have a subject, and it is not the paper. */
-function isAboutSomethingElse(context: string, kind: Kind): boolean {
-  const [, subject] =
-    /^[^:\n/]*?([a-z]{3,}) +(?:period|expiry|expires|end date|ends|valid|validity)\b/m.exec(
-      context,
-    ) ?? [];
+function hasOtherSubject(context: string, kind: Kind): boolean {
+  const [, subject] = SUBJECT.exec(context) ?? [];
+  // On a card, the word before is most often the label in another language.
   if (!subject || !kind.expiry || kind.paperSize !== 'sheet') return false;
-  return (
-    !says(subject, `${ITSELF}|${OWN_SUBJECTS}`) &&
-    !says([kind.label, ...kind.aliases].join(' ').toLowerCase(), subject)
-  );
+  const ownNames = [kind.label, ...kind.aliases].join(' ').toLowerCase();
+  return !says(subject, `${ITSELF}|${OWN_SUBJECTS}`) && !ownNames.includes(subject);
 }
 
 /** False for a date of the previous policy, an offer, a waiting period and the like. */
@@ -38,62 +38,95 @@ export function isOwn(
   { context, section, opener, isInSentence }: PrintedDate,
   kind: Kind,
 ): boolean {
-  const rule = kind.expiry;
-  const words = `${context}\n${opener?.label ?? ''}`;
-  const sentence = isInSentence ? context.replace(/.*[a-z]{4}\. /, '') : words;
-  if (!isInSentence && isAboutSomethingElse(context, kind)) return false;
-  const isQuoted = says(isInSentence ? sentence.slice(-45) : words, rule?.not);
+  const all = `${context}\n${opener?.label ?? ''}`;
+  const sentence = isInSentence ? context.replace(/.*[a-z]{4}\. /, '') : all;
+  const isQuoted = isInSentence
+    ? says(sentence.slice(-45), kind.expiry?.not)
+    : says(all, kind.expiry?.not) || hasOtherSubject(context, kind);
   return (
     !isQuoted &&
-    !says(words, OFFERS) &&
+    !says(all, OFFERS) &&
     !says(sentence, OTHER_ENDS) &&
     !says(`${sentence}\n${section}`, EARLIER)
   );
 }
 
-/** 3 for an end that is labelled as the paper's own, down to 0 for a date that is no end. */
-function strength(date: PrintedDate, rule: ExpiryRule): number {
-  const { role, label, context, opener, isInSentence, cell } = date;
+function strengthOf(date: PrintedDate, rule: ExpiryRule): number {
+  const { role, label, context, section, opener, isInSentence, cell } = date;
   const isEnd =
     role === 'ends' || (role !== 'other' && role !== 'starts' && says(label, rule.labels));
-  if (!isEnd && !(role === 'closes' && opener)) return 0;
-  if (opener?.date && date.date && date.date <= opener.date) return 0;
-  if (says(cell.plain, OFFERS) && !opener) return 0;
-  if (isInSentence) return says(context, ITSELF) && !rule.needsLabel ? 1 : 0;
-  if (isEnd || says(`${context}\n${opener?.context}\n${date.section}`, PERIOD)) return 3;
-  return 2;
+  const isBackwards = opener?.date && date.date && date.date <= opener.date;
+  if (!(isEnd || (role === 'closes' && opener)) || isBackwards) return STRENGTH.none;
+  if (!opener && says(cell.plain, OFFERS)) return STRENGTH.none;
+  if (isInSentence)
+    return says(context, ITSELF) && !rule.needsLabel ? STRENGTH.inSentence : STRENGTH.none;
+  return isEnd || says(`${context}\n${opener?.context}\n${section}`, PERIOD)
+    ? STRENGTH.labelled
+    : STRENGTH.bareRange;
 }
 
-const latestStart = (dates: PrintedDate[]) =>
-  dates.reduce(
-    (latest, { opener }) => (opener?.date && opener.date > latest ? opener.date : latest),
-    '',
-  );
+/** A period that began before another one did belongs to an earlier policy, whatever its label. */
+function current(ends: PrintedDate[], firstStart: PrintedDate | undefined): FullDate[] {
+  const began =
+    ends
+      .flatMap(({ opener }) => opener?.date ?? [])
+      .sort()
+      .at(-1) ??
+    firstStart?.date ??
+    '';
+  const live = ends
+    .filter((end): end is FullDate => end.date !== null && end.date > began)
+    .filter(({ opener }) => !opener?.date || opener.date.slice(0, 7) === began.slice(0, 7));
+  // Later pages hold riders and endorsements, with ends of their own.
+  return live
+    .filter(({ cell }) => cell.page === live[0]?.cell.page)
+    .sort((a, b) => a.date.localeCompare(b.date));
+}
 
-/** The paper's own period. Nothing is computed: every date returned is printed with its label. */
-export function readValidity(paper: Paper, dates: PrintedDate[], kind: Kind): Validity {
+function printedValidity(paper: Paper, dates: PrintedDate[], kind: Kind): Validity {
   const rule = kind.expiry;
   const own = dates.filter((date) => isOwn(date, kind));
   const starts = own.filter(({ role }) => role === 'starts');
-  const firstStart =
+  const start =
     starts.find(({ isInSentence }) => !isInSentence) ??
     starts.find(({ context }) => says(context, ITSELF));
-  const isPaymentCard = paper.cells.length < 25 && says(paper.plain, PAYMENT_CARD);
-  if (!rule || isPaymentCard) return { start: firstStart, ends: [] };
+  const isPaymentCard = rule?.needsLabel && says(paper.plain, PAYMENT_CARD);
+  if (!rule || isPaymentCard) return { start, ends: [] };
 
-  const strongest = own.reduce((most, date) => Math.max(most, strength(date, rule)), 1);
-  const candidates = own.filter((date) => strength(date, rule) === strongest);
-  // A period that began before another one did belongs to an earlier policy, whatever its label.
-  const began = latestStart(candidates) || (firstStart?.date ?? '');
-  const current = candidates
-    .filter((date): date is FullDate => date.date !== null && date.date > began)
-    .filter(({ opener }) => !opener?.date || opener.date.slice(0, 7) === began.slice(0, 7))
-    .sort((a, b) => a.date.localeCompare(b.date));
-  const ends = current
-    .filter(({ date }, index) => date !== current[index - 1]?.date)
-    .map(({ start, end, date, isAmbiguous }) =>
-      doubted({ start, end, value: date }, isAmbiguous || strongest === 2),
+  const strongest = own.reduce(
+    (most, date) => Math.max(most, strengthOf(date, rule)),
+    STRENGTH.inSentence,
+  );
+  const found = current(
+    own.filter((date) => strengthOf(date, rule) === strongest),
+    start,
+  );
+  const ends = found
+    .filter(({ date }, index) => date !== found[index - 1]?.date)
+    .map((end) =>
+      doubted(
+        { start: end.start, end: end.end, value: end.date },
+        end.isGuess || strongest === STRENGTH.bareRange,
+      ),
     );
   const isLegible = ends[0] && confidenceOf(paper, ends[0]) >= LEAST_CONFIDENCE;
-  return { start: current[0]?.opener ?? firstStart, ends: isLegible ? ends : [] };
+  return { start: found[0]?.opener ?? start, ends: isLegible ? ends : [] };
+}
+
+/** The paper's own period. Nothing is computed: every date returned is printed with its label. */
+export function readValidity(
+  paper: Paper,
+  dates: PrintedDate[],
+  kind: Kind,
+  zone: MachineZone | null,
+): Validity {
+  const printed = printedValidity(paper, dates, kind);
+  const [end] = printed.ends;
+  const machine = zone?.expiry;
+  if (!machine) return printed;
+  const onFace = dates.find(({ date }) => date === machine.value);
+  if (onFace) return { ...printed, ends: [{ ...machine, start: onFace.start, end: onFace.end }] };
+  // Where the two differ, one was misread or the paper is odd, so Review asks.
+  const isClear = end && confidenceOf(paper, end) > 0.85 && !end.doubtful;
+  return { ...printed, ends: [end ? doubted(isClear ? end : machine) : machine] };
 }

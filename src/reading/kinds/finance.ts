@@ -114,7 +114,7 @@ export const FINANCE_KINDS = family('finance', [
       titles:
         '(?:loan|mortgage) (?:account )?(?:statement|summary)|statement of loan|(?:repayment|amorti[sz]ation) schedule|interest certificate|statement for claiming deductions?|' +
         STATEMENT,
-      needs: 'loan|mortgage',
+      needs: 'loan|mortgage|principal balance',
       proofs: [
         'loan (?:account|a/c|amount|#)',
         'borrowers?',
@@ -155,7 +155,10 @@ export const FINANCE_KINDS = family('finance', [
     },
     issuer: [
       { listed: 'agencies' },
-      { printed: 'income tax|itr', means: 'Income Tax Department' },
+      {
+        printed: 'income tax department|indian income tax|itr|assessment year',
+        means: 'Income Tax Department',
+      },
       LETTERHEAD,
     ],
     holder: [...nameOf('assessee|tax payer'), NAME, { after: 'verified by' }, ...ADDRESSED],

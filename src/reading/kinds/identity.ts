@@ -174,6 +174,7 @@ export const IDENTITY_KINDS = family('identity', [
         'oleskelulupa|opholds(?:kort|tilladelse)|oppholdskort|povoleni k pobytu|elamisluba',
       proofs: [
         'type of permit|permit type|leave to (?:remain|enter)|resident since',
+        '^(?:[iac][rt]|c[12])[a-z<]{3}[a-z\\d]{8,}<',
         'residence permit',
       ],
       signs: `

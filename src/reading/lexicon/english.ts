@@ -8,7 +8,12 @@ const ENGLISH_ENDING =
   /^.{4,}(?:[st]ion|ment|ity|ness|[ae]nce|olog(?:y|ist)|[ai]ble|ical|ive|ory|[dklmnrst]ing|ated|ized|ised)$/;
 
 function isEnglishWord(word: string): boolean {
-  const forms = [word, word.replace(/s$/, ''), word.replace(/ies$/, 'y')];
+  const forms = [
+    word,
+    word.replace(/(?<=...)(?:s|ing|ed|ly)$/, ''),
+    word.replace(/(?<=...)(?:ing|ed)$/, 'e'),
+    word.replace(/ies$/, 'y'),
+  ];
   return (
     isFormWord(word) || forms.some((form) => COMMON_WORDS.has(form) || ENGLISH_ENDING.test(form))
   );

@@ -4,7 +4,7 @@ import type { Wording } from '../kinds/kind';
 export const OTHER_PEOPLE: Wording =
   '(?:father|mother|parent|guardian|spouse|husband|wife|nominee|appointee|beneficiary|agent|broker|' +
   'intermediary|advis[eo]r|doctor|physician|consultant|officer|signatory|dealer|producer|sponsor|' +
-  'informant|attendant|dependant|dependent)s?|nomination|beneficiaries|witness(?:es)?|posp|' +
+  'informant|representative|attendant|dependant|dependent)s?|nomination|beneficiaries|witness(?:es)?|posp|' +
   'emergency|next of kin|co (?:applicant|borrower)|^co-|joint|second|[sdwc]/o|s/[dw]/[dw]';
 
 /** What else a paper gives the name of. */
@@ -16,7 +16,7 @@ export const NAMED_THINGS: Wording =
 
 /** An earlier paper, or another that this one quotes. */
 export const EARLIER: Wording =
-  'previous|prev|prior|preceding|expiring (?!on)|old|earlier|existing|former|last (?:year|policy)|' +
+  'previous|prev|prior|preceding|expiring (?!on)|old|earlier|existing|former|formerly|last (?:year|policy)|' +
   'ported|porting|replaces|renewal of|renewed from|in lieu of';
 
 /** Organisations on a paper that did not issue it. */

@@ -1,0 +1,157 @@
+import type { DateSource, Kind, Wording } from '../kinds/kind';
+import { firstOf } from '../layout/findings';
+import { labelled } from '../layout/labelled';
+import { type Paper, plainOf } from '../layout/paper';
+import { OFFERS } from '../lexicon/dateLabels';
+import { EARLIER } from '../lexicon/labels';
+import { mentions, type Run, says } from '../wording';
+import type { DateRole } from './dateRoles';
+import type { PrintedDate } from './printedDates';
+import { isOwn, type Validity } from './validity';
+
+/** A date, a month or only a year. */
+export interface NamingDate extends Run, Pick<PrintedDate, 'year' | 'date'> {
+  month?: number;
+  doubtful?: boolean;
+}
+
+interface Dating {
+  paper: Paper;
+  dates: PrintedDate[];
+  kind: Kind;
+  validity: Validity;
+}
+
+const QUOTED = 'act|rules?|notification|circular|order #|cheque|proposal|application|vide';
+const YEAR = '(?<![\\d/.-])(?:19|20)\\d\\d(?!\\d)';
+
+const yearAt = (paper: Paper, run: Run | undefined): NamingDate | null =>
+  run ? { ...run, year: Number(plainOf(paper, run)), date: null } : null;
+
+const latestOf = (dates: PrintedDate[]) =>
+  [...dates].sort((a, b) => b.year - a.year || b.month - a.month)[0];
+
+function labelledYear(paper: Paper, label: Wording): NamingDate | null {
+  return firstOf(labelled(paper, label), (slot) =>
+    yearAt(paper, mentions(plainOf(paper, slot), `^${YEAR}`, slot.start)[0]),
+  );
+}
+
+function labelledDate({ paper, dates }: Dating, wording: Wording): NamingDate | null {
+  const isBirth = says('born', wording);
+  const found = dates.filter(
+    ({ label, opener, role }) =>
+      !opener &&
+      (role !== 'other' || isBirth) &&
+      says(label.slice(-80).replace(/[ :-]+$/, ''), wording),
+  );
+  return (
+    found.find(({ isInSentence }) => !isInSentence) ?? found[0] ?? labelledYear(paper, wording)
+  );
+}
+
+/** The date at the head of a letter or the foot of a certificate. */
+const standsAlone = ({ role, cell, date, start, end }: PrintedDate) =>
+  role === 'none' &&
+  date !== null &&
+  cell.page === 0 &&
+  cell.plain.length - (end - start) < 18 &&
+  !/[a-z] ?:/.test(cell.plain);
+
+function issueDate({ dates, kind }: Dating): PrintedDate | undefined {
+  const own = dates.filter(
+    ({ label }) => !says(label, kind.expiry?.not) && !says(label.slice(-40), QUOTED),
+  );
+  const withRole = (role: DateRole, isInSentence: boolean) =>
+    own.find((date) => date.role === role && date.isInSentence === isInSentence);
+  return (
+    withRole('issued', false) ??
+    withRole('dated', false) ??
+    withRole('issued', true) ??
+    // On a card, a date with no label is the holder's birth.
+    own.find((date) => kind.paperSize === 'sheet' && standsAlone(date)) ??
+    withRole('dated', true)
+  );
+}
+
+function latestDate({ paper, dates, kind }: Dating): NamingDate | null {
+  const ahead: DateRole[] = kind.expiry
+    ? ['other', 'printed', 'ends', 'closes']
+    : ['other', 'printed', 'ends'];
+  // A year of two digits from the middle of the century, with no label, is a birth.
+  const past = dates.filter(
+    ({ role, label, year }) =>
+      year < 2050 && !ahead.includes(role) && !says(label.slice(-24), QUOTED),
+  );
+  return (
+    latestOf(past) ??
+    labelledYear(paper, 'year(?: of [a-z]+)?|the year|class of|examination|session|held in')
+  );
+}
+
+function readSource(dating: Dating, source: DateSource): NamingDate | null | undefined {
+  const endsPeriod = (date: PrintedDate) =>
+    date.opener !== undefined || (date.role === 'ends' && says(date.label, 'period'));
+  switch (source) {
+    case 'start':
+      return dating.validity.start;
+    case 'end':
+      return dating.dates.find((date) => endsPeriod(date) && isOwn(date, dating.kind));
+    case 'issue':
+      return issueDate(dating);
+    case 'latest':
+      return latestDate(dating);
+    default:
+      return labelledDate(dating, source.label);
+  }
+}
+
+/** A card's small labels are the first thing that OCR loses. Its issue lies between birth and expiry. */
+function guessOnCard({ dates, validity }: Dating): NamingDate | undefined {
+  const expiry = validity.ends[0]?.value ?? '';
+  const earlier = dates.filter(({ date }) => date && date < expiry);
+  const isRecent = ({ year, role }: PrintedDate) =>
+    role !== 'other' && Number(expiry.slice(0, 4)) - year <= (earlier.length > 1 ? 20 : 10);
+  return latestOf(earlier.filter(isRecent));
+}
+
+function guessOnSheet({ paper, dates, kind }: Dating): NamingDate | null {
+  const isSomeDate = ({ role, label, isInSentence }: PrintedDate) =>
+    role === 'none' &&
+    !isInSentence &&
+    says(label, 'date|dt|on$') &&
+    !says(label, `${QUOTED}|joining`);
+  const title = paper.cells.find(
+    (cell) =>
+      cell.rowOnPage < 7 &&
+      !cell.isProse &&
+      says(cell.plain, kind.evidence.titles) &&
+      says(cell.plain, YEAR) &&
+      !says(cell.plain, QUOTED),
+  );
+  return (
+    dates.find(isSomeDate) ??
+    labelledYear(paper, '(?:tax|financial|fiscal|academic|calendar) year|f y') ??
+    yearAt(paper, title && mentions(title.plain, YEAR, title.start)[0])
+  );
+}
+
+/** The date whose year goes in the paper's name. */
+export function readNamingDate(
+  paper: Paper,
+  allDates: PrintedDate[],
+  kind: Kind,
+  validity: Validity,
+): NamingDate | null {
+  const dates = allDates.filter(
+    ({ label }) => !says(label, EARLIER) && !says(label, `(?:${OFFERS}) (?:valid|ends|expires)`),
+  );
+  const dating = { paper, dates, kind, validity };
+  const found = firstOf(kind.dated, (source) => readSource(dating, source));
+  const guess = found
+    ? null
+    : kind.paperSize === 'sheet'
+      ? guessOnSheet(dating)
+      : guessOnCard(dating);
+  return guess ? { ...guess, doubtful: true } : found;
+}
