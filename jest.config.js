@@ -18,6 +18,8 @@ module.exports = {
     {
       displayName: 'logic',
       testEnvironment: 'node',
+      // Through Jest's sandbox, each look-up of a global makes pixel loops ten times slower.
+      sandboxInjectedGlobals: ['Math', 'Number', 'Infinity'],
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['/__tests__/phone/', '/__tests__/server/'],
       transformIgnorePatterns: transformOnly(ESM_ONLY_PACKAGES),
