@@ -1,6 +1,7 @@
 import type { Quad } from '../../../types/geometry';
+import { trueShape } from '../camera';
 import { logLevel } from '../colour';
-import { mean, median, quantile, shareOf, spread } from '../numbers';
+import { mean, median, quantile, spread } from '../numbers';
 import { indexAt } from '../plane';
 import { areaOf, distance, pointAlong, type Side, sidesOf } from '../quad';
 import type { Edges } from './edges';
@@ -9,7 +10,8 @@ import { sideSupport } from './rating';
 import type { Scene } from '../scene';
 
 const LARGEST_AREA = 0.93;
-const LEAST_SUPPORT = { side: 0.3, mean: 0.5 };
+const LEAST_SUPPORT = { sideOfFour: 0.3, sideOfThree: 0.55, mean: 0.5 };
+const MOST_SKEW = 0.27;
 const LEAST_STEP = 0.2;
 const RULE_DEPTH = 0.25;
 const SCANNER_WHITE = logLevel(238);
@@ -22,6 +24,7 @@ export function looksLikePage(quad: Quad, scene: Scene, edges: Edges): boolean {
   return !(
     fillsImage(quad, scene) ||
     lacksEdges(quad, edges) ||
+    trueShape(quad, scene).skew > MOST_SKEW ||
     isPrintedFrame(quad, scene) ||
     isOnScan(quad, scene)
   );
@@ -35,10 +38,9 @@ function lacksEdges(quad: Quad, edges: Edges): boolean {
   const supports = sidesOf(quad)
     .filter((side) => !isOnBorder(edges, side))
     .map((side) => sideSupport(edges, side));
+  const least = supports.length === 4 ? LEAST_SUPPORT.sideOfFour : LEAST_SUPPORT.sideOfThree;
   return (
-    supports.length < 3 ||
-    Math.min(...supports) < LEAST_SUPPORT.side ||
-    mean(supports) < LEAST_SUPPORT.mean
+    supports.length < 3 || Math.min(...supports) < least || mean(supports) < LEAST_SUPPORT.mean
   );
 }
 

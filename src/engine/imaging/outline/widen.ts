@@ -15,6 +15,7 @@ const SHARED_CORNER = 10;
 const NARROWEST_STRIP = 7;
 const LEAST_EVENNESS = 0.7;
 const LEAST_SUPPORT = { flank: 0.4, farSide: 0.45 };
+const UNBROKEN_FLANK = 0.65;
 /** The rest of a flank may be a card's round corner. */
 const STRAIGHT_SHARE = 0.65;
 const MOST_LIKENESS = 0.35;
@@ -29,13 +30,7 @@ const STARTS = [0, 1, 2, 3];
 export function widen(page: Quad, others: Quad[], scene: Scene, edges: Edges, marks: Mark[]): Quad {
   const wider = others.find((other) => {
     const strip = addedStrip(page, other);
-    return (
-      strip &&
-      isEvenlyWide(strip) &&
-      isEdged(strip, edges) &&
-      standsOut(strip, scene) &&
-      isLettered(strip, scene, marks)
-    );
+    return strip && carriesOnPage(strip, scene, edges) && isLettered(strip, scene, marks);
   });
   return wider
     ? widen(
@@ -60,18 +55,21 @@ function addedStrip(page: Quad, other: Quad): Quad | undefined {
   return undefined;
 }
 
+function carriesOnPage(strip: Quad, scene: Scene, edges: Edges): boolean {
+  const [farA, farB, b, a] = strip;
+  if (sideSupport(edges, [farA, farB]) < LEAST_SUPPORT.farSide) return false;
+  const flanks = [flankSupport(edges, a, farA), flankSupport(edges, b, farB)];
+  if (Math.min(...flanks) > UNBROKEN_FLANK) return true;
+  return mean(flanks) > LEAST_SUPPORT.flank && isEvenlyWide(strip) && standsOut(strip, scene);
+}
+
 function isEvenlyWide([farA, farB, b, a]: Quad): boolean {
   const widths = [distance(a, farA), distance(b, farB)];
   return Math.min(...widths) > LEAST_EVENNESS * Math.max(...widths);
 }
 
-function isEdged([farA, farB, b, a]: Quad, edges: Edges): boolean {
-  const flank = (from: Point, to: Point) =>
-    supportAlong(edges, [from, pointAlong([from, to], STRAIGHT_SHARE)]);
-  return (
-    sideSupport(edges, [farA, farB]) > LEAST_SUPPORT.farSide &&
-    mean([...flank(a, farA), ...flank(b, farB)]) > LEAST_SUPPORT.flank
-  );
+function flankSupport(edges: Edges, from: Point, to: Point): number {
+  return mean(supportAlong(edges, [from, pointAlong([from, to], STRAIGHT_SHARE)]));
 }
 
 /** A row of keys beside a card is edged and lettered too, but more of the same lies beyond it. */
