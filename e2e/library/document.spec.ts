@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import { PDFDocument } from 'pdf-lib/cjs';
+
 import { expectAccessible, fileDocument, openApp, saveReview, waitForReview } from '../support/app';
 import { paperFile, textPdf } from '../support/files';
 import { panCard } from '../support/papers';
@@ -101,5 +103,5 @@ test('a PDF filed unread opens with its password later, and Share offers both co
   expect(await downloadBy(page, /^Share the original/)).toEqual(paper.buffer);
   await button(page, 'Share').click();
   const unlocked = await downloadBy(page, /^Share without the password/);
-  expect([unlocked.includes('%PDF'), unlocked.includes('/Encrypt')]).toEqual([true, false]);
+  expect((await PDFDocument.load(unlocked)).isEncrypted).toBe(false);
 });

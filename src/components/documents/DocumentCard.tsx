@@ -24,20 +24,25 @@ interface Props {
   children?: ReactNode;
 }
 
+/** A longer name is held to two lines. */
+const LONG_NAME = 60;
+
 export function DocumentCard({ document, onPress, children, ...card }: Props) {
   const navigation = useNavigation();
   const library = useLibrary();
   const { status, expiryDate } = document;
   const owner = library.person(document.personId)?.displayName ?? fieldValue(document, 'name');
+  const isLong = document.displayName.length > LONG_NAME;
   // A long name is cut at its end, which is where its year and owner are.
-  const facts = [document.year, owner, library.folder(document.folderId)?.name];
+  const tail = isLong || document.useOriginalName ? [document.year, owner] : [];
+  const facts = [...tail, library.folder(document.folderId)?.name];
   const handleOpen = () => navigation.navigate('Document', { documentId: document.id });
 
   return (
     <Card {...card} onPress={onPress ?? handleOpen} contentStyle={styles.content}>
       <DocumentThumbnail document={document} />
       <View style={styles.words}>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" numberOfLines={isLong ? 2 : undefined}>
           {document.displayName}
         </AppText>
         <AppText variant="caption" color="secondary" numberOfLines={1}>

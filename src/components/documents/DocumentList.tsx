@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/spacing';
 import type { LibraryDocument } from '../../types/library';
+import { LongList } from '../common/LongList';
 
 const keyOf = ({ id }: LibraryDocument) => id;
 
@@ -14,7 +15,7 @@ const FREE_SCROLL = { disabled: true };
 /** Any number of documents. Rows are recycled, so a row keeps no state of its own. */
 export function DocumentList(props: FlashListProps<LibraryDocument>) {
   return (
-    <FlashList
+    <LongList
       keyExtractor={keyOf}
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={FREE_SCROLL}

@@ -11,10 +11,11 @@ import { Card } from '../common/Card';
 import { RowContent } from '../common/RowContent';
 import { describeDrawer } from '../people/describeDrawer';
 import { PersonAvatar } from '../people/PersonAvatar';
+import { shortName } from '../people/shortName';
 import { Grid } from './Grid';
 import { HomeSection } from './HomeSection';
 
-const WIDE_COLUMNS = 4;
+const wideColumnsFor = (peopleCount: number) => Math.min(Math.max(peopleCount, 4), 6);
 
 export function Drawers() {
   const navigation = useNavigation();
@@ -40,6 +41,7 @@ export function Drawers() {
   const tiles = people.map((person) => (
     <Card
       key={person.id}
+      label={`${person.displayName} ${describeDrawer(person, countIn(person.id))}`}
       onPress={() => navigation.navigate('Person', { personId: person.id })}
       style={!isWide && styles.inStrip}
       contentStyle={styles.tile}
@@ -47,7 +49,7 @@ export function Drawers() {
       <PersonAvatar person={person} size={40} />
       <View style={styles.words}>
         <AppText variant="label" align="center" numberOfLines={1}>
-          {person.displayName}
+          {shortName(person, people)}
         </AppText>
         <AppText variant="caption" align="center" color="secondary" numberOfLines={1}>
           {describeDrawer(person, countIn(person.id))}
@@ -66,7 +68,7 @@ export function Drawers() {
       }}
     >
       {isWide ? (
-        <Grid columns={WIDE_COLUMNS}>{tiles}</Grid>
+        <Grid columns={wideColumnsFor(people.length)}>{tiles}</Grid>
       ) : (
         <ScrollView
           horizontal
@@ -83,7 +85,7 @@ export function Drawers() {
 
 const styles = StyleSheet.create({
   strip: { gap: spacing.sm },
-  inStrip: { width: 106 },
+  inStrip: { minWidth: 96, maxWidth: 140 },
   tile: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.xs },
   words: { alignSelf: 'stretch' },
 });

@@ -1,0 +1,18 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { Activity } from 'react';
+import { Platform } from 'react-native';
+
+import { useIsCovered } from '../../hooks/useIsCovered';
+
+/**
+ * A FlashList that rests while its screen is covered. In a browser its rows then measure nothing,
+ * and it would mount every one of them in trying to fill the view.
+ */
+export function LongList<Item>(props: FlashListProps<Item>) {
+  const isHidden = useIsCovered() && Platform.OS === 'web';
+  return (
+    <Activity mode={isHidden ? 'hidden' : 'visible'}>
+      <FlashList {...props} />
+    </Activity>
+  );
+}
