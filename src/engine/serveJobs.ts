@@ -7,6 +7,7 @@ import type { EngineContext } from './jobs/EngineContext';
 import { jobs } from './jobs/jobs';
 import { crash } from './lazy';
 import type { EngineCalls, HostCalls, PhoneCalls } from './protocol';
+import { over } from './workerChannel';
 
 /** Only a phone answers `PhoneCalls`, and only a phone's `Device` makes them. */
 export type Host = BirpcReturn<HostCalls & PhoneCalls, EngineCalls>;
@@ -16,12 +17,7 @@ export function serveJobs(createDevice: (host: Host) => Device): void {
   const running = new Map<number, AbortController>();
   const host: Host = createBirpc<HostCalls & PhoneCalls, EngineCalls>(
     { run, cancel: (jobId) => running.get(jobId)?.abort() },
-    {
-      post: (message) => self.postMessage(message),
-      on: (listener) => self.addEventListener('message', ({ data }) => listener(data)),
-      eventNames: ['reportProgress'],
-      timeout: -1,
-    },
+    { ...over(self), eventNames: ['reportProgress'] },
   );
   const device = createDevice(host);
   const files = new SourceFiles(host, device);

@@ -18,7 +18,9 @@ export interface ReadStrip {
 
 export type Script = 'latin' | 'devanagari';
 
-/** The trained models behind the browser's OCR. Each runs on a thread of its own. */
+export type LoadAsset = (name: string) => Promise<ArrayBuffer>;
+
+/** The trained models behind the browser's OCR. */
 export interface OcrModels {
   /** The belief, 0 to 255, that each pixel lies on the core of a line of print. */
   mapText(page: Grey): Promise<Grey>;

@@ -3,16 +3,16 @@ import { InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 import { bytesToText } from '../../utils/bytes';
 import { lazy } from '../lazy';
 import { columnsOf, createGrey, rowsOf, type Grey } from './grey';
-import { DETECTOR_STRIDE, type OcrModels, type Piece } from './OcrModels';
+import { DETECTOR_STRIDE, type LoadAsset, type OcrModels, type Piece } from './OcrModels';
 
-export type PaddleModels = Omit<OcrModels, 'readWords'>;
+type PaddleModels = Omit<OcrModels, 'readWords'>;
 
 const DETECTOR_MEANS = [0.485, 0.456, 0.406];
 const DETECTOR_DEVIATIONS = [0.229, 0.224, 0.225];
 const ANGLE_WIDTH = 192;
 const NARROWEST_INPUT = 64;
 
-export function createPaddleModels(load: (name: string) => Promise<ArrayBuffer>): PaddleModels {
+export function createPaddleModels(load: LoadAsset): PaddleModels {
   const runtime = new Mutex();
   function model(name: string) {
     const session = lazy(async () =>

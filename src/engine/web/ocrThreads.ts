@@ -1,66 +1,68 @@
-import { Semaphore } from 'async-mutex';
 import { createBirpc } from 'birpc';
+import { range } from '../../utils/collections';
 import { clamp } from '../imaging/numbers';
-import { crash, lazy } from '../lazy';
-import type { OcrModels, Script } from '../ocr/OcrModels';
-import type { PaddleModels } from '../ocr/paddle';
-import { readStrip, startTesseract } from '../ocr/tesseract';
+import { crash } from '../lazy';
+import type { OcrModels } from '../ocr/OcrModels';
+import { over } from '../workerChannel';
 import { ENGINE_PATH } from './assets';
 
-const MOST_LATIN_THREADS = 4;
+/** Memory sets these: a thread takes about 40 MB, and 130 MB more once it runs PP-OCR. */
+const MOST_THREADS = 4;
+const MOST_PADDLE_THREADS = 2;
+/** The time that a pixel takes each model, against Tesseract. */
+const COST = { mapText: 0.4, readCharacters: 4 };
 
-/** Lends out up to `size` threads, each started when it is first needed. */
-function pool<Thread>(size: number, start: () => Promise<Thread>) {
-  const idle = Array.from({ length: size }, () => lazy(start));
-  const turns = new Semaphore(size);
-  return <Result>(work: (thread: Thread) => Promise<Result>) =>
-    turns.runExclusive(async () => {
-      const thread = idle.pop()!;
-      try {
-        return await work(await thread());
-      } finally {
-        idle.push(thread);
-      }
-    });
+class OcrThread {
+  backlog = 0;
+  private models: OcrModels | undefined;
+
+  async run<Result>(cost: number, work: (models: OcrModels) => Promise<Result>): Promise<Result> {
+    this.backlog += cost;
+    try {
+      return await work((this.models ??= start()));
+    } catch (error) {
+      // A model fails only when it is missing or out of memory, and then it stays broken.
+      crash(error);
+      throw error;
+    } finally {
+      this.backlog -= cost;
+    }
+  }
 }
 
-function startPaddle() {
-  const worker = new Worker(`${ENGINE_PATH}/paddleWorker.js`, { type: 'module' });
-  worker.onerror = crash;
-  const models = createBirpc<PaddleModels>(
-    {},
-    {
-      post: (message) => worker.postMessage(message),
-      on: (listener) => worker.addEventListener('message', ({ data }) => listener(data)),
-      timeout: -1,
-    },
-  );
-  return Promise.resolve(models);
-}
-
-const startReader = (script: Script) => {
-  const folder = `${self.location.origin}${ENGINE_PATH}/tesseract`;
-  return startTesseract(script, {
-    workerPath: `${folder}/worker.min.js`,
-    corePath: folder,
-    langPath: folder,
-    workerBlobURL: false,
-    errorHandler: crash,
-  });
-};
-
-export function createOcrThreads(): OcrModels {
-  const paddle = pool(2, startPaddle);
-  const readers = {
-    latin: pool(clamp(navigator.hardwareConcurrency, 1, MOST_LATIN_THREADS), () =>
-      startReader('latin'),
-    ),
-    devanagari: pool(1, () => startReader('devanagari')),
+function start(): OcrModels {
+  const worker = new Worker(`${ENGINE_PATH}/ocrWorker.js`, { type: 'module' });
+  worker.onerror = (event) => {
+    event.preventDefault();
+    crash(event.message);
   };
+  return createBirpc<OcrModels>({}, over(worker));
+}
+
+const leastBusy = (threads: OcrThread[]) =>
+  threads.reduce((a, b) => (b.backlog < a.backlog ? b : a));
+
+/** The models, shared out between threads that start when they are first needed. */
+export function createOcrThreads(): OcrModels {
+  const all = range(clamp(navigator.hardwareConcurrency, 1, MOST_THREADS)).map(
+    () => new OcrThread(),
+  );
+  const paddle = all.slice(-MOST_PADDLE_THREADS);
+  const readers = { latin: all, devanagari: all.slice(0, 2) };
   return {
-    mapText: (pixels) => paddle((models) => models.mapText(pixels)),
-    upsideDown: (strips) => paddle((models) => models.upsideDown(strips)),
-    readCharacters: (strip) => paddle((models) => models.readCharacters(strip)),
-    readWords: (strip, script) => readers[script]((worker) => readStrip(worker, strip)),
+    mapText: (page) =>
+      leastBusy(paddle).run(Math.round(COST.mapText * page.data.length), (models) =>
+        models.mapText(page),
+      ),
+    upsideDown: (strips) =>
+      leastBusy(paddle).run(strips.length, (models) => models.upsideDown(strips)),
+    readCharacters: (strip) =>
+      leastBusy(paddle).run(COST.readCharacters * strip.data.length, (models) =>
+        models.readCharacters(strip),
+      ),
+    readWords: (strip, script) =>
+      leastBusy(readers[script]).run(strip.data.length, (models) =>
+        models.readWords(strip, script),
+      ),
   };
 }
