@@ -92,16 +92,21 @@ export function rankKinds(paper: Paper, zone: MachineZone | null): RankedKind[] 
   // A word that many kinds share says little for any one of them.
   const rarity = (way: string) => signsByKind.filter((signs) => signs.has(way)).length ** -0.4;
 
+  const firstPage = {
+    ...paper,
+    plain: paper.plain.slice(0, paper.cells.find(({ page }) => page > 0)?.start),
+  };
+
   const rank = (kind: Kind, index: number): RankedKind[] => {
-    const { titles, proofs = [], against = [], needs, machineCodes } = kind.evidence;
-    if (needs && !says(paper.plain, needs)) return [];
+    const { titles, proofs = [], against = [], needs = [], machineCodes } = kind.evidence;
+    if (!needs.every((wording) => says(paper.plain, wording))) return [];
     const title = bestTitle(paper, titles);
     const ownZone = zone && machineCodes?.includes(zone.code) ? zone : undefined;
     const signs = [...(signsByKind[index] ?? [])];
     const base =
       (title?.weight ?? 0) +
       WEIGHTS.proof * presence(paper, proofs, 0.9) -
-      WEIGHTS.against * presence(paper, against, 0.3) +
+      WEIGHTS.against * presence(firstPage, against, 0.3) +
       (ownZone ? WEIGHTS.machineZone : 0);
     const score = base + fromSigns(signs.map(([way, weight]) => weight * rarity(way)));
     const support = base + fromSigns(signs.map(([, weight]) => weight));

@@ -1,7 +1,7 @@
 const SMALL_WORDS = /^(?:of|and|the|for|in|at|on|to|with|de|du|des|der|van|von|da|di|del)$/;
 const SHORT_WORDS = /^(?:st|dr|mt|pvt|ltd|shri|smt)$/;
 const SPOKEN_INITIALS =
-  /^(?:icici|ergo|aig|sbi|lic|idfc|idbi|uco|iit|iiit|iim|nit|aiims|rto|rta|uk|usa|uae|ibm|aws|itr|mba|bba|mca|bca|ev|xuv|tuv|kuv|axa|ii|iii|iv|vi|vii|viii|ix|xi|xii|cbse|icse|dav|bses|cesc|covid|nptel|niit|iffco|it|ai|ies|ctc)$/;
+  /^(?:icici|ergo|aig|sbi|lic|idfc|idbi|uco|iit|iiit|iim|nit|aiims|rto|rta|uk|usa|uae|ibm|aws|itr|mba|bba|mca|bca|ev|xuv|tuv|kuv|axa|ii|iii|iv|vi|vii|viii|ix|xi|xii|cbse|icse|dav|bses|cesc|covid|nptel|niit|iffco|it|ai|ho|ies|ctc)$/;
 
 export const foldAccents = (text: string) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 
@@ -24,6 +24,8 @@ function calmWord(word: string, index: number): string {
 export function calmCapitals(text: string): string {
   const isAllCapitals = isShouted(text);
   return singleSpaced(text).replace(/[A-Za-zÀ-ž\d'’]+/g, (word, index: number) =>
-    isShouted(word) && (isAllCapitals || word.length > 5) ? calmWord(word, index) : word,
+    isShouted(word) && (isAllCapitals || word.length > 5 || SMALL_WORDS.test(word.toLowerCase()))
+      ? calmWord(word, index)
+      : word,
   );
 }

@@ -45,7 +45,11 @@ function afterIssuer(paper: Paper, run: Run, { issuer }: Taken): Run {
     brand && plainOf(paper, run).startsWith(brand) ? plainOf(paper, run).slice(brand.length) : null;
   return rest === null
     ? run
-    : { start: run.end - rest.replace(/^[ :-]+/, '').length, end: run.end };
+    : {
+        start:
+          run.end - rest.replace(/^(?: (?:life|general|health))?(?: insurance)?[ :-]*/, '').length,
+        end: run.end,
+      };
 }
 
 function titleAt(paper: Paper, { start, end }: Run): Reading | null {
@@ -54,14 +58,18 @@ function titleAt(paper: Paper, { start, end }: Run): Reading | null {
     TITLE.exec(paper.text.slice(start, cell ? Math.min(end, reachOf(cell)) : end)) ?? [];
   const text = title
     .replace(/(\p{L}{4})\.\s[^]*/u, '$1')
-    .replace(/\s(?:policy|schedule)\b[^]*/i, '')
+    .replace(/(?:^|\s)(?:policy|schedule)\b[^]*/i, '')
     .replace(TRAILING_PAPERWORK, '');
   const isTitle = /\p{L}\.?\p{L}/u.test(text) && text.length <= LONGEST_DETAIL;
   return isTitle ? { start, end: start + text.length, value: calmCapitals(text) } : null;
 }
 
 function distinctiveTitle(paper: Paper, run: Run, taken: Taken): Reading | null {
-  const title = titleAt(paper, afterIssuer(paper, run, taken));
+  const [tableNumber = ''] = /^\d{3}[ -]+(?=[a-z])/.exec(plainOf(paper, run)) ?? [];
+  const title = titleAt(
+    paper,
+    afterIssuer(paper, { ...run, start: run.start + tableNumber.length }, taken),
+  );
   const repeats = (part: Reading | null) =>
     title && part?.value.toLowerCase().includes(title.value.toLowerCase());
   const isDistinct =

@@ -116,11 +116,12 @@ function guessOnCard({ dates, validity }: Dating): NamingDate | undefined {
 }
 
 function guessOnSheet({ paper, dates, kind }: Dating): NamingDate | null {
-  const isSomeDate = ({ role, label, isInSentence }: PrintedDate) =>
+  const isSomeDate = ({ role, label, isInSentence, cell }: PrintedDate) =>
     role === 'none' &&
     !isInSentence &&
+    cell.page === 0 &&
     says(label, 'date|dt|on$') &&
-    !says(label, `${QUOTED}|joining`);
+    !says(label, `${QUOTED}|joining|retirement|last`);
   const title = paper.cells.find(
     (cell) =>
       cell.rowOnPage < 7 &&
@@ -132,7 +133,9 @@ function guessOnSheet({ paper, dates, kind }: Dating): NamingDate | null {
   return (
     dates.find(isSomeDate) ??
     labelledYear(paper, '(?:tax|financial|fiscal|academic|calendar) year|f y') ??
-    yearAt(paper, title && mentions(title.plain, YEAR, title.start)[0])
+    yearAt(paper, title && mentions(title.plain, YEAR, title.start)[0]) ??
+    dates.find(({ role }) => role === 'printed' && !kind.isPolicy) ??
+    null
   );
 }
 

@@ -19,7 +19,7 @@ const PAPER_WORDS =
 
 /** Laws and officials borrow an organisation's words: "Insurance Act", "Municipal Commissioner". */
 const NOT_A_BODY =
-  'act|rules|regulations|law|commissioner|officer|in charge|technician|director|manager|ombudsman|premium|assured|insured';
+  'act|rules|regulations|law|commissioner|officer|in charge|technician|dir|director|manager|ombudsman|premium|assured|insured';
 
 const bare = (paper: Paper, word: PlacedWord) => plainOf(paper, word).replace(/[^a-z&\d]/g, '');
 

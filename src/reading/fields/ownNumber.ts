@@ -48,9 +48,14 @@ function numberAt(paper: Paper, slot: Run): Reading | null {
 function contextOf(paper: Paper, slot: Slot): string {
   const [cell] = cellsOf(paper, slot);
   const isUnderLabel = cell && slot.labelCell && cell.row > slot.labelCell.row;
-  const rowHead = isUnderLabel ? (rowOf(paper, cell)[0]?.plain ?? '') : '';
+  const rowHead = isUnderLabel
+    ? [cell, slot.labelCell].map((line) => line && rowOf(paper, line)[0]?.plain).join('\n')
+    : '';
+  const isQuoted = says(rowHead, '^(?:third party|tp) (?:insurer|insurance|policy)');
   const section = slot.labelCell ? sectionOf(paper, slot.labelCell, 3) : '';
-  return says(`${section}\n${rowHead}`, EARLIER)
+  if (isQuoted) return 'third party';
+  // "Previous insurer" heads a table about that policy, but "Previous policy no" may sit beside this one's.
+  return says(`${section}\n${rowHead.replace(/.*policy (?:no|number).*/, '')}`, EARLIER)
     ? `previous ${slot.qualifier}`
     : (slot.qualifier ?? '');
 }

@@ -12,7 +12,7 @@ export interface PrintedName extends Reading {
 
 const MOST_WORDS = 7;
 const LEAD_IN = new RegExp(
-  `^(?:\\d[.)] ?|\\(?[a-z][)\\]] |\\(name\\) )?((?:(?:${TITLES}|m/s)(?:\\.? ?[/:] ?|\\.\\s?|\\s)){0,4})`,
+  `^(?:\\d[.)] ?|[12] ?(?:[lf]n)? |\\(?[a-z][)\\]] |\\(name\\) )?((?:(?:${TITLES}|m/s)(?:\\.? ?[/:] ?|\\.\\s?|\\s)){0,4})`,
 );
 const WORD = /^\p{Lu}[\p{L}01]*(?:['’-]\p{L}+)*\.?/u;
 const PARTICLE =
@@ -47,12 +47,18 @@ function wordAt(paper: Paper, at: number, end: number, before: string) {
   return { length: word.length, isBusiness, endsSentence: /\p{L}{5}\.$/u.test(word) };
 }
 
+/** OCR mixes up O, 0, I, l and 1, and runs initials together. */
 const mendLetters = (name: string) =>
-  name.replace(/\p{L}[\p{L}01]+/gu, (word) =>
-    /^[\p{Lu}01l]{3,}$/u.test(word) && /\p{Lu}.*\p{Lu}/u.test(word)
-      ? word.replace(/0/g, 'O').replace(/[1l]/g, 'I')
-      : word.replace(/0/g, 'o').replace(/1/g, 'l'),
-  );
+  name
+    .replace(
+      /(?<!\p{L})(?!MD|KR|JR|SR|CH|SK|NG|MC)([B-DF-HJ-NP-TV-X])([B-DF-HJ-NP-TV-X])(?!\p{L})/gu,
+      '$1 $2',
+    )
+    .replace(/\p{L}[\p{L}01]+/gu, (word) =>
+      /^[\p{Lu}01l]{3,}$/u.test(word) && /\p{Lu}.*\p{Lu}/u.test(word)
+        ? word.replace(/0/g, 'O').replace(/[1l]/g, 'I')
+        : word.replace(/0/g, 'o').replace(/1/g, 'l'),
+    );
 
 /** The name that a run starts with, if it starts with one. */
 export function personAt(paper: Paper, run: Run): PrintedName | null {
@@ -89,6 +95,7 @@ export function personAt(paper: Paper, run: Run): PrintedName | null {
   if (
     count > MOST_WORDS ||
     runsOn ||
+    (titles.startsWith('m/s') && /^\p{Lu}/u.test(next.text)) ||
     isTranslatedLabel ||
     !/\p{L}{3}|\p{L}{2} \p{L}{2}/u.test(value)
   )

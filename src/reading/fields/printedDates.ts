@@ -32,6 +32,16 @@ function formsRange(paper: Paper, start: PrintedDate, end: PrintedDate): boolean
   );
 }
 
+/** A licence's 4b follows its 4a though OCR lost the number, and "A (NT) B (TR)" share one label. */
+function isImpliedEnd(previous: PrintedDate, date: PrintedDate): boolean {
+  if (licenceField(previous.label) === '4a') return date.year > previous.year;
+  return (
+    previous.role === 'ends' &&
+    previous.cell === date.cell &&
+    /^ ?\([a-z]{1,2}\)[ ,]*$/.test(date.label)
+  );
+}
+
 function nearestStart(earlier: PrintedDate[], { cell }: PrintedDate): PrintedDate | undefined {
   const near = earlier
     .filter((date) => date.role === 'starts' && cell.row - date.cell.row <= 4)
@@ -49,13 +59,7 @@ function pairUp(paper: Paper, dates: PrintedDate[]) {
       const { context, isInSentence, section } = previous;
       previous.role = 'starts';
       Object.assign(date, { role: 'closes', opener: previous, context, isInSentence, section });
-    } else if (
-      date.role === 'none' &&
-      previous &&
-      licenceField(previous.label) === '4a' &&
-      date.year > previous.year
-    ) {
-      // On a licence, 4b comes next even where OCR lost its number.
+    } else if (previous && date.role === 'none' && isImpliedEnd(previous, date)) {
       Object.assign(date, { role: 'ends', isGuess: true });
     } else if (date.role === 'ends' || date.role === 'closes') {
       date.opener = nearestStart(dates.slice(Math.max(0, index - 4), index), date);

@@ -69,7 +69,9 @@ function loneName(paper: Paper, cell: Cell): PrintedName | null {
       linesFrom(cell, (line) => lineAbove(paper, line), 3),
       '^address ?:|^[sdwc]/o',
     );
-  return isOthers || isInAddress || holdsPost(paper, cell, POSTS) ? null : name;
+  return isOthers || isInAddress || (cell.rowOnPage > 4 && holdsPost(paper, cell, POSTS))
+    ? null
+    : name;
 }
 
 function bestLoneName(
@@ -142,7 +144,7 @@ function nameOnOwnLine(paper: Paper): Reading | null {
 /** Licences print the surname on a line of its own, over the given names. */
 function surnameOverGivenNames(paper: Paper): Reading | null {
   return firstOf(paper.cells.slice(0, 60), (cell) => {
-    const upper = lineAbove(paper, cell);
+    const upper = above(paper, cell);
     if (!upper || upper.rowOnPage === 0 || !isShouted(upper.text + cell.text)) return null;
     const [surname, given] = [loneName(paper, upper), loneName(paper, cell)];
     if (!surname || !given || surname.value.includes(' ')) return null;

@@ -103,7 +103,7 @@ function modelAt(paper: Paper, slot: Run, linesLeft = MOST_LINES): Run | null {
   const model = plain.slice(0, length).replace(/[ .-]+$/, '');
   return /[a-z].|.[a-z]|^\d{3}$/.test(model) &&
     !/^[a-z]\.\d/.test(plain) &&
-    !/\d{5}/.test(model) &&
+    !/\d{5}|^\d\d-/.test(model) &&
     !isIndianPlate(words)
     ? { start, end: start + model.length }
     : null;

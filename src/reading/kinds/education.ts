@@ -140,9 +140,10 @@ export const EDUCATION_KINDS = family('education', [
     aliases: ['fee receipt', 'school fees', 'fees', 'tuition'],
     numberLabel: 'Receipt number',
     evidence: {
-      titles: '(?:fees?|tuition) (?:payment )?(?:receipt|challan|voucher|acknowledgement)',
+      titles:
+        '(?:fees?|tuition) (?:payment )?(?:receipt|challan|voucher|acknowledgement|confirmation|invoice|bill)',
       proofs: ['tuition|term fees?'],
-      needs: 'fees?|tuition',
+      needs: ['fees?|tuition'],
       signs: `
         receipt, fee, student, pupil, class, std, section, (?:admission|adm|roll) #, school,
         college, vidyalaya, academy, university, library, hostel, transport, semester,

@@ -93,8 +93,9 @@ export const EMPLOYMENT_KINDS = family('employment', [
       titles:
         '(?:employee|staff|faculty|corporate|contractor) (?:(?:id|identity|identification) )?(?:card|badge|pass)|^(?:identity|id) card$|^(?:staff|employee)$',
       proofs: [EMPLOYEE_NUMBER, 'if found|card is (?:the )?property of'],
-      needs:
+      needs: [
         'employee|emp|staff|faculty|designation|desig|dept|ltd|limited|llp|inc|contractor|blood',
+      ],
       signs: `
         blood, designation, department, dept, emergency, ltd, limited, pvt, employee, staff,
         valid, expires, joining, doj, issuing authority, engineer, manager, executive, officer`,

@@ -56,7 +56,7 @@ export const FINANCE_KINDS = family('finance', [
     aliases: ['credit card statement', 'credit card', 'card statement', 'card bill'],
     evidence: {
       titles: 'card (?:account |monthly )?statement|' + STATEMENT,
-      needs: 'card|credit (?:limit|line)',
+      needs: ['card|credit (?:limit|line)'],
       proofs: ['min(?:imum)? (?:amount|payment|amt|due)', 'credit (?:limit|line)'],
       signs: `
         payment due, credit card, card #, card member, card holder, reward, cashback,
@@ -114,7 +114,7 @@ export const FINANCE_KINDS = family('finance', [
       titles:
         '(?:loan|mortgage) (?:account )?(?:statement|summary)|statement of loan|(?:repayment|amorti[sz]ation) schedule|interest certificate|statement for claiming deductions?|' +
         STATEMENT,
-      needs: 'loan|mortgage|principal balance',
+      needs: ['loan|mortgage|principal balance'],
       proofs: [
         'loan (?:account|a/c|amount|#)',
         'borrowers?',
@@ -199,7 +199,7 @@ export const FINANCE_KINDS = family('finance', [
         shipping, purchase order`,
       against: [
         'premium(?= (?:receipt|paid|amount))|policy #',
-        'meter|units consumed|(?:bill|billing) period',
+        'meter|consumption|units consumed|(?:bill|billing) period',
       ],
     },
     issuer: [

@@ -36,7 +36,7 @@ export const IDENTITY_KINDS = family('identity', [
     paperSize: 'card',
     evidence: {
       titles: 'unique identification authority|your aadhaar #|e aadhaar|mera aadhaar',
-      needs: 'aadhaar|uidai|unique identification|male|female|\\d{4} \\d{4} \\d{4}',
+      needs: ['aadhaar|uidai|unique identification|male|female|\\d{4} \\d{4} \\d{4}'],
       proofs: [
         'aadhaar is (?:a )?proof',
         'uidai|^government of india$',
@@ -88,7 +88,7 @@ export const IDENTITY_KINDS = family('identity', [
         ${PERSONAL_DETAILS}, passport, passeport, type, code, issuing state, authority,
         place of issue, republic of india, old passport, legal guardian, name of spouse, file #,
         bearer, emigration, foreign affairs`,
-      needs: 'passport|passeport|pasaporte|republic of india|^p[<a-z][a-z<]{3}[a-z]*<',
+      needs: ['passport|passeport|pasaporte|republic of india|^p[<a-z][a-z<]{3}[a-z]*<'],
       proofs: [NAMES_A_STATE],
       against: ['visa (?:#|type)|entries', 'permit'],
       machineCodes: 'P',

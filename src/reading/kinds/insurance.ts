@@ -27,7 +27,9 @@ const SCHEDULE =
   '(?:policy|insurance|your) schedule|^(?:certificate of (?:[a-z]+ )?insurance|policy certificate|schedule$)';
 const LIFE_POLICY =
   'life (?:insurance|assurance) (?:savings )?(?:policy|plan)|policy (?:bond|document)';
+const RECEIPT = '^(?:(?:renewal |first )?(?:premium|payment) )?(?:receipt|acknowledgement)$';
 const A_VEHICLE = `vehicles?|motor|car|auto|automobile|vin|chassis|${TWO_WHEELERS}`;
+const A_CONTRACT = 'policy|premium|insured|cover|coverage|insurance card';
 const COVER = '(?:insurance|assurance|policy|plan|cover|schedule|certificate)';
 
 const INSURER: readonly Source[] = [
@@ -50,16 +52,16 @@ const POLICYHOLDER: readonly Source[] = [
   ),
   NAME,
   ...nameOf(
-    '(?:primary |principal )?member|(?:person|life) (?:covered|insured)|(?:lead )?travell?er|subscriber|certificate holder|applicant|issued to|prepared for|l a',
+    '(?:primary |principal )?member|(?:person|life) (?:covered|insured)|(?:lead )?travell?er|subscriber|(?:main|principal|regular) (?:driver|rider)|certificate holder|applicant|issued to|prepared for|l a',
   ),
   { after: 'whereas|issued to|insures|in favou?r of|on the life of|covers' },
   CERTIFIED,
   ...ADDRESSED,
 ];
 const POLICY_NUMBER = [
-  '(?:policy|pol)(?: (?:/|cum|or|&|and) (?:certificate|cert))? (?:#|id|ref|reference)',
+  '(?:policy|pol)(?: (?:/|cum|or|&|and) (?:certificate|cert))? (?:(?:ref|reference)(?: #)?|#|id)',
   `(?:contract|plan|schedule|cover note) (?:#|id)|${CERTIFICATE_NUMBER}`,
-  'policy',
+  'policy(?:, #)?',
   '(?:membership|agreement|cover|document) (?:#|ref|reference)|(?:our |your )?(?:reference|ref)(?: #)?',
   '(?:member|subscriber) (?:#|id)',
 ];
@@ -111,9 +113,10 @@ export const INSURANCE_KINDS = family('insurance', [
         '(?:private|pvt|your) car|hatchback|sedan|saloon|suv',
         'maruti|hyundai|toyota|mahindra (?:&|and)|kia|skoda|volkswagen|renault|nissan|ford|chevrolet|tata motors|honda (?:cars|city|amaze|civic|accord|jazz)',
       ],
-      needs: A_VEHICLE,
+      needs: [A_VEHICLE, A_CONTRACT],
       signs: `
         ${MOTOR_WORDS}, car, auto, windscreen, uninsured motorist`,
+      against: [RECEIPT],
     },
   },
   {
@@ -137,14 +140,16 @@ export const INSURANCE_KINDS = family('insurance', [
         TWO_WHEELERS,
         'activa|splendor|pulsar|jupiter|royal enfield|tvs|yamaha|vespa|ather|ktm|hero|harley|kawasaki|ducati|ola s1|chetak',
       ],
-      needs: A_VEHICLE,
+      needs: [A_VEHICLE, A_CONTRACT],
       signs: `
         ${MOTOR_WORDS}, pillion, helmet, side car`,
+      against: [RECEIPT],
     },
   },
   {
     ...POLICY,
     id: 'health_policy',
+    holder: [...POLICYHOLDER, ...nameOf('beneficiary|employee')],
     label: 'Health Insurance',
     aliases: ['health insurance', 'health policy', 'mediclaim', 'medical insurance'],
     evidence: {
@@ -158,6 +163,7 @@ export const INSURANCE_KINDS = family('insurance', [
         out patient, cashless, co pay, co payment, co insurance, day care, health, medical,
         waiting period, maternity, ambulance, dental, self, spouse, member, dependant, group #,
         subscriber, portability, ppo, hmo`,
+      against: [RECEIPT],
     },
   },
   {
@@ -177,6 +183,7 @@ export const INSURANCE_KINDS = family('insurance', [
       signs: `
         ${LIFE_WORDS}, bonus, surrender, paid up, cash value, fund, vesting, annuity, guaranteed,
         savings`,
+      against: [RECEIPT],
     },
   },
   {
@@ -197,6 +204,7 @@ export const INSURANCE_KINDS = family('insurance', [
       signs: `
         ${LIFE_WORDS}, terminal illness, life cover, smoker, tobacco, convertible, protect,
         protection`,
+      against: [RECEIPT],
     },
   },
   {
@@ -212,6 +220,7 @@ export const INSURANCE_KINDS = family('insurance', [
         flood, fire, storm, subsidence, escape of water, risk (?:location|address), premises,
         sum insured, home, house, loss of use, mortgagee, jewellery, valuables, carpet area,
         construction, peril`,
+      against: [RECEIPT],
     },
   },
   {
@@ -230,7 +239,7 @@ export const INSURANCE_KINDS = family('insurance', [
       signs: `
         ${POLICY_WORDS}, passport, destination, worldwide, schengen, repatriation, evacuation,
         trip, travel, travell?er, journey, overseas, departure, hijack, flight, geographical`,
-      against: ['pnr|boarding|e ticket'],
+      against: [RECEIPT, 'pnr|boarding|e ticket'],
     },
     dated: ['start', { label: 'departure|depart|leaving' }, 'issue'],
     expiry: { ...POLICY.expiry, labels: 'return(?:ing)?(?: date| on)?|date of return' },
@@ -253,14 +262,14 @@ export const INSURANCE_KINDS = family('insurance', [
         received, 80 [cd], insurance, assurance, life assured, policy holder, instalment,
         late fee, transaction, cheque, reali[sz]ation, deduction, towards`,
       against: [SCHEDULE],
-      needs: 'premium|policy|insurance',
+      needs: ['premium|policy|insurance'],
     },
     issuer: INSURER,
     holder: [
       ...POLICYHOLDER.slice(0, 2),
       RECEIVED_FROM,
       ...POLICYHOLDER.slice(2),
-      ...nameOf('payer|payor'),
+      ...nameOf('payer|payor|paid by'),
       { after: 'from|paid by' },
     ],
     dated: [PAID_ON, 'issue', 'start', 'latest'],

@@ -56,7 +56,7 @@ export interface Evidence {
   /** It is written in sentences, so these are not its small print. */
   isProse?: boolean;
   /** Wording without which it is not this kind. */
-  needs?: Wording;
+  needs?: readonly Wording[];
   /** Wording that points to another kind. */
   against?: readonly Wording[];
   /** The first letter of its machine-readable lines. */

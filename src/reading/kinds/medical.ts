@@ -123,7 +123,7 @@ export const MEDICAL_KINDS = family('medical', [
     detail: [
       { printed: 'covid', means: 'COVID-19' },
       { printed: 'yellow fever', means: 'Yellow Fever' },
-      { label: 'vaccine(?: name)?|name of (?:the )?vaccine' },
+      { label: 'vaccine name|name of (?:the )?vaccine' },
     ],
     dated: [{ label: 'issued?' }, 'latest'],
     expiry: { not: 'batch|lot|vial|expiry|exp' },

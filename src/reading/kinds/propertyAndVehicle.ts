@@ -33,9 +33,10 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     renewable: true,
     evidence: {
       titles:
-        'certificate of registration|registration (?:certificate|card|document|receipt)|vehicle (?:registration|licence|license)|registration of vehicles?|form 23 ?a?|v5c|zulassungsbescheinigung|certificat d immatriculation|kentekenbewijs',
-      needs:
+        'certificate of registration|registration (?:certificate|card|document|receipt)|vehicle (?:registration|particulars|licence|license)|certificate of title|registration of vehicles?|form 23 ?a?|v5c|zulassungsbescheinigung|certificat d immatriculation|kentekenbewijs',
+      needs: [
         'vehicle|chassis|vin|fuel|engine|plate|zulassungsbescheinigung|immatriculation|kentekenbewijs',
+      ],
       signs: `
         chassis, ch #, vin, (?:engine|motor|e) #, fuel, maker, make, mfr, mfg, model, vehicle,
         vehicle class, body, unladen, ulw, wheel base, seating, cylinder, cubic,
@@ -188,7 +189,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
       titles:
         '(?:electricity|electric|energy|power|water|gas|png|utility|telephone|phone|mobile|broadband|postpaid|internet|sewerage)(?: [a-z&]+){0,2}? (?:bill|statement|invoice)',
       proofs: [
-        'meter (?:#|reading|read)|(?:previous|current|present|prev) (?:reading|read)',
+        'meter (?:#|reading|read)|(?:previous|current|present|prev|initial|final|opening|closing) (?:reading|read|rdg)|(?:consumer|service connection) #',
         'kwh|units consumed|therms|scm|energy charges?|(?:monthly|plan) rentals?|data usage',
       ],
       signs: `

@@ -20,6 +20,7 @@ const LICENSEE = [
   ),
   { label: '(?:issued|granted) to' },
   NAME,
+  { after: 'owner|proprietor|prop' },
   AWARDED,
   CERTIFIED,
   { before: 'proprietor|proprietress' },
@@ -68,7 +69,7 @@ export const REGISTRATION_KINDS = family('registration', [
       OWN_LINE,
     ],
     expiry: { labels: '^(?:nt|tr|non transport|transport)', not: 'hazardous|hill|badge' },
-    numberLabels: [`d l #|dln|${LICENCE_NUMBER}|driver #`, '^5(?=[. ])', 'dl|lic|4 ?d', '#|id'],
+    numberLabels: [`d l #|dln|${LICENCE_NUMBER}|driver #`, '^5(?=[. ])', 'dl|lic', '4 ?d', '#|id'],
     numberFormats: [{ mask: 'AA99 99999999999', where: 'india|indian|lmv|mcwg' }],
   },
   {
@@ -81,7 +82,7 @@ export const REGISTRATION_KINDS = family('registration', [
     evidence: {
       titles:
         'gst reg 06|(?:gst|vat) (?:registration )?certificate|registration certificate|certificate of registration',
-      needs: 'gst|gstin|vat|goods and services tax',
+      needs: ['gst|gstin|vat|goods and services tax'],
       proofs: ['constitution of business', 'principal place of business', 'reg 06'],
       signs: `
         legal name, trade name, date of liability, goods and services tax, type of registration,
@@ -160,8 +161,8 @@ export const REGISTRATION_KINDS = family('registration', [
     numberLabel: 'Registration number',
     evidence: {
       titles:
-        'certificate of (?:[a-z]+ )?(?:registration|practice|enrolment|enrollment|membership)|(?:registration|practising|enrolment|membership) certificate|(?:licence|license) to practi[cs]e|(?:professional|nursing|medical) (?:licence|license)|registered (?:nurse|pharmacist)|professional engineer',
-      needs: 'council|institute|institution|board|college',
+        'certificate of (?:[a-z]+ )?(?:registration|practice|enrolment|enrollment|membership)|(?:registration|practising|enrolment|membership) certificate|(?:licence|license)d? to practi[cs]e|(?:professional|nursing|medical) (?:licence|license)|registered (?:nurse|pharmacist)|professional engineer',
+      needs: ['council|institute|institution|board|college'],
       proofs: [
         '(?:medical|bar|nursing|pharmacy|dental|veterinary|midwives|midwifery|engineering|teaching) council|council of|institute of (?:chartered|company|cost)|board of (?:nursing|pharmacy|accountancy|medicine)',
       ],

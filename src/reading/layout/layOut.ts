@@ -99,7 +99,7 @@ function continuationOf(grid: Grid, cell: Cell, pageWidth: number): Cell | undef
   const isParagraph =
     cell.words.length > 6 && (cell.isProse || next.isProse || cell.runsFrom?.isProse);
   const mayWrap = isParagraph
-    ? !(startsField && cell.text.endsWith('.'))
+    ? !(startsField && /\.$|^[^:]{0,40}:/.test(cell.text))
     : nextRow.length < row.length && !startsField;
   return mayWrap && isFull(grid, cell, next, pageWidth) ? next : undefined;
 }

@@ -122,11 +122,28 @@ function splitAtColumns(groups: WordGroup[]): WordGroup[] {
   });
 }
 
+const isSideways = ({ text, box }: Word) =>
+  text.length > 2 &&
+  box.height > (text.length > 4 ? 1.2 : 1.6) * box.width &&
+  /[^il1I|\W]/.test(text);
+
+/** Text that runs up the edge of a card. Each line is one cell, placed where it starts. */
+function sidewaysLines(words: Word[]): WordGroup[] {
+  const lines: WordGroup[] = [];
+  for (const word of level(words.filter(isSideways)).sort((a, b) => b.top - a.top)) {
+    const line = lines.slice(-8).find((other) => sharedWidth(other, word) > word.box.width / 2);
+    if (line) line.words.push(word);
+    else lines.push({ ...groupOf(word), top: word.bottom - word.box.width - 1 });
+  }
+  return lines;
+}
+
 /** A page's words as rows of cells, by position alone: the source's order need not be the reader's. */
 export function rowsOf(words: Word[]): WordGroup[][] {
   const rows: WordGroup[][] = [];
-  const groups = groupWords(level(words)).sort((a, b) => middleOf(a) - middleOf(b));
-  for (const group of splitAtColumns(groups)) {
+  const byHeight = (a: Bounds, b: Bounds) => middleOf(a) - middleOf(b);
+  const upright = groupWords(level(words.filter((word) => !isSideways(word)))).sort(byHeight);
+  for (const group of [...splitAtColumns(upright), ...sidewaysLines(words)].sort(byHeight)) {
     const isBeside = (other: WordGroup) =>
       levelness(other, group) > 0.4 && sharedWidth(other, group) < heightOf(group);
     const row = rows

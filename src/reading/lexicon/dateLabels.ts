@@ -1,4 +1,5 @@
 import type { Wording } from '../kinds/kind';
+import { US_STATES } from './names';
 
 const UNTIL = 'to|till|til|until|up to|thru|through';
 
@@ -15,7 +16,7 @@ export const ENDS: Wording =
 export const CLOSES: Wording = `${UNTIL}|au|bis|hasta`;
 
 export const STARTS: Wording =
-  'from|first day (?:of )?(?:cover|insurance|validity)|starts?|starting|begins?|beginning|commence[a-z]*|commencing|inception|effective|eff|' +
+  'from|first day (?:of )?(?:cover|insurance|validity)|starts?|starting|begins?|beginning|commence[a-z]*|commencing|inception|takes effect|effective|eff|' +
   'w e f|d o c|gultig ab';
 
 export const ISSUED: Wording =
@@ -23,7 +24,7 @@ export const ISSUED: Wording =
   'ausstellungsdatum|ausgestellt|afgifte|rilascio|emissione|expedicion|emision|emissao|wydania';
 
 export const DATED: Wording =
-  '^[^a-z]*(?:dated?|dt|datum|fecha)(?: (?:and|&|/)? time)?[^a-z]*$|dated$|(?:[\\d/&]|\\b[mf]|male|yrs|years) (?:date|dt)$|(?:place|#) and date';
+  '^[^a-z]*(?:dated?|dt|datum|fecha)(?: (?:and|&|/)? time)?[^a-z]*$|dated$|(?:[\\d/&]|\\b[mf]|male|yrs|years) (?:date|dt)$|(?:place|#) and date|date (?:[a-z]+ )?(?:certificate|letter)$|(?:certificate|letter|document) date';
 
 export const PRINTED: Wording = 'printed|print|generated|downloaded|download|digitally signed';
 
@@ -45,7 +46,7 @@ export const OTHER_ENDS: Wording =
 
 export const OFFERS: Wording =
   'offers?|vouchers?|coupons?|discounts?|promo[a-z]*|cash back|complimentary|\\d+%? off|scheme valid|' +
-  'refer a|rewards?|gift|use code|save up to|free (?!look|zone)|campaign|redeem';
+  'refer a|rewards?|gift|use code|save up to|(?:get|enjoy|your|a|^) free(?! look| zone)|campaign|redeem';
 
 /** How a sentence speaks of the paper that it is on. */
 export const ITSELF: Wording =
@@ -64,8 +65,8 @@ export const DAY_FIRST_SIGNS: Wording =
   'india|indian|₹|rs|inr|rupees|gstin|irdai?|£|€|aed|dd ?[/-] ?mm|licence|uk|united kingdom|' +
   'australia|abn|new zealand|singapore|emirates|(?<=[a-z][ ,-]{1,3})[1-8]\\d{5}$';
 
-const US_STATES =
+const STATE_CODES =
   'a[klrz]|c[aot]|d[ce]|fl|ga|hi|i[adln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy]';
 
 /** Signs of the United States. The last is a state and its ZIP code. */
-export const MONTH_FIRST_SIGNS: Wording = `mm ?[/-] ?dd|united states|usa|uscis|fdic|naic|dmv|cdc|drivers? license|(?<=[a-z],?[ ])(?:${US_STATES}),?[ ]\\d{5}(?!\\d)`;
+export const MONTH_FIRST_SIGNS: Wording = `mm ?[/-] ?dd|united states|usa|uscis|fdic|naic|dmv|cdc|drivers? license|${US_STATES.map(({ wording }) => wording).join('|')}|(?<=[a-z][, ]{1,2})(?:${STATE_CODES})[ ,.-]{0,2}\\d{5}(?!\\d)`;

@@ -63,7 +63,7 @@ export const FORM_WORDS = wordSet(`
   further geographical health identifier included initial inspector interim introduction key
   lessee lessor licensor list local mortgagee next northern occupant overview paying physician plate
   preamble proof proposed quarter reading reason religion representative request required respect
-  second security southern specialist statutory stamp technician territory thanks toll town
+  escrow revenue second secondary security southern specialist statutory stamp technician territory thanks toll town
   underwriter verification version voluntary
   apellido nombre nom prenom vorname cognome nome naam voornamen nationalite sexe sexo fecha datum
 `);

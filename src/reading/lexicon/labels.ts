@@ -5,13 +5,13 @@ export const OTHER_PEOPLE: Wording =
   '(?:father|mother|parent|guardian|spouse|husband|wife|nominee|appointee|beneficiary|agent|broker|' +
   'intermediary|advis[eo]r|doctor|physician|consultant|officer|signatory|dealer|producer|sponsor|' +
   'informant|representative|attendant|dependant|dependent)s?|nomination|beneficiaries|witness(?:es)?|posp|' +
-  'emergency|next of kin|co (?:applicant|borrower)|^co-|joint|second|[sdwc]/o|s/[dw]/[dw]';
+  'emergency|next of kin|co (?:applicant|borrower)|^co-|joint|second|additional|[sdwc]/o|s/[dw]/[dw]';
 
 /** What else a paper gives the name of. */
 export const NAMED_THINGS: Wording =
   'bank|branch|plan|product|scheme|company|insurer|employer|school|college|institution|hospital|centre|' +
   'center|course|test|vaccine|model|makers?|make|vehicle|trade|shop|village|street|office|post|authority|' +
-  'partner|seller|vendor|landlord|contact|manager|cashier|server|sales|inspector|tpa|financier|user|file|fund|rider|drug|item|' +
+  'partner|seller|vendor|landlord|contact|manager|cashier|server|sales|inspector|operator|tpa|financier|user|file|fund|rider|drug|item|' +
   'exam[a-z]*|address|city|place|district|state|location|rto|destination|description|particulars|brand|norms|fuel|class|category';
 
 /** An earlier paper, or another that this one quotes. */
@@ -24,7 +24,7 @@ export const OTHER_BODIES: Wording =
   `${EARLIER}|brokers?|broking|agent|agency name|intermediary|producer|affiliated|affiliation|` +
   'accredited|recogni[sz]ed|regulated|regulatory|ombudsman|hypothecat[a-z]+|financier|financed|' +
   'mortgagee|lien holder|drawn on|(?:paid|payment|sourced) (?:by|through|via)|payer|tpa|referred|' +
-  'qualifications?|insured with|nationality|birth|employer bank';
+  'qualifications?|insured with|nationality|birth|employer|corporate(?! office| identity)|sponsor';
 
 export const ADDRESS: Wording =
   'address|road|rd|street|lane|ln|avenue|ave|drive|marg|nagar|colony|sector|plot|flat|floor|apt|' +

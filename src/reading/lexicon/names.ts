@@ -54,18 +54,21 @@ const AGENCIES = list(`
   HMRC = hmrc|hm revenue; IRS = internal revenue service; RTA Dubai = rta dubai|roads (?:and|&) transport authority
 `);
 
+export const US_STATES = list(`
+  Alabama; Alaska; Arizona; Arkansas; California; Colorado; Connecticut; Delaware; Florida; Georgia;
+  Hawaii; Idaho; Illinois; Indiana; Iowa; Kansas; Kentucky; Louisiana; Maine; Maryland; Massachusetts;
+  Michigan; Minnesota; Mississippi; Missouri; Montana; Nebraska; Nevada; New Hampshire; New Jersey;
+  New Mexico; New York; North Carolina; North Dakota; Ohio; Oklahoma; Oregon; Pennsylvania;
+  Rhode Island; South Carolina; South Dakota; Tennessee; Texas; Utah; Vermont; West Virginia; Virginia;
+  District of Columbia; Washington; Wisconsin; Wyoming
+`);
+
 const STATES = list(`
   Andhra Pradesh; Arunachal Pradesh; Assam; Bihar; Chhattisgarh; Goa; Gujarat; Haryana;
   Himachal Pradesh; Jharkhand; Karnataka; Kerala; Madhya Pradesh; Maharashtra; Manipur; Meghalaya;
   Mizoram; Nagaland; Odisha = odisha|orissa; Punjab; Rajasthan; Sikkim; Tamil Nadu; Telangana; Tripura;
   Uttar Pradesh; Uttarakhand; West Bengal; Delhi; Chandigarh; Puducherry; Ladakh;
   Jammu and Kashmir = jammu (?:and|&) kashmir;
-  Alabama; Alaska; Arizona; Arkansas; California; Colorado; Connecticut; Delaware; Florida; Georgia;
-  Hawaii; Idaho; Illinois; Indiana; Iowa; Kansas; Kentucky; Louisiana; Maine; Maryland; Massachusetts;
-  Michigan; Minnesota; Mississippi; Missouri; Montana; Nebraska; Nevada; New Hampshire; New Jersey;
-  New Mexico; New York; North Carolina; North Dakota; Ohio; Oklahoma; Oregon; Pennsylvania;
-  Rhode Island; South Carolina; South Dakota; Tennessee; Texas; Utah; Vermont; West Virginia; Virginia;
-  District of Columbia; Washington; Wisconsin; Wyoming;
   Ontario; Québec; British Columbia; Alberta; Manitoba; Saskatchewan; Nova Scotia; New Brunswick;
   New South Wales; Victoria; Queensland; Western Australia; South Australia; Tasmania
 `);
@@ -76,6 +79,6 @@ export const NAME_LISTS: Record<NameList, readonly ListedName[]> = {
   banks: BANKS,
   countries: COUNTRIES,
   insurers: INSURERS,
-  states: STATES,
+  states: [...STATES, ...US_STATES],
   utilities: UTILITIES,
 };

@@ -10,7 +10,7 @@ export const MAKES: Wording =
 export const TRIMS: Wording =
   '[lvz][xd]i|[sezvgl]x|x[zmet]a?|[aw]x?\\d|ht[ekx]|dlx|std|deluxe|disc|drum|abs|cbs|dts i|fi|bs (?:iv|vi|\\d)|' +
   '\\d\\.\\d[a-z]*|\\d+ cc|petrol|diesel|cng|hybrid|a?mt|at|cvt|dct|vtvt|crdi|i vtec|t[sd]i|sportz|magna|asta|' +
-  'sigma|delta|zeta|alpha|(?:19|20)\\d\\d(?!\\d)|sedan|hatchback|saloon|suv|\\d ?dr';
+  'sigma|delta|zeta|alpha|(?:19|20)\\d\\d(?!\\d)|sedan|hatchback|saloon|suv|\\d ?(?:dr|door)|titanium|empowered';
 
 /** The rest of a maker's legal name. */
 export const MAKER_WORDS =
