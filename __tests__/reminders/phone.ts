@@ -51,7 +51,7 @@ export class Phone {
     });
     const widget = { show: async (content) => void this.widgetContents.push(content) };
     this.reminders = await createReminderService(this.core, { notifier: this.notifier, widget });
-    await this.wait(FIRST_RUN_DELAY_MS);
+    await this.settled(clock.advance(FIRST_RUN_DELAY_MS));
     return this;
   }
 

@@ -7,7 +7,7 @@ import { button, heading } from '../support/controls';
 import { inDays } from '../support/dates';
 import { carPolicy, healthPolicy, passport, pucCertificate } from '../support/papers';
 import { expect, PHONE, test } from '../support/test';
-import { fileFromSheet, region } from './reminders';
+import { fileFromSheet, momentIn, region } from './reminders';
 
 async function calendarDates(page, name) {
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
@@ -52,7 +52,10 @@ test.describe('on a phone', () => {
 
   test('with notifications off, the app itself reminds, explains and renews', async ({ page }) => {
     await openApp(page);
-    await fileDocument(page, passport({ expiry: inDays(-12) }));
+    await fileDocument(page, passport({ expiry: inDays(70) }));
+    await page.goto('about:blank');
+
+    await page.clock.install({ time: momentIn(82, '12:00') });
     await page.goto('/');
     await expect(page.getByText('Passport expired 12 days ago')).toBeVisible();
     await expect(region(page, 'Expiring soon')).toContainText('12 days overdue');

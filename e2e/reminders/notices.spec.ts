@@ -102,9 +102,11 @@ for (const [kind, name] of [
   }) => {
     const notices = await watchNotices(context);
     await openApp(page);
-    await fileDocument(page, passport({ expiry: inDays(10) }));
+    await fileDocument(page, passport({ expiry: inDays(70) }));
     await lock(page, name);
+    await page.goto('about:blank');
 
+    await context.clock.install({ time: momentIn(20, '12:00') });
     await page.goto('/');
     await expect.poll(() => notices).toEqual(['A document needs attention']);
     await clickNotice(page);

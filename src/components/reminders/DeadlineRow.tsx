@@ -18,7 +18,7 @@ import { standingOf } from './standingOf';
 
 interface Props {
   document: LibraryDocument;
-  /** Follows the date. */
+  /** Goes beside the date. */
   note?: string;
   /** One line under the document's type alone, with no Renew. */
   compact?: boolean;
@@ -32,7 +32,7 @@ export function DeadlineRow({ document, note, compact = false }: Props) {
   const isOneLine = useLayout().width >= ONE_LINE_FROM || compact;
   const { id, displayName, docType, expiryDate } = document;
   const { label, term, tone } = standingOf(document, useToday());
-  const date = compact && expiryDate ? formatDate(expiryDate) : term;
+  const facts = compact ? [note, expiryDate && formatDate(expiryDate)] : [term, note];
   const pill = <Pill label={label} tone={tone} />;
 
   return (
@@ -48,7 +48,7 @@ export function DeadlineRow({ document, note, compact = false }: Props) {
             {(compact && docType) || displayName}
           </AppText>
           <AppText variant="caption" color="secondary" numberOfLines={1}>
-            {[date, note].filter(Boolean).join(' · ')}
+            {facts.filter(Boolean).join(' · ')}
           </AppText>
           {!isOneLine && pill}
         </View>
