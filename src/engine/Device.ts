@@ -23,6 +23,6 @@ export type ReadingWork = Pick<JobContext, 'signal' | 'onProgress'>;
 export interface Device {
   pdfiumWasm: () => Promise<ArrayBuffer>;
   decodePhoto: (photo: Photo) => Promise<Picture>;
-  /** OCR, of text that may face any way. */
+  /** OCR, of text that may face any way. It may use the pixels up. */
   readText: (pixels: Pixels, work: ReadingWork) => Promise<PlacedLine[]>;
 }

@@ -23,6 +23,13 @@ export function pointOn(
   return { x: centre.x + along * cos - down * sin, y: centre.y + along * sin + down * cos };
 }
 
+/** The reverse of `pointOn`, taking the line as straight. */
+export function placeOn({ centre, angle }: TextLine, { x, y }: Point) {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const [right, down] = [x - centre.x, y - centre.y];
+  return { along: right * cos + down * sin, across: down * cos - right * sin };
+}
+
 export const turnedOver = (line: TextLine): TextLine => ({
   ...line,
   angle: line.angle + Math.PI,
@@ -40,4 +47,14 @@ export function mainAxis(lines: TextLine[]): number {
     y += (length - height) * Math.sin(2 * angle);
   }
   return Math.atan2(y, x) / 2;
+}
+
+/** The lines that lie the page's main way, then those that cross it, each group facing one way. */
+export function byDirection(lines: TextLine[]): [TextLine[], TextLine[]] {
+  const axis = mainAxis(lines);
+  const facing = (way: number) =>
+    lines
+      .filter(({ angle }) => isAlong(angle, way))
+      .map((line) => (Math.cos(line.angle - way) < 0 ? turnedOver(line) : line));
+  return [facing(axis), facing(axis + Math.PI / 2)];
 }

@@ -3,7 +3,9 @@ import { range } from '../../utils/collections';
 import { createGrey, type Grey } from './grey';
 
 /** How sharp a corner of print is: above the sensor's noise, by a share of the brightness. */
-const CORNER = { noise: 4, share: 0.08 };
+const CORNER = { noise: 6, share: 0.12 };
+/** Wide enough to span the soft edge of blurred print. */
+const SPAN = 3;
 const FEWEST_CORNERS = 2;
 /** The detector needs this much paper around print, and two lines must not seem to touch. */
 const MARGIN = 16;
@@ -16,10 +18,11 @@ export interface BusyParts {
 /** The rows and columns that are near print. The detector's time goes by area, so it sees no others. */
 export function busyParts({ data, width, height }: Grey): BusyParts {
   const [inRow, inColumn] = [new Uint32Array(height), new Uint32Array(width)];
-  for (let y = 1; y < height; y++) {
-    for (let x = 1, at = y * width + 1; x < width; x++, at++) {
+  for (let y = SPAN; y < height; y++) {
+    for (let x = SPAN, at = y * width + SPAN; x < width; x++, at++) {
       // Letters are full of corners. A straight rule has none, so this leaves it out.
-      const corner = data[at]! - data[at - 1]! - data[at - width]! + data[at - width - 1]!;
+      const above = at - SPAN * width;
+      const corner = data[at]! - data[at - SPAN]! - data[above]! + data[above - SPAN]!;
       if (Math.abs(corner) <= CORNER.noise + CORNER.share * data[at]!) continue;
       inRow[y]!++;
       inColumn[x]!++;

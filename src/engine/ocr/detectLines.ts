@@ -7,13 +7,13 @@ import { findLines } from './findLines';
 import { createGrey, resample, rowsOf, type Grey } from './grey';
 import { DETECTOR_STRIDE, type OcrModels } from './OcrModels';
 import { cutOut } from './strip';
-import { mainAxis, pointOn, type TextLine } from './TextLine';
+import { byDirection, mainAxis, placeOn, pointOn, type TextLine } from './TextLine';
 
 /** About 1280 by 960. With fewer, the small print of a photographed policy is missed. */
 const MOST_PIXELS = 1_230_000;
 const MOST_PIXELS_CLOSE_UP = 1_900_000;
-/** In the map's pixels: the least at which the detector keeps lines apart, and where it does best. */
-const PRINT_HEIGHT = { level: 8.5, sideways: 12, best: 15 };
+/** In the map's pixels: the range in which the detector keeps lines apart and whole. */
+const PRINT_HEIGHT = { least: 9, best: 17, most: 45 };
 const STEEPEST_LEVEL = Math.PI / 12;
 const FEWEST_SMALL_LINES = 5;
 /** A small picture is enlarged, because the detector overlooks print under about 8 pixels. */
@@ -30,17 +30,41 @@ export async function detectLines(page: Grey, models: OcrModels): Promise<TextLi
   const view = resample(page, scaled(page, scale));
   const lines = findLines(await mapText(view, models), page.width / view.width);
 
+  const [main, crosswise] = byDirection(lines);
+  const refine = async (group: TextLine[], others: TextLine[]) => {
+    const closerScale = scaleForCloserLook(group, scale);
+    if (!closerScale) return group;
+    const closer = await lookCloser(page, frameAround(group), closerScale, models);
+    return closer.filter(
+      (line) =>
+        !others.some((other) => holds(other, line.centre) && line.length < other.length * 1.5),
+    );
+  };
+  const minor =
+    crosswise.length < FEWEST_SMALL_LINES
+      ? crosswise
+      : byDirection(await refine(crosswise, main))[0];
+  return [...(await refine(main, minor)), ...minor];
+}
+
+/** `null` when the first map served these lines well. */
+function scaleForCloserLook(lines: TextLine[], firstScale: number): number | null {
   const smallPrint = quantile(
     lines.map(({ height }) => height),
     0.25,
   );
   const isSideways = Math.abs(mainAxis(lines)) > STEEPEST_LEVEL;
-  const needed = isSideways ? PRINT_HEIGHT.sideways : PRINT_HEIGHT.level;
-  if (lines.length < FEWEST_SMALL_LINES || smallPrint * scale >= needed) return lines;
-  return lookCloser(page, frameAround(lines), PRINT_HEIGHT.best / smallPrint, models);
+  const isTiny = lines.length >= FEWEST_SMALL_LINES && smallPrint * firstScale < PRINT_HEIGHT.least;
+  const isHuge = smallPrint * firstScale > PRINT_HEIGHT.most;
+  return isSideways || isTiny || isHuge ? PRINT_HEIGHT.best / smallPrint : null;
 }
 
-/** Tiny lines run together on the first map, so their part of the page is mapped again, level. */
+function holds(line: TextLine, point: Point): boolean {
+  const { along, across } = placeOn(line, point);
+  return Math.abs(along) < line.length / 2 && Math.abs(across) < line.height / 2;
+}
+
+/** Tiny lines run together, and huge or sideways ones break up, so they are mapped again. */
 async function lookCloser(page: Grey, frame: TextLine, wantedScale: number, models: OcrModels) {
   const { length, height, angle } = frame;
   const scale = Math.min(wantedScale, Math.sqrt(MOST_PIXELS_CLOSE_UP / (length * height)));
@@ -95,7 +119,7 @@ function scaleFor({ width, height }: Grey): number {
 async function mapInBands(view: Grey, models: OcrModels): Promise<Grey> {
   const count = 2 * Math.ceil(view.data.length / (2 * BAND_PIXELS));
   const strides = Math.ceil((view.height - BAND_OVERLAP) / count / DETECTOR_STRIDE);
-  const step = Math.max(BAND_OVERLAP, strides * DETECTOR_STRIDE);
+  const step = Math.max(2 * BAND_OVERLAP, strides * DETECTOR_STRIDE);
   const tops = range(count)
     .map((band) => band * step)
     .filter((top) => top === 0 || top + BAND_OVERLAP < view.height);

@@ -29,6 +29,9 @@ export async function readBothScripts(strip: Grey, models: OcrModels): Promise<P
   };
   // The Hindi model knows no Latin letters, so only its Devanagari words can be believed.
   const hindi = (await models.readWords(strip, 'devanagari')).filter(isDevanagari).filter(wins);
+  // Blurred Latin print also reads as stray syllables, but never as a whole sure word.
+  if (!hindi.some(({ text, confidence }) => text.length >= 3 && confidence >= LEAST_SURE_HINDI))
+    return latin;
   return [
     ...hindi.map((word) => withEnglishHalf(word, rivalsOf(word))),
     ...latin.filter((word) => !hindi.some((other) => overlap(word, other))),
@@ -45,7 +48,7 @@ const covers = ({ left, right }: Piece, column: number) => column >= left && col
 const overlap = (a: Piece, b: Piece) => covers(a, middleOf(b)) || covers(b, middleOf(a));
 
 /** The middles of the bars that Devanagari words hang from. */
-function findHeadlines({ data, width, height }: Grey): number[] {
+export function findHeadlines({ data, width, height }: Grey): number[] {
   const middles: number[] = [];
   for (let y = Math.round(0.2 * height); y < 0.5 * height; y++) {
     for (let x = 0, run = 0; x <= width; x++) {

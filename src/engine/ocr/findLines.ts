@@ -3,7 +3,7 @@ import { mean } from '../imaging/numbers';
 import { distance } from '../imaging/quad';
 import { findBlobs } from './blobs';
 import type { Grey } from './grey';
-import { isAlong, mainAxis, type TextLine } from './TextLine';
+import { isAlong, mainAxis, placeOn, type TextLine } from './TextLine';
 
 const ON_TEXT = 0.3 * 255;
 const LEAST_MEAN_BELIEF = 0.5 * 255;
@@ -11,6 +11,7 @@ const FEWEST_PIXELS = 12;
 /** A core this many times longer than thick shows its own direction. */
 const CLEARLY_LONG = 6;
 const CLEARLY_SIDEWAYS = 3.5;
+const CROSSWISE_HANDICAP = 5;
 const LONG_ENOUGH_TO_BEND = 20;
 /** The detector marks a core that is shrunk by area over perimeter, times this. */
 const GROWTH = 1.3;
@@ -19,24 +20,62 @@ type Patch = { xs: number[]; ys: number[] };
 
 /** The lines of print on a map, in the pixels of an image `scale` times its size. */
 export function findLines(map: Grey, scale: number): TextLine[] {
-  const patches = findPatches(map).map((patch) => ({ patch, core: fit(patch, ownAngle(patch)) }));
-  const cores = patches.map(({ core }) => core);
+  const patches = joinFragments(findPatches(map));
+  const angles = anglesOf(patches);
+  return patches.map((patch, at) => grow(fit(patch, angles[at]!), scale));
+}
+
+/** A long patch shows its own direction. A short one follows the long one nearest to it. */
+function anglesOf(patches: Patch[]): number[] {
+  const cores = patches.map((patch) => fit(patch, ownAngle(patch)));
   const axis = mainAxis(cores);
-  const guides = cores.filter(
-    (core) => aspectOf(core) >= CLEARLY_LONG && isAlong(core.angle, axis),
-  );
-  return patches.map(({ patch, core }) => {
-    const trusted = aspectOf(core) >= (isAlong(core.angle, axis) ? CLEARLY_LONG : CLEARLY_SIDEWAYS);
-    const angle = trusted ? core.angle : (nearest(guides, core.centre)?.angle ?? axis);
-    return grow(fit(patch, Math.cos(angle - axis) < 0 ? angle + Math.PI : angle), scale);
+  const isLong = ({ angle, length, height }: TextLine) =>
+    length / height >= (isAlong(angle, axis) ? CLEARLY_LONG : CLEARLY_SIDEWAYS);
+  const guides = cores.filter(isLong);
+  return cores.map((core) => {
+    const gaps = guides.map(
+      ({ centre, angle }) =>
+        distance(centre, core.centre) *
+        (isAlong(angle, core.length > 2 * core.height ? core.angle : axis)
+          ? 1
+          : CROSSWISE_HANDICAP),
+    );
+    const angle = guides[gaps.indexOf(Math.min(...gaps))]?.angle ?? axis;
+    return Math.cos(angle - axis) < 0 ? angle + Math.PI : angle;
   });
 }
 
-const aspectOf = ({ length, height }: TextLine) => length / height;
+/** The detector can break a line in the middle of a word. Pieces that would overlap are one. */
+function joinFragments(patches: Patch[]): Patch[] {
+  const angles = anglesOf(patches);
+  let groups: { patch: Patch; line: TextLine }[][] = [];
+  patches.forEach((patch, at) => {
+    const line = grow(fit(patch, angles[at]!), 1);
+    const touched = groups.filter((group) => group.some((other) => runsInto(line, other.line)));
+    groups = [
+      ...groups.filter((group) => !touched.includes(group)),
+      [...touched.flat(), { patch, line }],
+    ];
+  });
+  return groups.map((group) =>
+    group
+      .map(({ patch }) => patch)
+      .reduce((a, b) => ({ xs: a.xs.concat(b.xs), ys: a.ys.concat(b.ys) })),
+  );
+}
 
-function nearest(lines: TextLine[], point: Point): TextLine | undefined {
-  const gaps = lines.map(({ centre }) => distance(centre, point));
-  return lines[gaps.indexOf(Math.min(...gaps))];
+function runsInto(a: TextLine, b: TextLine): boolean {
+  const [long, short] = a.length > b.length ? [a, b] : [b, a];
+  const { along, across } = placeOn(long, short.centre);
+  const gap = Math.abs(along) - (a.length + b.length) / 2;
+  const [low, high] = [Math.min(a.height, b.height), Math.max(a.height, b.height)];
+  return (
+    gap < 0.15 * high &&
+    gap > -2 * high &&
+    Math.abs(across) < 0.3 * low &&
+    high < 1.6 * low &&
+    isAlong(a.angle, b.angle)
+  );
 }
 
 function findPatches(map: Grey): Patch[] {

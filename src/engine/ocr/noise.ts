@@ -1,27 +1,25 @@
 import type { Size } from '../../types/geometry';
 import { findBlobs, type Blob } from './blobs';
-import { createGrey, type Grey } from './grey';
+import type { Grey } from './grey';
 import type { Piece } from './OcrModels';
-import { confidenceOf } from './pieces';
+import { confidenceOf, textOf } from './pieces';
 
 const FAINTEST_MARK = 190;
 /** What a table's rule or a speck beside a word is read as. */
 const STRAY_MARKS = /^[|‘_~]+|[|_~]+$/g;
-const LEAST_SURE = { symbol: 0.5, line: 0.4, wordThatSavesALine: 0.8 };
+const LEAST_SURE = { symbol: 0.5, line: 0.4, scrap: 0.75, wordThatSavesALine: 0.8 };
 
 /** Whitens a table's rules and the bits of the lines above and below. */
 export function eraseStrays(strip: Grey): Grey {
-  const { data, width, height } = strip;
-  const kept = createGrey(width, height);
-  const levels = kept.data.fill(255);
+  const data = strip.data.slice();
   for (const mark of findBlobs(strip, 0, FAINTEST_MARK)) {
-    if (isStray(mark, strip)) continue;
+    if (!isStray(mark, strip)) continue;
     // With their neighbours, which hold a stroke's soft edge.
-    for (const offset of [0, -1, 1, -width, width]) {
-      for (const at of mark.pixels) levels[at + offset] = data[at + offset]!;
+    for (const offset of [0, -1, 1, -strip.width, strip.width]) {
+      for (const at of mark.pixels) data[at + offset] = 255;
     }
   }
-  return kept;
+  return { ...strip, data };
 }
 
 function isStray({ left, right, top, bottom }: Blob, { height }: Size): boolean {
@@ -40,7 +38,7 @@ export function withoutNoise(words: Piece[]): Piece[] {
         /[\p{L}\p{N}]/u.test(text) || (text && confidence >= LEAST_SURE.symbol),
     );
   const isPrint =
-    confidenceOf(kept) >= LEAST_SURE.line ||
+    confidenceOf(kept) >= (textOf(kept).length <= 2 ? LEAST_SURE.scrap : LEAST_SURE.line) ||
     kept.some(
       ({ text, confidence }) => text.length >= 3 && confidence >= LEAST_SURE.wordThatSavesALine,
     );

@@ -1,10 +1,12 @@
 import { Mutex } from 'async-mutex';
-import { InferenceSession, Tensor } from 'onnxruntime-web/wasm';
+import { InferenceSession, Tensor, type TypedTensor } from 'onnxruntime-web/wasm';
 import { bytesToText } from '../../utils/bytes';
+import { discard } from '../discard';
 import { lazy } from '../lazy';
-import { columnsOf, createGrey, rowsOf, type Grey } from './grey';
+import { createGrey, type Grey } from './grey';
 import { DETECTOR_STRIDE, type LoadAsset, type OcrModels, type Piece } from './OcrModels';
 
+type Floats = TypedTensor<'float32'>;
 type PaddleModels = Omit<OcrModels, 'readWords'>;
 
 const DETECTOR_MEANS = [0.485, 0.456, 0.406];
@@ -15,15 +17,23 @@ const NARROWEST_INPUT = 64;
 export function createPaddleModels(load: LoadAsset): PaddleModels {
   const runtime = new Mutex();
   function model(name: string) {
-    const session = lazy(async () =>
-      InferenceSession.create(await load(name), { logSeverityLevel: 3 }),
-    );
-    return (input: Tensor) =>
+    const session = lazy(async () => {
+      const weights = await load(name);
+      return InferenceSession.create(weights, { logSeverityLevel: 3 }).finally(() =>
+        discard(weights),
+      );
+    });
+    return <Result>(
+      input: Floats,
+      read: (values: Float32Array, dims: readonly number[]) => Result,
+    ) =>
       runtime.runExclusive(async () => {
         const ready = await session();
         const outputs = await ready.run({ [ready.inputNames[0]!]: input });
-        const { data, dims } = outputs[ready.outputNames[0]!]!;
-        return { values: data as Float32Array, dims };
+        const output = outputs[ready.outputNames[0]!] as Floats;
+        const result = read(output.data, output.dims);
+        for (const { data } of [input, output]) discard(data.buffer);
+        return result;
       });
   }
   const detect = model('detector.onnx');
@@ -34,26 +44,32 @@ export function createPaddleModels(load: LoadAsset): PaddleModels {
   );
 
   return {
-    async mapText(page) {
-      const { values, dims } = await detect(pageTensor(page));
-      const map = createGrey(dims[3]!, dims[2]!);
-      for (let at = 0; at < values.length; at++) map.data[at] = values[at]! * 255;
-      return rowsOf(columnsOf(map, 0, page.width), 0, page.height);
-    },
+    mapText: (page) =>
+      detect(pageTensor(page), (beliefs, [, , , wide = 0]) => {
+        const map = createGrey(page.width, page.height);
+        for (let y = 0, at = 0; y < map.height; y++) {
+          for (let x = 0; x < map.width; x++) map.data[at++] = beliefs[y * wide + x]! * 255;
+        }
+        return map;
+      }),
     upsideDown: (strips) =>
       Promise.all(
-        strips.map(async (strip) => (await classify(stripTensor(strip, ANGLE_WIDTH))).values[1]!),
+        strips.map((strip) =>
+          classify(stripTensor(strip, ANGLE_WIDTH), ([, chance = 0]) => chance),
+        ),
       ),
     async readCharacters(strip) {
       const width = Math.max(NARROWEST_INPUT, 8 * Math.ceil(strip.width / 8));
-      const { values, dims } = await recognise(stripTensor(strip, width));
-      return decode(values, dims[1]!, width, await alphabet());
+      const classes = await alphabet();
+      return recognise(stripTensor(strip, width), (chances, [, steps = 0]) =>
+        decode(chances, steps, width, classes),
+      );
     },
   };
 }
 
 /** Three colour planes, padded to the stride by repeating the last row and column. */
-function pageTensor({ data, width, height }: Grey): Tensor {
+function pageTensor({ data, width, height }: Grey): Floats {
   const [wide, tall] = [width, height].map(
     (side) => Math.ceil(side / DETECTOR_STRIDE) * DETECTOR_STRIDE,
   ) as [number, number];
@@ -71,7 +87,7 @@ function pageTensor({ data, width, height }: Grey): Tensor {
   return new Tensor(values, [1, 3, tall, wide]);
 }
 
-function stripTensor({ data, width, height }: Grey, wide: number): Tensor {
+function stripTensor({ data, width, height }: Grey, wide: number): Floats {
   const plane = wide * height;
   const values = new Float32Array(3 * plane);
   for (let y = 0; y < height; y++) {

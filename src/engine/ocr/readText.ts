@@ -2,6 +2,7 @@ import { Semaphore } from 'async-mutex';
 import type { Size } from '../../types/geometry';
 import { throwIfCancelled } from '../../utils/errors';
 import type { ReadingWork } from '../Device';
+import { discard } from '../discard';
 import type { Pixels } from '../imaging/pixels';
 import type { PlacedLine } from '../text/placedWords';
 import { evenOut } from './cleanStrip';
@@ -25,6 +26,7 @@ export async function readText(
   { signal, onProgress }: ReadingWork,
 ): Promise<PlacedLine[]> {
   const page = toGrey(pixels);
+  discard(pixels.data.buffer);
   const found = await detectLines(page, models);
   throwIfCancelled(signal);
   const lines = await setUpright(found, page, models);

@@ -11,9 +11,9 @@ const SURE = { number: 0.88, name: 0.88, word: 0.8, prose: 0.5 };
 const WORDS_IN_PROSE = 10;
 const CODE = /^(?=.{5}).*([a-z]\d|\d[a-z])/i;
 /** PP-OCR's mean confidence under which its reading is set aside. */
-const SURE_SECOND_READING = 0.85;
+const SURE_SECOND_READING = 0.8;
 /** Columns of strip on one page, at about 3,000 a second. Numbers go on after words have stopped. */
-const ALLOWANCE = { words: 2500, numbers: 6000 };
+const ALLOWANCE = { words: 7000, numbers: 10_000 };
 const NARROWEST_STRETCH = 8;
 
 /** Neighbouring words that are all doubtful or all sure, and the columns that they own. */
@@ -38,8 +38,9 @@ export function createSecondOpinion(models: OcrModels) {
     return true;
   }
 
-  function plan({ strip, words }: ReadStrip): Stretch[] {
-    if (isMachineLine(words)) return [];
+  /** `null` for a machine line, which is always read again, in its own way. */
+  function plan({ strip, words }: ReadStrip): Stretch[] | null {
+    if (isMachineLine({ strip, words })) return null;
     return stretchesOf(words, strip.width).map((part) => ({
       ...part,
       doubtful: part.doubtful && affords(part),
@@ -50,8 +51,8 @@ export function createSecondOpinion(models: OcrModels) {
     // The allowance is spent in the order of asking, so that no result depends on timing.
     const planned = Promise.all([reading, previous]).then(([first]) => plan(first));
     previous = planned;
-    const [{ strip, words: first }, stretches] = await Promise.all([reading, planned]);
-    if (isMachineLine(first)) return { strip, words: await readMachineLine(strip, models) };
+    const [{ strip }, stretches] = await Promise.all([reading, planned]);
+    if (!stretches) return { strip, words: await readMachineLine(strip, models) };
     const parts = stretches.map(async ({ words, doubtful, from, to }) =>
       doubtful ? settle(words, await readColumns(strip, from, to, models), strip) : words,
     );

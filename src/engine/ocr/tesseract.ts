@@ -1,5 +1,6 @@
 import { relaxedSimd } from 'wasm-feature-detect';
 import { textToBytes } from '../../utils/bytes';
+import { discard } from '../discard';
 import { lazy } from '../lazy';
 import type { Grey } from './grey';
 import type { LoadAsset, OcrModels, Piece } from './OcrModels';
@@ -21,7 +22,7 @@ export function createWordReader(load: LoadAsset): OcrModels['readWords'] {
       BUILDS[build](),
       load(`tesseract-${build}.wasm`),
     ]);
-    return module.default({ wasmBinary });
+    return module.default({ wasmBinary }).finally(() => discard(wasmBinary));
   });
 
   const readerOf = (language: string) =>
@@ -32,10 +33,11 @@ export function createWordReader(load: LoadAsset): OcrModels['readWords'] {
       ]);
       const reader = new TessBaseAPI();
       reader.SetVariable('debug_file', '/dev/null');
-      FS.writeFile(`/${language}.traineddata`, new Uint8Array(data));
+      FS.writeFile(`/${language}.traineddata`, new Uint8Array(data), { canOwn: true });
       if (reader.Init('/', language, LSTM_ONLY) !== 0)
         throw new Error('Paperkin’s text reader could not start.');
       FS.unlink(`/${language}.traineddata`);
+      discard(data);
       reader.SetPageSegMode(SINGLE_LINE);
       reader.SetVariable('user_defined_dpi', '300');
       // Strips are black on white already, and trying the negative doubles the cost of hard lines.

@@ -10,7 +10,10 @@ declare module 'tesseract.js-core/*' {
   }
 
   export default function loadCore(options: { wasmBinary: ArrayBuffer }): Promise<{
-    FS: { writeFile(path: string, data: Uint8Array): void; unlink(path: string): void };
+    FS: {
+      writeFile(path: string, data: Uint8Array, options?: { canOwn: boolean }): void;
+      unlink(path: string): void;
+    };
     TessBaseAPI: new () => TessBaseAPI;
   }>;
 }

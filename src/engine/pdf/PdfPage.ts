@@ -82,13 +82,11 @@ export class PdfPage {
   }
 
   private probe(x: number, y: number): Point {
-    const { lib, handle } = this;
-    return withMemory(lib, 8, (address) => {
-      lib.FPDF_PageToDevice(handle, 0, 0, FINE_GRID, FINE_GRID, 0, x, y, address, address + 4);
-      return {
-        x: lib.pdfium.getValue(address, 'i32') / FINE_GRID,
-        y: lib.pdfium.getValue(address + 4, 'i32') / FINE_GRID,
-      };
-    });
+    const { FPDF_PageToDevice, pdfium, scratch } = this.lib;
+    FPDF_PageToDevice(this.handle, 0, 0, FINE_GRID, FINE_GRID, 0, x, y, scratch, scratch + 4);
+    return {
+      x: pdfium.getValue(scratch, 'i32') / FINE_GRID,
+      y: pdfium.getValue(scratch + 4, 'i32') / FINE_GRID,
+    };
   }
 }

@@ -1,12 +1,15 @@
 import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 
-export type Pdfium = WrappedPdfiumModule;
+export type Pdfium = WrappedPdfiumModule & {
+  /** Room for the few numbers that one call gives back through pointers. */
+  scratch: number;
+};
 
 export async function loadPdfium(wasmBinary: ArrayBuffer): Promise<Pdfium> {
   // Without `locateFile` it resolves a URL that it never uses, which throws in a Blob worker.
   const lib = await init({ wasmBinary, locateFile: (name) => name });
   lib.PDFiumExt_Init();
-  return lib;
+  return { ...lib, scratch: lib.pdfium.wasmExports.malloc(64) };
 }
 
 export function allocate(lib: Pdfium, byteCount: number): number {
@@ -30,12 +33,14 @@ export function withMemory<Result>(
 }
 
 /** The floats that a call writes through its pointer arguments. */
-export const readFloats = (lib: Pdfium, count: number, write: (address: number) => unknown) =>
-  withMemory(lib, count * 4, (address) => {
-    lib.pdfium.HEAPU8.fill(0, address, address + count * 4);
-    write(address);
-    return lib.pdfium.HEAPF32.slice(address / 4, address / 4 + count);
-  });
+export function readFloats(lib: Pdfium, count: number, write: (address: number) => unknown) {
+  const start = lib.scratch / 4;
+  lib.pdfium.HEAPF32.fill(0, start, start + count);
+  write(lib.scratch);
+  const floats: number[] = [];
+  for (let at = start; at < start + count; at++) floats.push(lib.pdfium.HEAPF32[at]!);
+  return floats;
+}
 
 /** For calls that give the length of their text when they are handed no buffer. */
 export function readText(lib: Pdfium, write: (address: number, byteCount: number) => number) {

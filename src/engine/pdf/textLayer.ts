@@ -10,11 +10,19 @@ const LINE_END_HYPHEN = 2;
 /** Gaps, in line heights. PDFium guesses spaces inside Indic words, where glyphs overlap. */
 const NARROWEST_SPACE = 0.08;
 const WIDEST_GAP_IN_WORD = 0.6;
+/** In font sizes. */
+const TALLEST_LINE = 1.45;
+const USUAL_ASCENT = 0.93;
+const USUAL_DESCENT = 0.24;
 const JOINED_SCRIPT = /[\u0900-\u0dff]/;
 
 /** A run of characters, measured along and across the direction that it is written in. */
 interface Run {
   text: string;
+  /** Of its first character. */
+  index: number;
+  /** How much the text's matrix enlarges its font. */
+  scale: number;
   direction: Point;
   start: number;
   end: number;
@@ -28,7 +36,7 @@ export function readTextLayer(page: PdfPage): PlacedWord[] {
   try {
     return wordRuns(page, textPage).map((run) => ({
       text: run.text.normalize('NFC'),
-      quad: quadOf(run, page),
+      quad: quadOf(withTrueHeight(run, page, textPage), page),
       confidence: 1,
     }));
   } finally {
@@ -68,7 +76,7 @@ function characterAt({ lib }: PdfPage, textPage: number, index: number): string 
 function measure(page: PdfPage, textPage: number, index: number, text: string): Run {
   const { lib } = page;
   const box = page.readRect((rect) => lib.FPDFText_GetLooseCharBox(textPage, index, rect));
-  const [a = 1, b = 0] = readFloats(lib, 6, (matrix) =>
+  const [a = 1, b = 0, c = 0, d = 1] = readFloats(lib, 6, (matrix) =>
     lib.FPDFText_GetMatrix(textPage, index, matrix),
   );
   const angle = Math.atan2(b, a);
@@ -79,6 +87,8 @@ function measure(page: PdfPage, textPage: number, index: number, text: string): 
   const [along, across] = [x * cos + y * sin, y * cos - x * sin];
   return {
     text,
+    index,
+    scale: Math.sqrt(c * c + d * d),
     direction: { x: cos, y: sin },
     start: along - halfLength,
     end: along + halfLength,
@@ -102,6 +112,18 @@ function extend(word: Run, glyph: Run): void {
   word.end = Math.max(word.end, glyph.end);
   word.bottom = Math.min(word.bottom, glyph.bottom);
   word.top = Math.max(word.top, glyph.top);
+}
+
+/** Some fonts claim an ascent or a descent of several lines. */
+function withTrueHeight(word: Run, { lib }: PdfPage, textPage: number): Run {
+  const em = word.scale * Math.abs(lib.FPDFText_GetFontSize(textPage, word.index));
+  // A font drawn in its own units can have letters far wider than its stated size.
+  const isTrueSize = word.end - word.start < 1.5 * em * word.text.length;
+  if (word.top - word.bottom <= TALLEST_LINE * em || !isTrueSize) return word;
+  lib.FPDFText_GetCharOrigin(textPage, word.index, lib.scratch, lib.scratch + 8);
+  const [x = 0, y = 0] = lib.pdfium.HEAPF64.subarray(lib.scratch / 8);
+  const baseline = y * word.direction.x - x * word.direction.y;
+  return { ...word, top: baseline + USUAL_ASCENT * em, bottom: baseline - USUAL_DESCENT * em };
 }
 
 function quadOf(

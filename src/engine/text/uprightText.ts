@@ -18,11 +18,14 @@ function slopeOf({ quad }: PlacedWord, size: Size): number {
 
 const weightOf = ({ text, confidence }: PlacedWord) => text.length * confidence;
 
+/** Large print counts for more than the small print that runs up a margin or a facing page. */
+const areaOf = ({ quad: [a, b, , d] }: PlacedWord) => distance(a, b) * distance(a, d);
+
 /** The turn that sets most of the text upright. */
 export function uprightTurn(words: PlacedWord[], size: Size): QuarterTurn {
   const votes = TURNS.map(() => 0);
   for (const word of words)
-    votes[(4 - Math.round(slopeOf(word, size) / 90)) % 4]! += weightOf(word);
+    votes[(4 - Math.round(slopeOf(word, size) / 90)) % 4]! += areaOf(word) * word.confidence;
   return TURNS[votes.indexOf(Math.max(...votes))] ?? 0;
 }
 
