@@ -11,9 +11,12 @@ function passes(field: unknown, { is, value }: Omit<Filter<never>, 'field'>): bo
 /** Firestore in memory, under the real server logic. */
 export class FakeServerStore implements Store {
   readonly rows = new Map<string, unknown>();
+  /** As Firestore bills them: a query that finds nothing is one read. */
+  usage = { reads: 0, writes: 0 };
   private readonly lock = new Mutex();
 
   getAll<Row>(refs: Ref<Row>[]): Promise<(Row | undefined)[]> {
+    this.usage.reads += refs.length;
     return Promise.resolve(refs.map(({ path }) => this.rows.get(path) as Row | undefined));
   }
 
@@ -22,8 +25,10 @@ export class FakeServerStore implements Store {
     const found = [...this.rows]
       .flatMap(([path, row]) => (path.startsWith(`${collection.path}/`) ? [row as Row] : []))
       .filter((row) => passes(row[field], filter))
-      .sort((one, other) => Number(one[field]) - Number(other[field]) || 0);
-    return Promise.resolve(found.slice(0, limit));
+      .sort((one, other) => Number(one[field]) - Number(other[field]) || 0)
+      .slice(0, limit);
+    this.usage.reads += Math.max(1, found.length);
+    return Promise.resolve(found);
   }
 
   transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
@@ -40,6 +45,7 @@ export class FakeServerStore implements Store {
         delete: ({ path }) => void writes.push(() => this.rows.delete(path)),
       });
       writes.forEach((write) => write());
+      this.usage.writes += writes.length;
       return result;
     });
   }

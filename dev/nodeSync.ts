@@ -14,9 +14,10 @@ const nodeCipher = (key: Uint8Array): Cipher => ({
     const nonce = randomBytes(NONCE_BYTES);
     const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(binding);
     const parts = [nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()];
-    return Promise.resolve(new Uint8Array(Buffer.concat(parts)));
+    return Promise.resolve(Buffer.concat(parts).toString('base64'));
   },
-  open(sealed, binding) {
+  open(base64, binding) {
+    const sealed = Buffer.from(base64, 'base64');
     const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, NONCE_BYTES));
     decipher.setAAD(binding).setAuthTag(sealed.subarray(-TAG_BYTES));
     const parts = [decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()];

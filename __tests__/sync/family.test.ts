@@ -124,6 +124,21 @@ test('after losing its sign-in, a device comes back with its edits and no confli
   expect(phone.names()).toEqual(['Letter – Edited']);
 });
 
+test('a device that comes back gets the family’s papers that it had removed', async () => {
+  const { server, phone } = await startLibrary();
+  await addDocument(phone);
+  const tablet = await addRelative(server, phone);
+  const { text } = await tablet.sync.createCode('recovery');
+  tablet.signIn = createLocalCloud(server.store, server.clock);
+  await sync(tablet);
+  await tablet.sync.removeLeftBehind();
+  expect(tablet.names()).toEqual([]);
+
+  await tablet.sync.join(text);
+  await sync(tablet);
+  expect(tablet.names()).toEqual(['Letter']);
+});
+
 test('turning sync off keeps the papers and stops the calls', async () => {
   const { server, phone } = await startLibrary();
   await phone.sync.setEnabled(false);

@@ -37,7 +37,7 @@ test('a second device gets the papers, and offline edits on both are both kept',
   await editFirstDocument(desk, 'Older');
   await editFirstDocument(laptop, 'Newer');
   await goTo(desk, 'Home');
-  await expect(button(desk, 'Waiting to sync · 1 change to send')).toBeVisible();
+  await expect(button(desk, 'Waiting to sync 1 change to send')).toBeVisible();
 
   desk.line.connected = laptop.line.connected = true;
   await syncNow(laptop, desk, laptop);

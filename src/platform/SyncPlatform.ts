@@ -10,9 +10,9 @@ export interface Cloud {
 
 /** AES-256-GCM under one key. `binding` is authenticated with the bytes, but not stored. */
 export interface Cipher {
-  /** Gives the nonce, the ciphertext and the tag, joined. */
-  seal(plain: Uint8Array, binding: Uint8Array): Promise<Uint8Array>;
-  open(sealed: Uint8Array, binding: Uint8Array): Promise<Uint8Array>;
+  /** Gives the nonce, the ciphertext and the tag, joined and in base64. */
+  seal(plain: Uint8Array, binding: Uint8Array): Promise<string>;
+  open(sealed: string, binding: Uint8Array): Promise<Uint8Array>;
 }
 
 /** Kept apart from the library, and out of every backup. */

@@ -3,12 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useLibrary } from '../../hooks/useLibrary';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
+import { awaitsChoice } from './syncWords';
 
 export function ConflictRows() {
   const navigation = useNavigation();
-  const copies = useLibrary().documents.filter(
-    ({ conflictOf, editable }) => conflictOf && editable,
-  );
+  const copies = useLibrary().documents.filter(awaitsChoice);
   if (copies.length === 0) return null;
 
   return (

@@ -30,7 +30,7 @@ export function FamilyRows({ family: { members, devices, me, isKeeper }, changes
     const title = isMe ? (name ? `${name} (you)` : 'You') : memberName(member);
     const deviceCount = devices.filter(({ memberId }) => memberId === id).length;
     const rename = (
-      <IconButton icon="pencil-outline" label="Change your name" onPress={handleRename} />
+      <IconButton icon="create-outline" label="Change your name" onPress={handleRename} />
     );
     const remove = (
       <IconButton

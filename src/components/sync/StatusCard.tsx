@@ -14,7 +14,7 @@ import { describeBacklog, PHASE_LOOKS } from './syncWords';
 function captionOf(status: SyncStatus): string {
   if (status.phase === 'paused') return 'Your changes wait until it is on again';
   const { checkedAt } = status;
-  const checked = checkedAt ? `Last checked: ${formatMoment(checkedAt)}` : 'Not checked yet';
+  const checked = checkedAt ? formatMoment(checkedAt) : 'Not reached yet';
   return describeBacklog(status) || checked;
 }
 

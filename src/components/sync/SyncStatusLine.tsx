@@ -1,25 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useFamily, useSyncStatus } from '../../hooks/useSync';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useFamily, useLeftBehindCount, useSyncStatus } from '../../hooks/useSync';
 import { radius } from '../../theme/radius';
 import { MIN_TARGET, spacing } from '../../theme/spacing';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
-import { describeBacklog, PHASE_LOOKS } from './syncWords';
+import { awaitsChoice, describeBacklog, PHASE_LOOKS } from './syncWords';
+
+/** What is still to travel, or else the first thing that waits for the user. */
+function useDetail(): string {
+  const status = useSyncStatus();
+  const family = useFamily();
+  const leftBehindCount = useLeftBehindCount();
+  const { documents } = useLibrary();
+
+  if (status.phase === 'syncing' || status.phase === 'waiting') return describeBacklog(status);
+  if (status.phase !== 'synced') return '';
+  if (!family?.recovery) return 'No recovery code yet';
+  if (documents.some(awaitsChoice)) return 'A conflict to compare';
+  return leftBehindCount > 0 ? 'Copies to keep' : '';
+}
 
 export function SyncStatusLine() {
   const navigation = useNavigation();
-  const status = useSyncStatus();
-  const family = useFamily();
-  const { phase } = status;
-  const { title, icon, tone } = PHASE_LOOKS[phase];
-  const words = [
-    title,
-    (phase === 'syncing' || phase === 'waiting') && describeBacklog(status),
-    phase === 'synced' && !family?.recovery && 'No recovery code yet',
-  ];
+  const { title, icon, tone } = PHASE_LOOKS[useSyncStatus().phase];
+  const detail = useDetail();
 
   return (
     <Touchable
@@ -29,24 +37,28 @@ export function SyncStatusLine() {
       style={styles.line}
     >
       <Icon name={icon} size={16} color={tone} />
-      <AppText variant="captionStrong" color={tone} style={styles.words}>
-        {words.filter(Boolean).join(' · ')}
-      </AppText>
+      <View style={styles.words}>
+        <AppText variant="captionStrong" color={tone}>
+          {title}
+        </AppText>
+        {detail !== '' && (
+          <AppText variant="caption" color="secondary" numberOfLines={1}>
+            {detail}
+          </AppText>
+        )}
+      </View>
       <Icon name="chevron-forward" size={14} color="secondary" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  // A full-size target that takes only one line's room.
   line: {
-    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     maxWidth: '100%',
     minHeight: MIN_TARGET,
-    marginVertical: -spacing.md,
     paddingHorizontal: spacing.xs,
   },
   words: { flexShrink: 1 },

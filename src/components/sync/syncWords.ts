@@ -1,4 +1,5 @@
 import type { Tone } from '../../theme/colors';
+import type { LibraryDocument } from '../../types/library';
 import type { SyncPhase, SyncStatus } from '../../types/sync';
 import { countOf } from '../../utils/format';
 import type { IconName } from '../common/Icon';
@@ -24,6 +25,9 @@ export const describeBacklog = ({ sendingCount, downloadingCount }: SyncStatus) 
   ]
     .filter(Boolean)
     .join(', ');
+
+export const awaitsChoice = ({ conflictOf, editable }: LibraryDocument) =>
+  conflictOf !== null && editable;
 
 export const memberName = (member: { name: string | null }) => member.name ?? 'A family member';
 

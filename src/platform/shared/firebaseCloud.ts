@@ -1,5 +1,11 @@
 import { Mutex } from 'async-mutex';
-import { type Auth, getIdToken, signInAnonymously } from 'firebase/auth';
+import {
+  type Auth,
+  getIdToken,
+  onAuthStateChanged,
+  signInAnonymously,
+  type User,
+} from 'firebase/auth';
 import { type Functions, FunctionsError, httpsCallable } from 'firebase/functions';
 
 import type { CallName, Replies, Requests } from '../../wire/calls';
@@ -24,14 +30,22 @@ function explain(error: unknown): never {
   );
 }
 
+/** Waits until the sign-in of an earlier launch has been read back. */
+const storedUser = (auth: Auth) =>
+  new Promise<User | null>((resolve) => {
+    const stop = onAuthStateChanged(auth, (user) => {
+      stop();
+      resolve(user);
+    });
+  });
+
 export function createFirebaseCloud(auth: Auth, functions: Functions): Cloud {
   // Two sign-ins at once would make two anonymous users.
   const signingIn = new Mutex();
   const signedInUser = () =>
-    signingIn.runExclusive(async () => {
-      await auth.authStateReady();
-      return auth.currentUser ?? (await signInAnonymously(auth)).user;
-    });
+    signingIn.runExclusive(
+      async () => (await storedUser(auth)) ?? (await signInAnonymously(auth)).user,
+    );
 
   async function send<Name extends CallName>(name: Name, request: Requests[Name]) {
     await signedInUser();

@@ -1,5 +1,3 @@
-import { fromByteArray, toByteArray } from 'base64-js';
-
 import type { Cipher } from '../../platform/SyncPlatform';
 import { bytesToText, jsonToBytes, textToBytes } from '../../utils/bytes';
 import { KEY_EPOCH } from '../../wire/limits';
@@ -73,13 +71,13 @@ export class Vault {
     return jsonToBytes(['paperkin', this.libraryId, ...place]);
   }
 
-  private async seal(place: Place, plain: Uint8Array): Promise<string> {
-    return fromByteArray(await this.cipher.seal(plain, this.bindingOf(place)));
+  private seal(place: Place, plain: Uint8Array): Promise<string> {
+    return this.cipher.seal(plain, this.bindingOf(place));
   }
 
   private async open(place: Place, sealed: string): Promise<Uint8Array> {
     try {
-      return await this.cipher.open(toByteArray(sealed), this.bindingOf(place));
+      return await this.cipher.open(sealed, this.bindingOf(place));
     } catch (error) {
       throw new Unreadable(error);
     }

@@ -7,7 +7,7 @@ import { becomeMember, keepWhatIsInUse } from './ownership';
 import { pullRecords } from './pullRecords';
 import { pushRecords, type PushResult } from './pushRecords';
 import type { Session } from './Session';
-import { keyNameOf, unlessAlreadyOut } from './SyncContext';
+import { unlessAlreadyOut } from './SyncContext';
 
 const DOCUMENTS_PER_ROUND = 25;
 const REFUSALS: PushResult[] = ['stale', 'not-owner', 'needs-files', 'full', 'too-large'];
@@ -49,10 +49,9 @@ async function checkIn(session: Session): Promise<void> {
 }
 
 async function leaveFormerLibraries(session: Session): Promise<void> {
-  for (const request of session.link().former) {
-    await unlessAlreadyOut(session.call('revokeAccess', request));
-    await session.context.platform.secrets.delete(keyNameOf(request.libraryId));
-  }
+  const { former } = session.link();
+  if (former.length === 0) return;
+  for (const request of former) await unlessAlreadyOut(session.call('revokeAccess', request));
   await session.patchLink({ former: [] });
 }
 
@@ -61,9 +60,10 @@ async function leaveFormerLibraries(session: Session): Promise<void> {
  * holds up the rest. Gives the records that were turned down, with why.
  */
 export async function exchange(session: Session): Promise<Map<string, PushResult>> {
-  const { outbox, downloads, records } = session.context;
+  const { outbox, downloads, records, partialFiles } = session.context;
   const refused = new Map<string, PushResult>();
   const [pushed, fetched] = [new Set<string>(), new Set<string>()];
+  // A record that changes during the sync, here or in the cloud, gets another try.
   const stateOf = (id: string, record = records.getState().get(id)) =>
     [id, record?.revision, session.revisions.getState().get(id)?.latest].join();
 
@@ -100,6 +100,7 @@ export async function exchange(session: Session): Promise<Map<string, PushResult
     else if (queued.length === 0) break;
   }
 
+  partialFiles.clear();
   if (outbox.getState().size === 0) await leaveFormerLibraries(session);
   return refused;
 }

@@ -6,7 +6,13 @@ import type { Access } from '../../wire/values';
 import { fetchEverything } from './exchange';
 import { becomeMember, forgetRevisions } from './ownership';
 import { type Session, withSession } from './Session';
-import { callCloud, keyNameOf, type SyncContext, unlessAlreadyOut } from './SyncContext';
+import {
+  callCloud,
+  keyNameOf,
+  requireOwner,
+  type SyncContext,
+  unlessAlreadyOut,
+} from './SyncContext';
 
 const KEY_BYTES = 32;
 
@@ -32,19 +38,20 @@ export async function enterLibrary(context: SyncContext, entry: Entry): Promise<
   const unsentNames = { member: memberName };
   await platform.secrets.set(keyNameOf(libraryId), key);
   await database.load(REVISIONS);
+  const old = context.link.getState();
+  const departure = old ? departureFrom(old) : [];
 
   await database.write((transaction) => {
-    const old = context.link.getState();
     settings.patch(transaction, { syncEnabled: true });
-    // Back after losing its sign-in: what it knew of the cloud still holds.
+    // Back after losing its sign-in: its revisions still hold, so its edits are no conflicts.
     if (old?.libraryId === libraryId && old.memberId === memberId) {
-      context.patchLink(transaction, { stage, unsentNames });
+      context.patchLink(transaction, { stage, unsentNames, cursor: 0 });
       return;
     }
 
     for (const id of records.getState().keys()) forgetRevisions(transaction, id);
     becomeMember(transaction, context, memberId);
-    const former = old ? [...old.former, ...departureFrom(old)] : [];
+    const former = [...(old?.former ?? []), ...departure];
     context.setLink(transaction, {
       libraryId,
       memberId,
@@ -57,6 +64,7 @@ export async function enterLibrary(context: SyncContext, entry: Entry): Promise<
       former: former.filter((each) => each.libraryId !== libraryId),
     });
   });
+  if (old && old.libraryId !== libraryId) await platform.secrets.delete(keyNameOf(old.libraryId));
 }
 
 /** Works offline: the server hears of the library at the first sync. */
@@ -91,6 +99,7 @@ async function unlinkAfter(
 ): Promise<void> {
   const link = context.link.getState();
   if (!link) return;
+  await requireOwner(context, 'Stop syncing this library');
   if (link.stage === 'joined') await unlessAlreadyOut(afterFetching(context, options, farewell));
   await context.database.write((transaction) => {
     context.setLink(transaction, null);
@@ -113,6 +122,7 @@ export const deleteCloudCopy = (context: SyncContext, options: WorkOptions) =>
 export async function revokeAccess(context: SyncContext, access: Access, options: WorkOptions) {
   const libraryId = context.link.getState()?.libraryId;
   if (!libraryId) return;
+  await requireOwner(context, 'Change who shares this library');
   const revoke = () => callCloud(context, 'revokeAccess', { libraryId, access });
   // A member's papers go with them, and those who stay are offered copies.
   await (access.kind === 'member' ? afterFetching(context, options, revoke) : revoke());

@@ -10,14 +10,11 @@ const TITLE = 'Paperkin recovery code';
 const MARGIN = 64;
 const QR_SIDE = 200;
 
-const ADVICE = `If your phone is lost, this code brings your family’s papers back.
-
-1. Open Paperkin on the new phone or computer.
-2. Choose Recover, and type the code. Or point the phone’s camera at the square.
-
-Anyone who has this page can read every document in your library. Keep it with your other valuables, and not only on your phone. We cannot replace it.
-
-It stops working when you make a new code, or remove the device that made it.`;
+const ADVICE = [
+  'If your phone is lost, this code brings your family’s papers back. Open Paperkin on the new device, choose Recover and type the code, or point its camera at the square.',
+  'Anyone who has this page can read every document in your library. Keep it with your other valuables, and not only on your phone.',
+  'It stops working when you make a new code, or remove the device that made it. We have no copy of it, and cannot replace it.',
+];
 
 /** One A4 page, to print and put away. */
 export async function makeRecoverySheet(
@@ -39,7 +36,7 @@ export async function makeRecoverySheet(
   const { path, side } = qrPath(code.link);
   const x = (page.getWidth() - QR_SIDE) / 2;
   page.drawSvgPath(path, { x, y: top - 136, scale: QR_SIDE / side, color: grayscale(0) });
-  write(ADVICE, 376, 12, StandardFonts.Helvetica);
+  ADVICE.forEach((text, index) => write(text, 376 + index * 54, 12, StandardFonts.Helvetica));
 
   return { name: `${TITLE}.pdf`, mimeType: 'application/pdf', bytes: await pdf.save() };
 }
