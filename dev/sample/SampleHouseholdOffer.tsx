@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '../../src/components/common/Banner';
 import { Button } from '../../src/components/common/Button';
-import { Card } from '../../src/components/common/Card';
 import { IconButton } from '../../src/components/common/IconButton';
 import { ProgressCard } from '../../src/components/common/ProgressCard';
 import { useDrafts } from '../../src/hooks/useDrafts';
@@ -12,34 +11,35 @@ import { useLibrary } from '../../src/hooks/useLibrary';
 import { useServices } from '../../src/hooks/useServices';
 import { useSettings } from '../../src/hooks/useSettings';
 import { useTask } from '../../src/hooks/useTask';
+import { useTheme } from '../../src/hooks/useTheme';
 import { spacing } from '../../src/theme/spacing';
 import { fileHousehold } from './fileHousehold';
 
-const ABOVE_TAB_BAR = 104;
-const WIDTH = 280;
-
-/** Offers to fill an empty library with a made-up family's papers. */
+/** A strip under the app that offers to fill an empty library with a made-up family's papers. */
 export function SampleHouseholdOffer() {
   const services = useServices();
   const { onboarded } = useSettings();
   const { people, documents } = useLibrary();
   const drafts = useDrafts();
   const { bottom } = useSafeAreaInsets();
+  const { tones } = useTheme();
   const task = useTask();
   const [isDismissed, setIsDismissed] = useState(false);
 
   const isEmpty = people.length + documents.length + drafts.length === 0;
   const isOffered = onboarded && isEmpty && !isDismissed && !task.busy;
+  if (!isOffered && !task.busy && task.error === null) return null;
+
   const handleLoad = () => task.run((options) => fileHousehold(services, options));
 
   return (
-    <View style={[styles.corner, { bottom: bottom + ABOVE_TAB_BAR }]}>
+    <View style={[styles.strip, { backgroundColor: tones.accent.tint, marginBottom: bottom }]}>
       {task.error !== null && <Banner tone="danger" message={task.error} onDismiss={task.cancel} />}
       {task.busy && (
         <ProgressCard label="Filing the samples" progress={task.progress} onCancel={task.cancel} />
       )}
       {isOffered && (
-        <Card padded={false} dashed contentStyle={styles.offer}>
+        <View style={styles.offer}>
           <Button
             label="Load sample household"
             icon="flask-outline"
@@ -47,13 +47,13 @@ export function SampleHouseholdOffer() {
             onPress={handleLoad}
           />
           <IconButton icon="close" label="No samples" onPress={() => setIsDismissed(true)} />
-        </Card>
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', right: spacing.lg, width: WIDTH, gap: spacing.sm },
-  offer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  strip: { padding: spacing.xs },
+  offer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
 });
