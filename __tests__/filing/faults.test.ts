@@ -1,5 +1,6 @@
 import { mediaIdsOf } from '../../src/utils/documents';
-import { openFilingDesk, paper } from '../support/filingDesk';
+import { openFilingDesk } from '../support/filingDesk';
+import { paper } from '../support/scriptedEngine';
 import { settle, testPlatform } from '../support/testCore';
 
 const POLICY = {

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
+import { LongList } from '../components/common/LongList';
 import { Screen } from '../components/common/Screen';
 import { InboxActions } from '../components/inbox/InboxActions';
 import { InboxRow } from '../components/inbox/InboxRow';
@@ -55,7 +55,7 @@ export function InboxScreen() {
       }
       footer={<InboxActions inbox={inbox} picked={picked} onUsePicked={() => setPicked(null)} />}
     >
-      <FlashList
+      <LongList
         data={items}
         extraData={picked}
         keyExtractor={({ draft }) => draft.id}

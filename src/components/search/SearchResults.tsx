@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
+import { LongList } from '../common/LongList';
 import { SearchResult } from './SearchResult';
 
 interface Props {
@@ -43,7 +44,7 @@ export function SearchResults({ typed }: Props) {
   }
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={documents}
       keyExtractor={({ id }) => id}
