@@ -4,6 +4,7 @@ import type { PageRef } from '../../types/engine';
 import type { Size } from '../../types/geometry';
 import type { FileFormat, PageRecipe } from '../../types/page';
 import type { Device, Picture } from '../Device';
+import { discard } from '../discard';
 import { applyRecipe } from '../imaging/applyRecipe';
 import { framedSize } from '../imaging/framing';
 import type { Pixels } from '../imaging/pixels';
@@ -106,7 +107,10 @@ export class SourceFiles {
           drawBitmap(bitmap, canvasSize(bitmap, Math.min(1, scaleFor(bitmap)))),
         ));
     const isUntouched = !recipe.crop && recipe.rotation === 0 && recipe.filter === 'original';
-    return isUntouched ? source : applyRecipe(source, recipe, maxSide);
+    if (isUntouched) return source;
+    const finished = applyRecipe(source, recipe, maxSide);
+    discard(source.data.buffer);
+    return finished;
   }
 
   private withPicture<Result>(

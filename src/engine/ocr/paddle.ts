@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { InferenceSession, Tensor, type TypedTensor } from 'onnxruntime-web/wasm';
+import { env, InferenceSession, Tensor, type TypedTensor } from 'onnxruntime-web/wasm';
 import { bytesToText } from '../../utils/bytes';
 import { discard } from '../discard';
 import { lazy } from '../lazy';
@@ -11,17 +11,22 @@ type PaddleModels = Omit<OcrModels, 'readWords'>;
 
 const DETECTOR_MEANS = [0.485, 0.456, 0.406];
 const DETECTOR_DEVIATIONS = [0.229, 0.224, 0.225];
+const ERRORS_ONLY = 3;
 const ANGLE_WIDTH = 192;
 const NARROWEST_INPUT = 64;
 
 export function createPaddleModels(load: LoadAsset): PaddleModels {
   const runtime = new Mutex();
+  const runtimeWasm = lazy(() => load('onnxruntime.wasm'));
+
   function model(name: string) {
     const session = lazy(async () => {
-      const weights = await load(name);
-      return InferenceSession.create(weights, { logSeverityLevel: 3 }).finally(() =>
-        discard(weights),
-      );
+      const [wasmBinary, weights] = await Promise.all([runtimeWasm(), load(name)]);
+      // More threads would need headers that a plain static server does not send.
+      Object.assign(env.wasm, { wasmBinary, numThreads: 1 });
+      const ready = await InferenceSession.create(weights, { logSeverityLevel: ERRORS_ONLY });
+      discard(weights, wasmBinary);
+      return ready;
     });
     return <Result>(
       input: Floats,
@@ -32,7 +37,7 @@ export function createPaddleModels(load: LoadAsset): PaddleModels {
         const outputs = await ready.run({ [ready.inputNames[0]!]: input });
         const output = outputs[ready.outputNames[0]!] as Floats;
         const result = read(output.data, output.dims);
-        for (const { data } of [input, output]) discard(data.buffer);
+        discard(input.data.buffer, output.data.buffer);
         return result;
       });
   }
