@@ -10,7 +10,7 @@ import { sideSupport } from './rating';
 import type { Scene } from '../scene';
 
 const LARGEST_AREA = 0.93;
-const LEAST_SUPPORT = { sideOfFour: 0.3, sideOfThree: 0.55, mean: 0.5 };
+const LEAST_SUPPORT = { side: 0.3, meanOfFour: 0.5, meanOfThree: 0.65 };
 const MOST_SKEW = 0.27;
 const LEAST_STEP = 0.2;
 const RULE_DEPTH = 0.25;
@@ -38,9 +38,9 @@ function lacksEdges(quad: Quad, edges: Edges): boolean {
   const supports = sidesOf(quad)
     .filter((side) => !isOnBorder(edges, side))
     .map((side) => sideSupport(edges, side));
-  const least = supports.length === 4 ? LEAST_SUPPORT.sideOfFour : LEAST_SUPPORT.sideOfThree;
+  const leastMean = supports.length === 4 ? LEAST_SUPPORT.meanOfFour : LEAST_SUPPORT.meanOfThree;
   return (
-    supports.length < 3 || Math.min(...supports) < least || mean(supports) < LEAST_SUPPORT.mean
+    supports.length < 3 || Math.min(...supports) < LEAST_SUPPORT.side || mean(supports) < leastMean
   );
 }
 
