@@ -45,12 +45,12 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
-  AndroidNotificationVisibility: {},
   SchedulableTriggerInputTypes: {},
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
   getAllScheduledNotificationsAsync: async () => [],
   getLastNotificationResponse: () => null,
   getPermissionsAsync: async () => ({ status: 'granted', granted: true }),
+  getPresentedNotificationsAsync: async () => [],
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
