@@ -97,7 +97,7 @@ test.each([
 ])('a policy full of "%s" is read to the end', (piece) => {
   const rows = Array(8).fill(`Policy No ${piece.repeat(120)}!`);
   const pages = typeset(
-    ['# Private Car Package Policy', 'Premium 4,410 IDV 2,10,000', ...rows].join('\n'),
+    ['# Private Car Package Policy', 'Premium 14410 IDV 210000', ...rows].join('\n'),
   );
   expect(proposeDocument(pages, 'IN').kind).toBe('car_policy');
 });

@@ -33,8 +33,9 @@ const CENTURY = 'two\\sthousand|nineteen\\shundred';
 const SPELT_YEAR = `(?:${CENTURY})(?:\\sand)?(?:[\\s-]{1,2}(?:${[...TENS, ...CARDINALS].join('|')})\\b){0,2}`;
 const SPELT_DAY = `(?:(?:twenty|thirty)[\\s-]{0,2})?(?:${ORDINALS.join('|')}|thirtieth)`;
 const DAY = `(\\d{1,2}|${SPELT_DAY})(?: ?(?:st|nd|rd|th|er|"))?`;
-// Passports print the month twice: "16 AUG /AOÛT 29", "02 SRP/AUG 2031".
-const MONTH = `(?:[a-z]{3,5} ?/ ?|(?<= )\\d\\d?[a-z]? ?/(?=[a-z]{3} \\d{4}))??(${MONTHS.join('|')})(?: ?/ ?[a-z]{1,9}| (?:${MONTHS.join('|')}))?(?![a-z])`;
+const MONTH_ENDS = MONTHS.map((names) => names.slice(1, 3)).join('|');
+// Passports print the month twice, and OCR may misread the stroke: "16 AUG /AOÛT 29", "14 JAN 7JAN 23".
+const MONTH = `(?:[a-z]{3,5} ?/ ?|(?<= )\\d\\d?[a-z]? ?/(?=[a-z]{3} \\d{4}))??(${MONTHS.join('|')})(?: ?/ ?[a-z]{1,9}| (?:${MONTHS.join('|')})| [a-z\\d]{1,2}(?:${MONTH_ENDS})(?= \\d))?(?![a-z])`;
 const YEAR = `((?:19|2[01])\\d\\d|\\d\\d(?![a-z]|[:,./]\\d|-\\d\\d?-\\d|,? (?:19|20)\\d\\d\\b(?! ?h)|[ -](?:${MONTHS.join('|')})\\b)|${SPELT_YEAR})`;
 const FULL_YEAR = '((?:19|2[01])\\d\\d)';
 const MARK = ' ?[./,-]\\s?';
@@ -52,12 +53,14 @@ const SPELLINGS = [
   ],
   ['mdy', `${MONTH}${GAP}${DAY}[\\s.,/-]{1,3}${YEAR}`],
   ['ymd', `${FULL_YEAR} ([01]\\d) ([0-3]\\d)`],
+  // Small print loses its dots to OCR.
+  ['aby', `(?<![#/-] ?)([0-3]\\d) ?([0-3]\\d) ?${FULL_YEAR}(?![a-z/-])`],
   ['my', `${MONTH}${GAP}((?:19|20)\\d\\d|(?<=['-])\\d\\d|${SPELT_YEAR})`],
   ['my', `(0[1-9]|1[0-2])[/-]${FULL_YEAR}(?![/-]\\d)`],
 ] as const;
 
 const ANY_DATE = new RegExp(
-  `(?<![a-z\\d]|[a-z\\d]/(?=\\d))(?:${SPELLINGS.map(([, source]) => source).join('|')})(?!\\d)`,
+  `(?:(?<![a-z\\d]|[a-z\\d]/(?=\\d))|(?<=dob|exp|iss|4[ab]))(?:${SPELLINGS.map(([, source]) => source).join('|')})(?!\\d)`,
   'g',
 );
 const GROUP_PARTS = SPELLINGS.flatMap(([parts]) => [...parts]);

@@ -6,7 +6,7 @@ import { ADVERTISES, LEGAL_FORM } from './lexicon/labels';
 import type { MachineZone } from './machineZone';
 import { mentions, type Run, says } from './wording';
 
-const WEIGHTS = { heading: 3, proof: 2.5, sign: 1.25, against: 3, machineZone: 7 };
+const WEIGHTS = { heading: 3, topic: 0.5, proof: 2.5, sign: 1.25, against: 3, machineZone: 7 };
 /** What any number of signs adds up to at most, so that pages of small print cannot outvote a title. */
 const MOST_FROM_SIGNS = 12;
 
@@ -98,13 +98,14 @@ export function rankKinds(paper: Paper, zone: MachineZone | null): RankedKind[] 
   };
 
   const rank = (kind: Kind, index: number): RankedKind[] => {
-    const { titles, proofs = [], against = [], needs = [], machineCodes } = kind.evidence;
+    const { titles, topic, proofs = [], against = [], needs = [], machineCodes } = kind.evidence;
     if (!needs.every((wording) => says(paper.plain, wording))) return [];
     const title = bestTitle(paper, titles);
+    const subject = topic ? bestTitle(firstPage, topic) : undefined;
     const ownZone = zone && machineCodes?.includes(zone.code) ? zone : undefined;
     const signs = [...(signsByKind[index] ?? [])];
     const base =
-      (title?.weight ?? 0) +
+      Math.max(title?.weight ?? 0, WEIGHTS.topic * (subject?.weight ?? 0)) +
       WEIGHTS.proof * presence(paper, proofs, 0.9) -
       WEIGHTS.against * presence(firstPage, against, 0.3) +
       (ownZone ? WEIGHTS.machineZone : 0);

@@ -6,7 +6,7 @@ import type { Reading } from './layout/findings';
 import type { Cell, Paper } from './layout/paper';
 import { heightOf } from './layout/rows';
 import { COUNTRIES } from './lexicon/countries';
-import { asDigit, asLetter } from './lookalikes';
+import { asDigit, asLetter, withoutDouble } from './lookalikes';
 import type { Run } from './wording';
 
 /** What the machine-readable lines of a passport, visa or card say. */
@@ -24,10 +24,10 @@ export interface MachineZone extends Run {
 type Line = Reading;
 
 const LINE_LENGTH = 44;
-const DIGIT = '[\\dODQISBZG]';
+const DIGIT = '[\\dODQISBZGT]';
 const DATES = `(?:${DIGIT}|<){7}[MFXHNEP<]${DIGIT}{7}`;
 const BOOKLET_DATA = new RegExp(
-  `([A-Z\\d<]{9}${DIGIT})(?:[A-Z01<]{3}|(?<=^.{10}).{1,5})(${DATES})`,
+  `([A-Z\\d<]{9}${DIGIT})(?:[A-Z01<]{3}|(?<=^.{10}).{1,7})(${DATES})`,
 );
 const CARD_DATA = new RegExp(`(?<=^.{0,2})${DATES}`);
 
@@ -38,7 +38,8 @@ const countryOf = ({ value }: Line) =>
 /** The cells of a row that are one machine-readable line. Its wide spacing may split it. */
 function machineCells(row: Cell[]): Cell[] {
   const isCode = ({ text }: Cell) =>
-    /[<«]|^(?:[A-Z\d] ?){28}/.test(text) && !/[abd-jm-rt-z]{3}|[:/]/.test(text);
+    /[<«]|^(?:[A-Z\d] ?){28}|\d{6}[MF]\d{7}/.test(text) &&
+    !/[abd-jm-rt-z]{3}|[:/].*[:/]|: /.test(text);
   const touches = (a: Cell, b: Cell) =>
     Math.max(a.left - b.right, b.left - a.right) < 2.5 * heightOf(a);
   return row.filter((cell) => row.some((other) => isCode(other) && touches(other, cell)));
@@ -73,11 +74,11 @@ function checkedNumber(paper: Paper, printed: string): string | undefined {
   const [number, check] = [printed.slice(0, 9), asDigit(printed.charAt(9))];
   const swapAt = (at: number, swap: (character: string) => string) =>
     number.slice(0, at) + swap(number.charAt(at)) + number.slice(at + 1);
-  const swaps = [
-    swapAt(0, asLetter),
-    swapAt(1, asLetter),
-    ...[...number].map((_, at) => swapAt(at, asDigit)),
-  ];
+  const swaps = [asDigit, asLetter].flatMap((swap) =>
+    [...number]
+      .map((_, at) => swapAt(at, swap))
+      .filter((_, at) => swap === asDigit || at < 2 || /[A-Z]/.test(number.slice(3))),
+  );
   const sound = [
     ...new Set([number.replace(/(?<=.)O/g, '0'), number, number.replace(/O/g, '0'), ...swaps]),
   ]
@@ -107,7 +108,7 @@ const sure = <Value>(line: Line | undefined, value: Value | null | undefined) =>
 /** Each line is found by itself, so one that OCR spoilt does not lose the others. */
 export function readMachineZone(paper: Paper): MachineZone | null {
   const lines = linesOf(paper);
-  const head = lines.find((line) => /^[PVIAC1].{4}.*<</.test(line.value) && countryOf(line));
+  const head = lines.find((line) => /^[PVIAC1].{4}.*</.test(line.value) && countryOf(line));
   const data = lines.find(
     ({ value }) => /\d{4}/.test(value) && (BOOKLET_DATA.test(value) || CARD_DATA.test(value)),
   );
@@ -118,7 +119,11 @@ export function readMachineZone(paper: Paper): MachineZone | null {
   const [, bookletNumber, bookletDates] = BOOKLET_DATA.exec(data?.value ?? '') ?? [];
   const isCard = data ? !bookletDates : /\d{4}/.test(cited.value);
   const code = /^[PVIAC]/.exec(top?.value ?? '')?.[0] ?? (isCard ? 'I' : 'P');
-  const number = isCard ? top?.value.slice(5, 15) : bookletNumber;
+  const fromNumber = isCard
+    ? top?.value.slice(5)
+    : data?.value.slice(data.value.indexOf(bookletNumber ?? ''));
+  const mended = withoutDouble((isCard ? fromNumber : data?.value)?.slice(0, 11) ?? '');
+  const number = fromNumber && (checkedNumber(paper, fromNumber) ?? checkedNumber(paper, mended));
   const dates = bookletDates ?? CARD_DATA.exec(data?.value ?? '')?.[0];
   const nameLine = isCard
     ? lines.find((line) => line.start > cited.start && !/\d{3}/.test(line.value))
@@ -130,7 +135,7 @@ export function readMachineZone(paper: Paper): MachineZone | null {
     country: sure(top, top && countryOf(top)?.name),
     name: nameLine ? { ...nameLine, value: asLetters(nameLine.value.slice(isCard ? 0 : 5)) } : null,
     // Many visas carry the passport's number there.
-    number: code === 'V' ? null : sure(isCard ? top : data, number && checkedNumber(paper, number)),
+    number: code === 'V' ? null : sure(isCard ? top : data, number),
     expiry: sure(data, dates && checkedExpiry(dates)),
   };
 }

@@ -3,7 +3,7 @@ import { capitalised, foldAccents, isShouted, singleSpaced } from './letters';
 /** Titles that come before a name. "Kumari" after a given name is part of the name. */
 export const TITLES =
   'mr|mrs|ms|miss|mx|master|mast|mstr|baby|dr|prof|shri|shree|sri|sh|smt|shrimati|srimati|sau|' +
-  'kum|kumari|km|thiru|thirumathi|tmt|selvi|selvan|col|lt|maj|capt|brig|cdr|adv|er|ca|rev|sir|' +
+  'ku|kum|kumari|km|thiru|thirumathi|tmt|selvi|selvan|col|lt|maj|capt|brig|cdr|adv|er|ca|rev|sir|' +
   'herr|frau|mme|mlle';
 
 const LEADING_TITLES = new RegExp(`^(?:(?:${TITLES})(?:\\.? ?/ ?|\\. ?| )){1,4}(?=\\S)`, 'i');

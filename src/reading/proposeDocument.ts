@@ -3,8 +3,8 @@ import type { Proposal } from '../types/proposal';
 import { classify } from './classify';
 import { monthOf, readDetail } from './fields/detail';
 import { readHolder } from './fields/holder';
-import { readNamingDate } from './fields/namingDate';
 import { readIssuer } from './fields/issuer';
+import { readNamingDate } from './fields/namingDate';
 import { readOwnNumber, readPreviousPolicyNumber } from './fields/ownNumber';
 import { printedDates } from './fields/printedDates';
 import { readValidity } from './fields/validity';
@@ -18,11 +18,10 @@ import { readMachineZone } from './machineZone';
  * `region` is an ISO country code, the last resort for telling day from month.
  */
 export function proposeDocument(pages: PageText[], region: string): Proposal {
-  const wholePaper = layOut(pages);
-  const anyZone = readMachineZone(wholePaper);
-  const { kind, docType } = classify(wholePaper, anyZone);
-  // With not even a title, it is a letter or a leaflet, and its names and dates are no one's.
-  const paper = docType ? wholePaper : layOut([]);
+  const paper = layOut(pages);
+  const anyZone = readMachineZone(paper);
+  const { kind, docType } = classify(paper, anyZone);
+  // A policy may have a copy of a passport attached, whose lines are not the policy's.
   const zone = anyZone && kind.evidence.machineCodes?.includes(anyZone.code) ? anyZone : null;
 
   const dates = printedDates(paper, region);
@@ -37,10 +36,9 @@ export function proposeDocument(pages: PageText[], region: string): Proposal {
   const model = kind.detail === 'vehicle' ? readVehicleModel(paper) : null;
 
   const detail = () => {
-    if (kind.detail === 'vehicle') return model?.doubtful ? (plate ?? model) : (model ?? plate);
-    return kind.detail === 'month'
-      ? monthOf(dated)
-      : readDetail(paper, kind.detail, { issuer, holder });
+    if (kind.detail === 'vehicle') return model && !model.doubtful ? model : (plate ?? model);
+    if (kind.detail === 'month') return monthOf(dated);
+    return readDetail(paper, kind.detail, { issuer, holder });
   };
 
   return {

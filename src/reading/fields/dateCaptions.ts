@@ -1,8 +1,11 @@
 import { findDates } from '../dates';
 import {
   above,
+  below,
   columnOf,
   halfBeside,
+  isLabelOnly,
+  leftOf,
   lineAbove,
   lineBelow,
   rightOf,
@@ -108,6 +111,21 @@ function upperHalfOf(paper: Paper, head: Cell): string {
   return isLabel && !isHeading ? upper.plain : '';
 }
 
+/** A few forms put the label after its date or under it. It is then the label of no other date. */
+function trailingLabel(paper: Paper, { cell, end, datedCells }: DatePlace): string {
+  const hasDate = (other: Cell | undefined) => other !== undefined && datedCells.has(other);
+  const rest = paper.plain.slice(end, cell.end);
+  if (/^\W*[a-z][a-z ()]+$/.test(rest) && !cell.isProse) return rest;
+  const next = rightOf(paper, cell);
+  const isFree =
+    next &&
+    isLabelOnly(next) &&
+    !next.plain.endsWith(':') &&
+    !leftOf(paper, cell) &&
+    ![next, rightOf(paper, next), below(paper, next)].some(hasDate);
+  return isFree && next.left - cell.right < 6 * heightOf(cell) ? next.plain : '';
+}
+
 export function captionOfDate(paper: Paper, date: DatePlace): DateCaption {
   const { cell } = date;
   const first = cell.runsFrom?.runsFrom ?? cell.runsFrom ?? cell;
@@ -140,8 +158,9 @@ export function captionOfDate(paper: Paper, date: DatePlace): DateCaption {
       ]
     : [lead];
   const label =
-    labels.find((text) => roleOf(text, isInSentence) !== 'none') ??
-    (isBare ? `${top}\n${side}`.trim() : lead);
+    [...labels, ...(isBare ? [trailingLabel(paper, date)] : [])].find(
+      (text) => roleOf(text, isInSentence) !== 'none',
+    ) ?? (isBare ? `${top}\n${side}`.trim() : lead);
   const rowHead =
     side ||
     (rowOf(paper, first).find((other) => other.left < first.left && !hasFigures(other))?.plain ??
@@ -153,6 +172,6 @@ export function captionOfDate(paper: Paper, date: DatePlace): DateCaption {
     label,
     role: roleOf(label, isInSentence),
     isInSentence,
-    context: [...heads, before].join('\n'),
+    context: [...heads, ...(labels.includes(label) ? [] : [label]), before].join('\n'),
   };
 }

@@ -5,6 +5,7 @@ import { rowOf } from '../layout/neighbours';
 import { type Cell, cellOf, type Paper, plainOf, reachOf, textOf } from '../layout/paper';
 import { calmCapitals, capitalised } from '../letters';
 import { MONTHS } from '../lexicon/calendarWords';
+import { englishShare } from '../lexicon/english';
 import { isGeneric } from '../lexicon/formWords';
 import { ADDRESS, EARLIER, LEGAL_FORM, OTHER_PEOPLE } from '../lexicon/labels';
 import { mentions, type Run, says } from '../wording';
@@ -17,7 +18,7 @@ export interface Taken {
 }
 
 const LONGEST_DETAIL = 64;
-const FIRST_WORD = "(?:\\p{Lu}|\\p{Ll}{1,2}:?\\p{Lu}|my:)[\\p{L}\\d.'’+&/-]*";
+const FIRST_WORD = "(?:\\p{Lu}|\\p{Ll}{1,2}:?\\p{Lu}|my:|\\d+-(?=\\p{Lu}))[\\p{L}\\d.'’+&/-]*";
 const SMALL_WORDS = '(?:(?:of|in|and|for|with|to|the|on|using|&|-|–)[ \\n]+){0,2}';
 const NEXT_WORD =
   "(?!Page \\d|UIN)(?:[\\p{Lu}\\d]|\\p{Ll}\\p{Lu}|\\(Hons\\))[\\p{L}\\d.'’+/-]*(?![\\p{L}\\d]| ?(?:No|Number|Date)\\b)";
@@ -74,7 +75,10 @@ function distinctiveTitle(paper: Paper, run: Run, taken: Taken): Reading | null 
     title && part?.value.toLowerCase().includes(title.value.toLowerCase());
   const isDistinct =
     title &&
-    !says(plainOf(paper, title), 'linked|participating|your?|our|we|please|this') &&
+    !says(
+      plainOf(paper, title),
+      'linked|participating|act|rules|regulations|section|your?|our|we|please|this',
+    ) &&
     !isGeneric(plainOf(paper, title).replace(/\./g, '')) &&
     !repeats(taken.issuer) &&
     !repeats(taken.holder);
@@ -101,14 +105,17 @@ function ratedHeading(paper: Paper, cell: Cell, taken: Taken) {
       );
   if (!title || /\d{4}|\d[/-]/.test(title.value)) return [];
   const isSlogan =
-    /^,? +(?!plan|policy|insurance|schedule|cover|certificate|home|travel|health)\p{Ll}/u.test(
+    /^,? +(?!e-?card|card|plan|policy|insurance|schedule|cover|certificate|home|travel|health)\p{Ll}/u.test(
       paper.text.slice(title.end, cell.end),
     );
   const isValue =
     !namesPlan &&
     (cell.plain.includes(':') || says(captionOf(paper, cell, cell), `${OTHER_PEOPLE}|name`));
-  const isInTable = rowOf(paper, cell).length > 1 && cell.rowOnPage > 2 && cell.size < 1.15;
-  const isAboutCover = says(cell.plain, PLAN_WORDS);
+  const isInTable =
+    cell.size < 1.15 && cell.rowOnPage > (rowOf(paper, cell).length > 1 ? 2 : namesPlan ? 9 : 5);
+  const isUnderLetterhead =
+    cell.rowOnPage === 1 && englishShare(plainOf(paper, title)) === 0 && !/[,\d]/.test(cell.plain);
+  const isAboutCover = says(cell.plain, PLAN_WORDS) || isUnderLetterhead;
   const score =
     2 * Number(namesPlan) +
     2 * Math.min(1, cell.size - 1) +
@@ -126,6 +133,7 @@ function headingTitle(paper: Paper, taken: Taken): Reading | null {
     cell.page < 4 &&
     cell.rowOnPage < 10 &&
     !cell.runsFrom?.isProse &&
+    !(cell.isProse && cell.words.length > 14) &&
     !says(cell.plain, NO_PLAN) &&
     !says(cell.plain.replace(/uin.*/, ''), ADDRESS);
   const rated = paper.cells.filter(isHeading).flatMap((cell) => ratedHeading(paper, cell, taken));

@@ -26,6 +26,7 @@ const NOT_THE_HOLDER = `${OTHER_PEOPLE}|${NAMED_THINGS}`;
 const LAST_RESORTS: readonly Source[] = [
   { label: `name of (?!(?:the )?(?:${NOT_THE_HOLDER}))(?:the )?[a-z]{4,}` },
   { label: `^(?![a-z ]*(?:${NOT_THE_HOLDER}))[a-z]{4,} name` },
+  { after: 'in the name of|held by|belongs to|in respect of' },
   { place: 'anywhere' },
 ];
 

@@ -22,6 +22,8 @@ export interface IssuerClues {
 
 const OFFICIAL =
   'government|govt|state|republic|kingdom|commonwealth|transport|issued by|authority|department|rto';
+/** "Secure Nest House Insurance" is more often a plan than an insurer. */
+const PRODUCT = '(?:house|home|car|motor|travel|term|bike|wheeler) (?:insurance|assurance)$';
 const BRANDS = [...NAME_LISTS.insurers, ...NAME_LISTS.utilities];
 const NAME_ENDS = /,|\s[-–—|•·(]|\s(?!of|and|for|de)\p{Ll}{2}|\sand \p{Ll}|[\r\n]|$/u;
 const STANDING = { someoneElses: -9, least: 0, sure: 2 };
@@ -71,7 +73,10 @@ function listedName(clues: IssuerClues, list: NameList): Reading | null {
   return strongest(clues, names, (name) => {
     const line = cellOf(paper, name)?.plain ?? '';
     const isPlace = list === 'states' || list === 'countries';
-    return isPlace ? 3 * (Number(says(line, OFFICIAL)) - Number(says(line, ADDRESS))) : 1;
+    if (!isPlace) return 1;
+    // A card's heading is often a logo, and its holder lives in the state that issued it.
+    const inAddress = list === 'states' && clues.kind.paperSize === 'card' ? STANDING.sure : -3;
+    return says(line, ADDRESS) ? inAddress : 3 * Number(says(line, OFFICIAL));
   });
 }
 
@@ -81,7 +86,11 @@ function nameAt(paper: Paper, run: Run): Organisation | null {
     start: run.start,
     end: run.start + textOf(paper, run).search(NAME_ENDS),
   });
-  const isName = name && !/:|\d{3}|@|www/.test(name.value) && !isGeneric(plainOf(paper, name));
+  const isName =
+    name &&
+    !/:|\d{3}|@|www|\/.*\/|^.[a-z]$/.test(name.value) &&
+    (!isGeneric(plainOf(paper, name)) ||
+      (name.value.includes(' ') && says(plainOf(paper, name), 'company|(?:passport|post) office')));
   return isName && confidenceOf(paper, name) >= 0.4 ? name : null;
 }
 
@@ -103,13 +112,17 @@ function letterhead(clues: IssuerClues): Reading | null {
     const plain = plainOf(paper, name);
     const words = wordsIn(plain);
     if (name.hasLegalForm || ownsWebsite(paper, name)) return 1.5;
-    if (words.some((word) => ORGANISATION_WORDS.has(word) && word !== 'department')) return 0.5;
+    const isField = says(plain, '#|date|name') || /[/?!]/.test(plain);
+    if (!isField && words.some((word) => ORGANISATION_WORDS.has(word) && word !== 'department'))
+      return 0.5;
     const isLabel =
       words.filter(isFormWord).length > 0.7 * words.length ||
-      says(plain, '#|date|name') ||
-      /[/?!]/.test(plain);
-    const isInAddress = says(cellOf(paper, name)?.plain ?? '', ADDRESS);
-    return isLabel ? -4.5 : -1.5 - Number(isInAddress);
+      says(plain, 'of (?:coverage|cover|account)|summary|schedule|certificate') ||
+      isField;
+    const cell = cellOf(paper, name);
+    const isInAddress = says(cell?.plain ?? '', ADDRESS);
+    const isInTable = cell !== undefined && cell.size < 1.15 && rowOf(paper, cell).length > 2;
+    return isLabel || isInTable ? -4.5 : -1.5 - Number(isInAddress);
   };
   return strongest(clues, names, bonus, 1.2) ?? websiteOwner(paper);
 }
@@ -120,7 +133,7 @@ const brandOf = (paper: Paper, name: Run) =>
 function named(clues: IssuerClues, keywords: Wording): Reading | null {
   const { paper } = clues;
   const bonus = (name: Organisation) =>
-    3 * Number(name.hasLegalForm) +
+    (name.hasLegalForm ? 3 : -1.5 * Number(says(plainOf(paper, name), PRODUCT))) +
     1.5 * Number(brandOf(paper, name) !== undefined || ownsWebsite(paper, name));
   return strongest(clues, organisationsNamed(paper, keywords).slice(0, 60), bonus);
 }

@@ -28,7 +28,7 @@ function nameInSlot(paper: Paper, slot: Slot): HolderName | null {
   const isOneWord = !name.value.includes(' ');
   const isInPhrase = slot.isLoose === true || slot.labelCell?.isProse === true;
   if (isInPhrase && (englishShare(plain) === 1 || (isOneWord && !isShouted(textOf(paper, name)))))
-    return /^\d/.test(slot.labelCell?.plain ?? '') ? name : null;
+    return /^\d/.test(slot.labelCell?.plain ?? '') ? { ...name, isWeak: isOneWord } : null;
   const saysName = slot.labelCell?.plain.includes('name') === true;
   const isFilledIn =
     slot.qualifier?.includes(':') === true &&
@@ -83,7 +83,10 @@ export function nameInParts(
   givenLabel: Wording,
 ): Reading | null {
   const [given] = namesLabelled(paper, givenLabel);
-  const [surname] = given ? namesLabelled(paper, surnameLabel) : [];
+  const rowAt = (name: Reading) => cellOf(paper, name)?.row ?? 0;
+  const surname =
+    given &&
+    namesLabelled(paper, surnameLabel).find((name) => Math.abs(rowAt(name) - rowAt(given)) <= 6);
   if (!given || !surname) return null;
   if (given.start === surname.start)
     return givenNamesFirst(paper, { ...given, isWeak: false }, true);

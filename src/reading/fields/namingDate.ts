@@ -111,7 +111,9 @@ function guessOnCard({ dates, validity }: Dating): NamingDate | undefined {
   const expiry = validity.ends[0]?.value ?? '';
   const earlier = dates.filter(({ date }) => date && date < expiry);
   const isRecent = ({ year, role }: PrintedDate) =>
-    role !== 'other' && Number(expiry.slice(0, 4)) - year <= (earlier.length > 1 ? 20 : 10);
+    role !== 'other' &&
+    role !== 'ends' &&
+    Number(expiry.slice(0, 4)) - year <= (earlier.length > 1 ? 20 : 10);
   return latestOf(earlier.filter(isRecent));
 }
 
@@ -126,7 +128,7 @@ function guessOnSheet({ paper, dates, kind }: Dating): NamingDate | null {
     (cell) =>
       cell.rowOnPage < 7 &&
       !cell.isProse &&
-      says(cell.plain, kind.evidence.titles) &&
+      (says(cell.plain, kind.evidence.titles) || says(cell.plain, kind.evidence.topic)) &&
       says(cell.plain, YEAR) &&
       !says(cell.plain, QUOTED),
   );
@@ -134,6 +136,14 @@ function guessOnSheet({ paper, dates, kind }: Dating): NamingDate | null {
     dates.find(isSomeDate) ??
     labelledYear(paper, '(?:tax|financial|fiscal|academic|calendar) year|f y') ??
     yearAt(paper, title && mentions(title.plain, YEAR, title.start)[0]) ??
+    dates.find(
+      ({ role, cell, label }) =>
+        role === 'none' &&
+        cell.page === 0 &&
+        cell.rowOnPage < 15 &&
+        !kind.isPolicy &&
+        !says(label.slice(-40), `${QUOTED}|joining`),
+    ) ??
     dates.find(({ role }) => role === 'printed' && !kind.isPolicy) ??
     null
   );
@@ -151,10 +161,7 @@ export function readNamingDate(
   );
   const dating = { paper, dates, kind, validity };
   const found = firstOf(kind.dated, (source) => readSource(dating, source));
-  const guess = found
-    ? null
-    : kind.paperSize === 'sheet'
-      ? guessOnSheet(dating)
-      : guessOnCard(dating);
-  return guess ? { ...guess, doubtful: true } : found;
+  if (found || kind.dated.length === 0) return found;
+  const guess = kind.paperSize === 'sheet' ? guessOnSheet(dating) : guessOnCard(dating);
+  return guess ? { ...guess, doubtful: true } : null;
 }

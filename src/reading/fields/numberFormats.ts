@@ -1,7 +1,5 @@
 import type { NumberFormat } from '../kinds/kind';
-import { asDigit, asLetter } from '../lookalikes';
-
-const DOUBLED = /O(?=0)|(?<=0)O|S(?=5)|(?<=5)S|I(?=1)|(?<=1)I|B(?=8)|(?<=8)B/;
+import { asDigit, asLetter, withoutDouble } from '../lookalikes';
 
 const VERHOEFF_STEP = [1, 5, 7, 6, 2, 8, 3, 0, 9, 4];
 
@@ -36,8 +34,7 @@ export const squashed = (text: string) => text.toUpperCase().replace(/[^A-Z\d]/g
 /** Fits characters to a mask, swapping lookalikes such as O and 0 where the mask calls for it. */
 export function fitMask(printed: string, mask: string): { value: string; repairs: number } | null {
   const isTooLong = squashed(printed).length > squashed(mask).length;
-  // OCR that cannot choose between O and 0 sometimes gives both.
-  const characters = [...(isTooLong ? squashed(printed).replace(DOUBLED, '') : squashed(printed))];
+  const characters = [...(isTooLong ? withoutDouble(squashed(printed)) : squashed(printed))];
   if (characters.length !== squashed(mask).length) return null;
   let repairs = Number(isTooLong);
   const value = mask.replace(/[A9X]/g, (slot) => {

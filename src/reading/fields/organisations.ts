@@ -1,8 +1,9 @@
 import type { Wording } from '../kinds/kind';
 import type { Reading } from '../layout/findings';
 import { lineAbove, lineBelow } from '../layout/neighbours';
-import { type Cell, cellsOf, type Paper, type PlacedWord, plainOf, textOf } from '../layout/paper';
+import { type Cell, cellOf, type Paper, type PlacedWord, plainOf, textOf } from '../layout/paper';
 import { calmCapitals, capitalised } from '../letters';
+import { englishShare } from '../lexicon/english';
 import { isFormWord, isGeneric, JOINING_WORDS, ORGANISATION_WORDS } from '../lexicon/formWords';
 import { LEGAL_FORM } from '../lexicon/labels';
 import { mentions, type Run, says } from '../wording';
@@ -13,6 +14,7 @@ export interface Organisation extends Reading {
 
 const LONGEST_NAME = 68;
 const LINKS = /^(?:of|and|&|for|de|the)$/;
+const TRADES = /^(?:general|life|health|supply|medical|agency)$/;
 /** Words that name a paper or a field, so no organisation's name runs through them. */
 const PAPER_WORDS =
   /^(?:policy|schedule|certificate|statement|receipt|invoice|bill|report|summary|slip|payslip|plan|form|name|no|number|date|details|page|welcome|dear|issued|branch|office|trustees|regents|senate|chancellor|members|registrar|licen[cs]e|period|cum|account|code|id|address|gstin|cin|tel|phone|email|regd|registered|examination|warranty)$/;
@@ -26,7 +28,9 @@ const bare = (paper: Paper, word: PlacedWord) => plainOf(paper, word).replace(/[
 /** "THE ORIENTAL INSURANCE COMPANY LIMITED" becomes "Oriental Insurance". */
 export function shortName(paper: Paper, run: Run): Organisation | null {
   const plain = plainOf(paper, run);
-  const legalForm = mentions(plain, LEGAL_FORM).find(({ start }) => start > 2);
+  const legalForms = mentions(plain, LEGAL_FORM).filter(({ start }) => start > 2);
+  const legalForm =
+    legalForms.find(({ start }) => !isGeneric(plain.slice(0, start))) ?? legalForms.at(-1);
   const [article = ''] = /^(?:(?:the|for|m\/s\.?)\s+)*/.exec(plain) ?? [];
   const name = {
     start: run.start + article.length,
@@ -68,66 +72,83 @@ function wordsAround(paper: Paper, cell: Cell): PlacedWord[] {
   ];
 }
 
+const isLink = (paper: Paper, word: PlacedWord) => LINKS.test(bare(paper, word));
+const endsClause = ({ text }: PlacedWord) => /[,:;!]$|\p{L}{4}(?<!govt)\.$/iu.test(text);
+
+function fitsName(paper: Paper, word: PlacedWord): boolean {
+  const isCapitalised = /^\p{Lu}[^\d/@]*$|^\((?:India|INDIA|P)\)$/u.test(word.text);
+  const letters = bare(paper, word);
+  return (
+    isLink(paper, word) ||
+    (isCapitalised && !PAPER_WORDS.test(letters) && !JOINING_WORDS.has(letters))
+  );
+}
+
+function takeWhile<Item>(items: Item[], holds: (item: Item, index: number) => boolean): Item[] {
+  const stop = items.findIndex((item, index) => !holds(item, index));
+  return stop < 0 ? items : items.slice(0, stop);
+}
+
+/** Grows a name outwards from its keyword, over capitalised words and the links between them. */
 function nameAround(paper: Paper, cell: Cell, keyword: Run): Run | null {
   const words = wordsAround(paper, cell);
-  const isLink = (word: PlacedWord) => LINKS.test(bare(paper, word));
-  const fits = (word: PlacedWord | undefined): word is PlacedWord =>
-    word !== undefined &&
-    (isLink(word) ||
-      (/^\p{Lu}[^\d/@]*$|^\((?:india|p)\)$/iu.test(word.text) &&
-        !/^\p{Ll}/u.test(word.text) &&
-        !PAPER_WORDS.test(bare(paper, word)) &&
-        !JOINING_WORDS.has(bare(paper, word))));
-  const endsClause = (word: PlacedWord | undefined) =>
-    /[,:;!]$|\p{L}{4}(?<![Gg]ovt|GOVT)\.$/u.test(word?.text ?? '');
-  let first = words.findIndex(({ end }) => end > keyword.start);
-  let last = words.findIndex(({ end }) => end >= keyword.end);
-  if (!fits(words[first]) || last < 0) return null;
-  const isPart = (index: number) =>
-    fits(words[index]) &&
-    !endsClause(words[index]) &&
-    !says(plainOf(paper, words[index]), 'the|for');
-  if (words[first - 1]?.text.endsWith(',') && says(plainOf(paper, keyword), LEGAL_FORM)) first--;
-  while (isPart(first - 1)) first--;
-  let isOpen = isGeneric(paper.plain.slice(words[first]?.start, keyword.end));
-  for (
-    let next = words[last + 1];
-    fits(next) && !endsClause(words[last]);
-    next = words[++last + 1]
-  ) {
-    isOpen ||= isLink(next);
-    const word = bare(paper, next);
-    if (
-      !isOpen &&
-      !ORGANISATION_WORDS.has(word) &&
-      isFormWord(word) &&
-      !/^(?:general|life|health|supply|medical)$/.test(word)
-    )
-      break;
-  }
-  const name = words.slice(first, last + 1);
-  const [start, end] = [
-    name.find((word) => !isLink(word))?.start,
-    name.filter((word) => !isLink(word)).at(-1)?.end,
-  ];
-  const isProduct = /^ +(?:plan|policy|card)\b(?! (?:schedule|doc|no))/.test(
-    paper.plain.slice(end, (end ?? 0) + 20),
+  const core = words.filter(({ start, end }) => end > keyword.start && start < keyword.end);
+  const [first, last] = [core[0], core.at(-1)];
+  if (!first || !last || !fitsName(paper, first)) return null;
+
+  const mayFollowComma = says(plainOf(paper, keyword), LEGAL_FORM);
+  const before = takeWhile(
+    words.slice(0, words.indexOf(first)).reverse(),
+    (word, index) =>
+      fitsName(paper, word) &&
+      !says(plainOf(paper, word), 'the|for') &&
+      (!endsClause(word) || (index === 0 && mayFollowComma)),
+  ).reverse();
+
+  // "University of ..." needs what follows. "Harborline Bank Savings Account" is whole after "Bank".
+  const isUnfinished = isGeneric(paper.plain.slice((before[0] ?? first).start, keyword.end));
+  const following = words.slice(words.indexOf(last) + 1);
+  const after = takeWhile(following, (word, index) => {
+    const isOpen =
+      isUnfinished || following.slice(0, index + 1).some((other) => isLink(paper, other));
+    const letters = bare(paper, word);
+    const belongs =
+      isOpen || !isFormWord(letters) || ORGANISATION_WORDS.has(letters) || TRADES.test(letters);
+    return belongs && fitsName(paper, word) && !endsClause(following[index - 1] ?? last);
+  });
+
+  const name = [...before, ...core, ...after].filter((word) => !isLink(paper, word));
+  const run = { start: (name[0] ?? first).start, end: (name.at(-1) ?? last).end };
+  const isProduct = /^ +(?:plan|policy|card|cover)\b(?! (?:schedule|doc|no))/.test(
+    paper.plain.slice(run.end, run.end + 20),
   );
-  return start === undefined || end === undefined || isProduct ? null : { start, end };
+  return isProduct ? null : run;
+}
+
+/** Every city has a "Municipal Corporation", so ", Bhopal" is part of the name. */
+function withPlace(paper: Paper, name: Run): Run {
+  const [, place = ''] =
+    /^,((?: \p{Lu}\p{L}+){1,2})(?= ?[-\d]|$)/u.exec(
+      paper.text.slice(name.end - 1, cellOf(paper, name)?.end),
+    ) ?? [];
+  return englishShare(plainOf(paper, name).replace('municipal', '')) === 1
+    ? { ...name, end: name.end + place.length }
+    : name;
 }
 
 /** Every proper name that has one of these words in it: "Konark Institute of Management". */
 export function organisationsNamed(paper: Paper, keywords: Wording): Organisation[] {
   return mentions(paper.plain, keywords).flatMap((keyword) => {
-    const [cell] = cellsOf(paper, keyword);
+    const cell = cellOf(paper, keyword);
     const run = cell && nameAround(paper, cell, keyword);
-    const name = run && shortName(paper, run);
+    const name = run && shortName(paper, withPlace(paper, run));
     if (!name) return [];
     const others =
       paper.plain.slice(name.start, keyword.start) + ' ' + paper.plain.slice(keyword.end, name.end);
     const isNamed =
+      plainOf(paper, name).includes(', ') ||
       !isGeneric(others) ||
-      /\bindian?\b/.test(others) ||
+      /\bindian?\b|\bof \w+ \w+/.test(others) ||
       (name.hasLegalForm && says(others, 'national|union|standard|new|first'));
     return isNamed && !says(others, NOT_A_BODY) ? [name] : [];
   });

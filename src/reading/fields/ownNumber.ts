@@ -1,18 +1,20 @@
 import { findDates } from '../dates';
 import type { Kind, NumberFormat, Wording } from '../kinds/kind';
-import { doubted, type Reading } from '../layout/findings';
+import { doubted, firstOf, type Reading } from '../layout/findings';
 import { captionOf, labelled, type Slot } from '../layout/labelled';
 import { rowOf, sectionOf } from '../layout/neighbours';
-import { type Cell, cellsOf, type Paper, textOf } from '../layout/paper';
+import { type Cell, cellOf, type Paper, textOf } from '../layout/paper';
 import { singleSpaced } from '../letters';
 import { EARLIER, OTHER_PEOPLE } from '../lexicon/labels';
 import { type Run, says } from '../wording';
 import { fitFormat } from './numberFormats';
 
 const NOT_OWN = `${EARLIER}|${OTHER_PEOPLE}|master|irdai?|company|vat|gst|tax(?! invoice)|vehicle|centre|center|tp|third party|vid|mobile|phone|^travel(?! insurance)`;
+const OTHER_NUMBERS =
+  'passport|contact|mob|ph|tel|emergency|house|h no|flat|plot|door|part|serial|sl|file|aadhaar|pan|badge|book';
 /** Groups of capitals and digits. After a space, the next group must have a digit in it. */
 const NUMBER =
-  /^(?:[A-Z]{1,5}[ .-]{1,2}){0,2}[A-Za-z\d][A-Za-z\d/.,-]*(?:(?: ?[/-]\s?|(?<=[/-])\s)(?![A-Z]{4}|\d{4}20\d\d\b)[A-Z\d][A-Z\d/-]*|\n\d[\d/-]*$| (?:[A-Z]{1,3} )?[A-Z]{0,4}\d[A-Z\d/-]*(?![a-z:.,]\w)| [A-Z]$)*/;
+  /^(?:[A-Z]{1,5}[ .-]{1,2}){0,2}[A-Za-z\d][A-Za-z\d/.,-]*(?:(?: ?[/-]\s?|(?<=[/-])\s)(?![A-Z]{4}|\d{4}20\d\d\b)[A-Z\d][A-Z\d/-]*|(?<=.{12})\n(?!\d\d?[/-]\d\d?[/-])\d[\d/-]*$| (?:[A-Z]{1,3} )?[A-Z]{0,4}\d[A-Z\d/-]*(?![a-z:.,]\w)| [A-Z]$)*/;
 
 /** Between digits, O and I can only be 0 and 1. */
 const mendDigits = (number: string) =>
@@ -25,6 +27,7 @@ function numberAt(paper: Paper, slot: Run): Reading | null {
   const date = findDates(paper.plain.slice(slot.start, slot.end), 'dayFirst').find(
     ({ start, end, date }) =>
       date &&
+      /[^\d ]|^\d\d \d\d /.test(paper.plain.slice(slot.start + start, slot.start + end)) &&
       !/[\w/-]/.test(paper.plain.charAt(slot.start + end)) &&
       (start === 0 || paper.plain[slot.start + start - 1] === ' '),
   );
@@ -36,7 +39,8 @@ function numberAt(paper: Paper, slot: Run): Reading | null {
     /\d.*\d/.test(value) &&
     value.length >= 3 &&
     !/[a-z]{3}|XXX|\d\.\d\d$|\d(?:st|nd|rd|th)$/.test(value) &&
-    !/^[*%]/.test(text.slice(printed.length));
+    !/^[*%]/.test(text.slice(printed.length)) &&
+    !/^\d\d? ?[A-Z]{3,}$/.test(value);
   return isNumber
     ? doubted(
         { start: slot.start, end: slot.start + printed.length, value: value.toUpperCase() },
@@ -46,7 +50,7 @@ function numberAt(paper: Paper, slot: Run): Reading | null {
 }
 
 function contextOf(paper: Paper, slot: Slot): string {
-  const [cell] = cellsOf(paper, slot);
+  const cell = cellOf(paper, slot);
   const isUnderLabel = cell && slot.labelCell && cell.row > slot.labelCell.row;
   const rowHead = isUnderLabel
     ? [cell, slot.labelCell].map((line) => line && rowOf(paper, line)[0]?.plain).join('\n')
@@ -129,20 +133,36 @@ function formattedNumber(
 
 /** The serial number that a card or visa prints in its top corner with no label. */
 function loneNumber(paper: Paper): Reading | null {
-  const cell = paper.cells.find(
-    (top) =>
-      top.rowOnPage < 5 &&
-      /^(?=(?:\D*\d){5})[A-Z\d-]{7,19}$/.test(top.text) &&
-      !says(captionOf(paper, top, top), '#|date|phone|tel|mobile'),
+  const number = firstOf(
+    paper.cells.filter(({ rowOnPage }) => rowOnPage < 5),
+    (cell) => {
+      const word = cell.words.at(-1);
+      const isSerial = word && /^(?=(?:\D*\d){4})[A-Z\d-]{7,19}$/.test(word.text);
+      return isSerial && !says(captionOf(paper, cell, word), '#|date|phone|tel|mobile|control')
+        ? numberAt(paper, word)
+        : null;
+    },
   );
-  const number = cell && numberAt(paper, cell);
-  return number ? doubted(number) : null;
+  return number && doubted(number);
+}
+
+/** A bare "No." at the head of a paper, or on a card the one number that is nothing else. */
+function guessNumber(paper: Paper, kind: Kind): Reading | null {
+  const isCard = kind.paperSize !== 'sheet';
+  const label = isCard ? `^(?!${OTHER_NUMBERS})(?:[a-z]{1,8} )?#` : '^#';
+  const number = labelledNumbers(paper, [label], (context) => !says(context, NOT_OWN)).find(
+    (found) =>
+      found.value.length > 5 &&
+      (isCard || (cellOf(paper, found)?.row ?? 0) < 6) &&
+      found.end === cellOf(paper, found)?.end,
+  );
+  return number ? doubted(number) : isCard ? loneNumber(paper) : null;
 }
 
 /** The paper's own number, and never one that it quotes. */
 export function readOwnNumber(paper: Paper, kind: Kind): Reading | null {
   const formats = kind.numberFormats.filter(({ where }) => !where || says(paper.plain, where));
-  const shortest = kind.numberField === 'policyNumber' || kind.paperSize !== 'sheet' ? 4 : 3;
+  const shortest = kind.expiry && kind.folder !== 'employment' ? 5 : 3;
   const numbers = labelledNumbers(
     paper,
     kind.numberLabels,
@@ -150,10 +170,7 @@ export function readOwnNumber(paper: Paper, kind: Kind): Reading | null {
   ).filter(({ value }) => value.length >= shortest);
   const formatted = formats.length > 0 ? formattedNumber(paper, formats, numbers) : null;
   if (formatted || formats.some(({ where }) => !where)) return formatted;
-  return (
-    numbers[0] ??
-    (kind.paperSize === 'sheet' || formats.length > 0 || kind.hasPlate ? null : loneNumber(paper))
-  );
+  return numbers[0] ?? (kind.numberLabels.length > 0 ? guessNumber(paper, kind) : null);
 }
 
 export function readPreviousPolicyNumber(paper: Paper): Reading | null {

@@ -1,50 +1,79 @@
 import type { Reading } from '../layout/findings';
-import { cellOf, type Paper } from '../layout/paper';
+import { cellOf, isInParagraph, type Paper, plainOf } from '../layout/paper';
 import { hasCommonName } from '../lexicon/english';
 import { isFormWord, JOINING_WORDS, ORGANISATION_WORDS } from '../lexicon/formWords';
+import { LEGAL_FORM } from '../lexicon/labels';
 import { tidyName, TITLES } from '../personNames';
-import type { Run } from '../wording';
+import { mentions, type Run } from '../wording';
 
 export interface PrintedName extends Reading {
   hasTitle: boolean;
   isBusiness: boolean;
 }
 
+interface NameWord extends Run {
+  isBusiness: boolean;
+}
+
 const MOST_WORDS = 7;
+const FIELD_NUMBER = '\\d[.)] ?|\\d ?(?:[lf]n)? |\\(?[a-z][)\\]] |\\(name\\) ';
 const LEAD_IN = new RegExp(
-  `^(?:\\d[.)] ?|[12] ?(?:[lf]n)? |\\(?[a-z][)\\]] |\\(name\\) )?((?:(?:${TITLES}|m/s)(?:\\.? ?[/:] ?|\\.\\s?|\\s)){0,4})`,
+  `^(?:${FIELD_NUMBER})?((?:(?:${TITLES}|m/s)(?:\\.? ?[/:] ?|\\.\\s?|\\s)){0,4})`,
 );
-const WORD = /^\p{Lu}[\p{L}01]*(?:['’-]\p{L}+)*\.?/u;
+const WORD = /^\p{Lu}[\p{L}01]*(?:['’-]\p{L}+)*(?![\p{L}\d@])\.?/u;
 const PARTICLE =
   /^(?:de|del|della|da|di|dos|du|la|le|van|von|der|den|ter|bin|binti|bint|al|el)[ -](?=\p{L})|^d['’](?=\p{Lu})/u;
+const KIN = /^[sdwc] ?\/ ?[odw]\b/;
 /** What may follow a name on its line with no comma between. */
 const NEXT_FIELD =
-  /^(?:[sdwc] ?\/ ?[odw]|(?:son|daughter|wife|aged?|dob|sex|gender|male|female|date|pan|has|have|having|is|was|who|and|of|for|on|in|with|bearing|resid[a-z]+)\b|[a-z .'/]{2,28}:|[a-z ]{2,20} (?:no|id|number)\b)/;
-/** Form words that are also common in names. */
+  /^(?:(?:son|daughter|wife|aged?|dob|sex|gender|male|female|date|pan|has|have|having|is|was|who|and|of|for|on|in|with|bearing|resid[a-z]+)\b|[a-z .'/]{2,28}:|[a-z ]{2,20} (?:no|id|number)\b)/;
+/** Form words that are also common names. */
 const ALSO_GIVEN_NAMES = /^(?:will|mark|bill|do|he|an)$/;
 const ALSO_SURNAMES = /^(?:ward|price|page|bond|long|banks|waters|marks|key|do|he|an|son)$/;
 
-function wordAt(paper: Paper, at: number, end: number, before: string) {
-  const isFirst = before === '';
-  const text = paper.text.slice(at, Math.min(end, at + 40));
+/** "Mark Ward" and "Mary Street" are names. "Ward No" and "Smart Wealth Plan" are not. */
+function isNameHere(formWord: string, before: string, after: string): boolean {
+  const endsLine = /^ *(?:[\r\n,]|$)/.test(after);
+  if (!before) return ALSO_GIVEN_NAMES.test(formWord) && !endsLine;
+  const followsGivenName =
+    /^[a-z]+ $/.test(before) && (hasCommonName(before) || /^s(?:ample|pecimen)/.test(before));
+  return (
+    endsLine && (ALSO_SURNAMES.test(formWord) || (followsGivenName && !JOINING_WORDS.has(formWord)))
+  );
+}
+
+function wordAt(
+  paper: Paper,
+  { start, end: limit }: Run,
+  before: string,
+  isFirm: boolean,
+): NameWord | null {
+  const text = paper.text.slice(start, Math.min(limit, start + 40));
   const [word] = PARTICLE.exec(text) ?? WORD.exec(text) ?? [];
-  if (!word || /^[\d@]/.test(text.slice(word.length)) || /\d.*\d|^.\d$/.test(word)) return null;
-  const rest = paper.plain.slice(at, at + 40);
-  const parts = rest.slice(0, word.length).match(/[a-z]+/g) ?? [];
-  const [plain = ''] = parts;
-  const endsLine = /^ *(?:[\r\n,]|$)/.test(rest.slice(word.length));
-  const isBusiness = !isFirst && ORGANISATION_WORDS.has(plain);
-  const followsGivenName = hasCommonName(before) || /^(?:sample|specimen) $/.test(before);
-  const isAlsoName = isFirst
-    ? ALSO_GIVEN_NAMES.test(plain) && !endsLine
-    : endsLine && (ALSO_SURNAMES.test(plain) || (followsGivenName && !JOINING_WORDS.has(plain)));
-  if (
-    /^[sdwc] ?\/ ?[odw]\b/.test(rest) ||
-    (isFirst ? /^ *:/ : /^ *:./).test(rest.slice(word.length))
-  )
+  if (!word || /\d.*\d|^.\d$/.test(word) || KIN.test(paper.plain.slice(start, start + 6)))
     return null;
-  if (plain.length > 1 && parts.some(isFormWord) && !isBusiness && !isAlsoName) return null;
-  return { length: word.length, isBusiness, endsSentence: /\p{L}{5}\.$/u.test(word) };
+  const end = start + word.length;
+  const after = paper.plain.slice(end, end + 12);
+  const isLabel = (before ? /^ *:.|^ (?:no|id)\.? ?:/ : /^ *:/).test(after);
+  const parts: string[] = paper.plain.slice(start, end).match(/[a-z]{2,}/g) ?? [];
+  const isBusiness = before !== '' && parts.some((part) => ORGANISATION_WORDS.has(part));
+  const isName = (part: string) =>
+    isFirm ? !JOINING_WORDS.has(part) : !isFormWord(part) || isNameHere(part, before, after);
+  return !isLabel && (isBusiness || parts.every(isName)) ? { start, end, isBusiness } : null;
+}
+
+/** Where the name's next word would start, or `null` at the end of a sentence. */
+function nextStart(paper: Paper, word: Run, isFirst: boolean): number | null {
+  const cell = cellOf(paper, word);
+  const after = paper.plain.slice(word.end, word.end + 40);
+  const fullStop =
+    cell && isInParagraph(cell) ? /^(?!mohd)\p{L}{3,}\.$/iu : /^\p{Lu}\p{Ll}{4,}\.$/u;
+  if (fullStop.test(paper.text.slice(word.start, word.end))) return null;
+  // "SMITH, JOHN" is one name, but a comma after a full name ends it.
+  const isSurnameFirst =
+    isFirst && word.end - word.start > 1 && /^, ?[a-z-]+(?: [a-z]+\.?)? *(?:[\r\n(]|$)/.test(after);
+  const gap = isSurnameFirst ? /^, ?/ : cell?.runsInto ? /^ *\n?/ : /^ */;
+  return word.end + (gap.exec(after)?.[0].length ?? 0);
 }
 
 /** OCR mixes up O, 0, I, l and 1, and runs initials together. */
@@ -60,45 +89,49 @@ const mendLetters = (name: string) =>
         : word.replace(/0/g, 'o').replace(/1/g, 'l'),
     );
 
+/** True where what looked like a name is the start of a heading, or half of a bilingual label. */
+function runsOn(paper: Paper, name: Run, count: number, limit: number): boolean {
+  const rest = paper.plain.slice(name.end, limit).replace(/^ +/, '');
+  const [, translation = ''] = /^\/\s*([a-z]+)/.exec(rest) ?? [];
+  if (count < 3 && isFormWord(translation) && !translation.endsWith('male')) return true;
+  if (
+    !/^ *\p{Lu}/u.test(paper.text.slice(name.end, limit)) ||
+    KIN.test(rest) ||
+    /[a-z]{3}\.$/.test(plainOf(paper, name))
+  )
+    return false;
+  return count > 1 ? !NEXT_FIELD.test(rest) : !rest.includes(':');
+}
+
 /** The name that a run starts with, if it starts with one. */
 export function personAt(paper: Paper, run: Run): PrintedName | null {
   const [leadIn = '', titles = ''] = LEAD_IN.exec(paper.plain.slice(run.start, run.end)) ?? [];
   const start = run.start + leadIn.length;
-  let [at, end, count, isBusiness] = [start, start, 0, titles.startsWith('m/s')];
-  for (; count <= MOST_WORDS; count++) {
-    const word = wordAt(paper, at, run.end, paper.plain.slice(start, at));
-    if (!word) break;
-    end = at + word.length;
-    isBusiness ||= word.isBusiness;
-    // "SMITH, JOHN" is one name, but a comma after a full name ends it.
-    const gap =
-      count === 0 &&
-      /^, ?[a-z]+(?: [a-z]+\.?)? *(?:[\r\n(]|$)/.test(paper.plain.slice(end, end + 40))
-        ? /^, ?/
-        : /^ */;
-    at = end + (gap.exec(paper.text.slice(end, end + 4))?.[0].length ?? 0);
-    if (word.endsSentence) at = run.end;
-    else if (paper.text[at] === '\n' && cellOf(paper, { start: at - 1 })?.runsInto) at += 1;
+  const isFirm = titles.startsWith('m/s');
+  const words: NameWord[] = [];
+  for (let at: number | null = start; at !== null && words.length <= MOST_WORDS;) {
+    const word = wordAt(paper, { start: at, end: run.end }, paper.plain.slice(start, at), isFirm);
+    if (word) words.push(word);
+    at = word && nextStart(paper, word, words.length === 1);
   }
-  const value = tidyName(mendLetters(paper.text.slice(start, end)).replace(/(\p{L}{3})\.$/u, '$1'));
-  const next = { text: paper.text.slice(at, run.end), plain: paper.plain.slice(at, run.end) };
-  // "Smart Wealth Plan" starts like a name, but runs straight on into a form word.
-  const runsOn =
-    /^\p{Lu}/u.test(next.text) &&
-    !(count > 1 ? NEXT_FIELD : /^[sdwc] ?\/|:/).test(next.plain) &&
-    paper.text[at - 1] !== '\n' &&
-    !titles;
-  const isTranslatedLabel =
-    count < 3 &&
-    isFormWord(/^\/\s*([a-z]+)/.exec(next.plain)?.[1] ?? '') &&
-    !/^\/\s*(?:fe)?male/.test(next.plain);
-  if (
-    count > MOST_WORDS ||
-    runsOn ||
-    (titles.startsWith('m/s') && /^\p{Lu}/u.test(next.text)) ||
-    isTranslatedLabel ||
-    !/\p{L}{3}|\p{L}{2} \p{L}{2}/u.test(value)
-  )
-    return null;
-  return { start, end, value, hasTitle: titles !== '', isBusiness };
+  const name = { start, end: words.at(-1)?.end ?? start };
+  const [legalForm] = mentions(plainOf(paper, name), `(?<= )(?:${LEGAL_FORM})`, start);
+  const value = tidyName(
+    mendLetters(paper.text.slice(start, legalForm?.start ?? name.end)).replace(
+      /(\p{L}{3})\.$/u,
+      '$1',
+    ),
+  );
+  const isName =
+    words.length <= MOST_WORDS &&
+    /\p{L}{3}|\p{L}{2} \p{L}{2}/u.test(value) &&
+    (titles || !runsOn(paper, name, words.length, run.end));
+  return isName
+    ? {
+        ...name,
+        value,
+        hasTitle: titles !== '',
+        isBusiness: isFirm || legalForm !== undefined || words.some((word) => word.isBusiness),
+      }
+    : null;
 }

@@ -27,7 +27,7 @@ function formsRange(paper: Paper, start: PrintedDate, end: PrintedDate): boolean
   if (end.start - start.end > 70 || start.role === 'other') return false;
   const between = withoutTimes(paper.plain.slice(start.end, end.start));
   return (
-    says(between, `^(?:[-~]|(?:- )?(?:and )?(?:${CLOSES})(?: -)?)$`) ||
+    says(between, `^(?:[-~]|(?:- )?(?:and )?(?:${CLOSES})(?: -| and (?:including|inclusive))?)$`) ||
     (between === 'and' && says(start.label, 'between'))
   );
 }
@@ -67,6 +67,18 @@ function pairUp(paper: Paper, dates: PrintedDate[]) {
   });
 }
 
+/** "1.12.2018" among dates written like "01.01.2013" was 11, 21 or 31. */
+function hasLostDigit(paper: Paper, date: PrintedDate, all: PrintedDate[]): boolean {
+  const isShort = (other: PrintedDate) => /^\d[./-]\d\d[./-]/.test(plainOf(paper, other));
+  const near = all.slice(0, 12).filter((other) => other !== date);
+  return (
+    paper.pages[date.cell.page]?.source === 'ocr' &&
+    isShort(date) &&
+    !near.some(isShort) &&
+    near.some((other) => /^0\d[./-]/.test(plainOf(paper, other)))
+  );
+}
+
 /** Every date on a paper, with what its label says of it. */
 export function printedDates(paper: Paper, region: string): PrintedDate[] {
   const order = paperOrder(paper);
@@ -83,9 +95,13 @@ export function printedDates(paper: Paper, region: string): PrintedDate[] {
       after: found[index - 1]?.end ?? 0,
       datedCells,
     });
+    // Eight bare digits are a date only where a label says so.
+    if (/^\d+$/.test(plainOf(paper, date)) && (caption.role === 'none' || says(caption.label, '#')))
+      return [];
     const isGuess = !order && readAs('dayFirst') !== readAs('monthFirst');
     return [{ ...date, ...caption, cell, section: sectionOf(paper, cell, 4), isGuess }];
   });
   pairUp(paper, dates);
+  for (const date of dates.filter((other) => hasLostDigit(paper, other, dates))) date.date = null;
   return dates;
 }

@@ -69,7 +69,9 @@ function loneName(paper: Paper, cell: Cell): PrintedName | null {
       linesFrom(cell, (line) => lineAbove(paper, line), 3),
       '^address ?:|^[sdwc]/o',
     );
-  return isOthers || isInAddress || (cell.rowOnPage > 4 && holdsPost(paper, cell, POSTS))
+  return isOthers ||
+    isInAddress ||
+    ((cell.rowOnPage > 4 || cell.plain.startsWith('dr')) && holdsPost(paper, cell, POSTS))
     ? null
     : name;
 }
@@ -145,9 +147,21 @@ function nameOnOwnLine(paper: Paper): Reading | null {
 function surnameOverGivenNames(paper: Paper): Reading | null {
   return firstOf(paper.cells.slice(0, 60), (cell) => {
     const upper = above(paper, cell);
-    if (!upper || upper.rowOnPage === 0 || !isShouted(upper.text + cell.text)) return null;
-    const [surname, given] = [loneName(paper, upper), loneName(paper, cell)];
-    if (!surname || !given || surname.value.includes(' ')) return null;
+    if (
+      !upper ||
+      upper.rowOnPage === 0 ||
+      !/\d/.test(linesUnder(paper, cell, 2)) ||
+      !isShouted(upper.text + cell.text)
+    )
+      return null;
+    const [surname, given] = [personAt(paper, upper), loneName(paper, cell)];
+    if (
+      surname?.end !== upper.end ||
+      !given ||
+      surname.value.includes(' ') ||
+      says(upper.plain, PLACES)
+    )
+      return null;
     return doubted({
       start: surname.start,
       end: given.end,
@@ -160,7 +174,7 @@ function surnameOverGivenNames(paper: Paper): Reading | null {
 function firstPersonNamed(paper: Paper): Reading | null {
   const nameIn = (cell: Cell, run: Run) => {
     const name = personAt(paper, run);
-    if (!name?.value.includes(' ') || !couldBePerson(paper, name)) return null;
+    if (!name?.value.includes(' ') || !(name.hasTitle || couldBePerson(paper, name))) return null;
     const caption = captionOf(paper, cell, run).slice(-28);
     const isFieldValue =
       name.end === cell.end &&

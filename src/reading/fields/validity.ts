@@ -2,7 +2,8 @@ import type { CalendarDate } from '../../types/calendar';
 import type { ExpiryRule, Kind } from '../kinds/kind';
 import { confidenceOf, doubted, type Reading } from '../layout/findings';
 import type { Paper } from '../layout/paper';
-import { ITSELF, OFFERS, OTHER_ENDS, OWN_SUBJECTS, PERIOD } from '../lexicon/dateLabels';
+import { withoutTimes } from './dateRoles';
+import { CLOSES, ITSELF, OFFERS, OTHER_ENDS, OWN_SUBJECTS, PERIOD } from '../lexicon/dateLabels';
 import { EARLIER } from '../lexicon/labels';
 import type { MachineZone } from '../machineZone';
 import { says } from '../wording';
@@ -55,8 +56,15 @@ function strengthOf(date: PrintedDate, rule: ExpiryRule): number {
   const { role, label, context, section, opener, isInSentence, cell } = date;
   const isEnd =
     role === 'ends' || (role !== 'other' && role !== 'starts' && says(label, rule.labels));
+  // A bare "To" closes a period, but "Pay till" does not.
+  const closes =
+    role === 'closes' &&
+    opener !== undefined &&
+    (opener.context === context ||
+      opener.label.split(' ')[0] === label.split(' ')[0] ||
+      says(withoutTimes(label), `^(?:\\W*(?:${PERIOD}|${CLOSES}|and|including|date))+\\W*$`));
   const isBackwards = opener?.date && date.date && date.date <= opener.date;
-  if (!(isEnd || (role === 'closes' && opener)) || isBackwards) return STRENGTH.none;
+  if (!(isEnd || closes) || isBackwards) return STRENGTH.none;
   if (!opener && says(cell.plain, OFFERS)) return STRENGTH.none;
   if (isInSentence)
     return says(context, ITSELF) && !rule.needsLabel ? STRENGTH.inSentence : STRENGTH.none;
@@ -90,8 +98,8 @@ function printedValidity(paper: Paper, dates: PrintedDate[], kind: Kind): Validi
   const start =
     starts.find(({ isInSentence }) => !isInSentence) ??
     starts.find(({ context }) => says(context, ITSELF));
-  const isPaymentCard = rule?.needsLabel && says(paper.plain, PAYMENT_CARD);
-  if (!rule || isPaymentCard) return { start, ends: [] };
+  const isCouponOrBankCard = rule?.needsLabel && says(paper.plain, `${PAYMENT_CARD}|${OFFERS}`);
+  if (!rule || isCouponOrBankCard) return { start, ends: [] };
 
   const strongest = own.reduce(
     (most, date) => Math.max(most, strengthOf(date, rule)),
@@ -124,8 +132,18 @@ export function readValidity(
   const [end] = printed.ends;
   const machine = zone?.expiry;
   if (!machine) return printed;
+  // Nothing on a card is later than its expiry, so a clear later date with no label casts doubt.
+  const isPassed = dates.some(
+    (date) =>
+      date.role === 'none' &&
+      date.year < 2050 &&
+      (date.date ?? '') > machine.value &&
+      confidenceOf(paper, date) > 0.9,
+  );
   const onFace = dates.find(({ date }) => date === machine.value);
-  if (onFace) return { ...printed, ends: [{ ...machine, start: onFace.start, end: onFace.end }] };
+  if (onFace && isPassed && onFace.role !== 'ends') return printed;
+  if (onFace && !['issued', 'starts', 'other'].includes(onFace.role))
+    return { ...printed, ends: [{ ...machine, start: onFace.start, end: onFace.end }] };
   // Where the two differ, one was misread or the paper is odd, so Review asks.
   const isClear = end && confidenceOf(paper, end) > 0.85 && !end.doubtful;
   return { ...printed, ends: [end ? doubted(isClear ? end : machine) : machine] };

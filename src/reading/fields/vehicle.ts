@@ -13,10 +13,10 @@ import { wordRuns } from './ownNumber';
 // European papers letter their fields: A is the plate, D.1 the make and D.3 the model.
 const PLATE_LABEL =
   '(?:registration|regn|regd|reg) (?:#|mark|plate)(?: of (?:the )?(?:insured )?vehicle)?|(?:vehicle|veh|car|bike|plate|tag) #|' +
-  '(?:licence|license|number) plate|(?:vehicle |car )?(?:registration|reg)|plate|vrm|vehicle|^\\(?a(?=[.)]|$)';
+  '^license #|(?:licence|license|number) plate|(?:vehicle |car )?(?:registration|reg)|plate|vrm|vehicle|^\\(?a(?=[.)]|$)';
 const PLATE_MASKS = ['AA99AA9999', 'AA99A9999', 'AA99AAA9999', '99AA9999A', '99AA9999AA'];
 const MODEL_LABEL =
-  'model(?: name)?|makers? (?:class|classification)|(?:vehicle|veh) (?:description|type)|(?:insured |your )?(?:vehicle|car|bike)|d\\.3';
+  '(?:vehicle )?model(?: name)?|makers? (?:class|classification)|(?:vehicle|veh) (?:description|type)|(?:insured |your )?(?:vehicle|car|bike)|d\\.3';
 const MAKE_LABEL = '(?:vehicle )?(?:make|makers?|manufacturer|mfr)(?: name)?|d\\.1';
 
 /** A maker's legal name can fill this many lines of a narrow column before the model starts. */
@@ -25,7 +25,7 @@ const MOST_LINES = 3;
 function indianPlate(paper: Paper, run: Run, mayRepair: boolean): Reading | null {
   const printed = squashed(textOf(paper, run));
   // The letters O and I are never issued, so there they are misread digits.
-  if (isIndianPlate(printed) && !/^...*[OI]/.test(printed))
+  if (isIndianPlate(printed) && (mayRepair || /\d{4}/.test(printed)) && !/^...*[OI]/.test(printed))
     return { ...run, value: formatPlate(printed) };
   const mended = firstOf(mayRepair ? PLATE_MASKS : [], (mask) => {
     const fit = fitMask(printed, mask);
@@ -60,7 +60,9 @@ export function readPlate(paper: Paper): Reading | null {
     .filter((run) => /[A-Z].*\d{4}/.test(textOf(paper, run).slice(2)));
   const isIndian = says(paper.plain, 'irdai?|idv|rto|gst|cgst|₹|rs');
   return (
-    firstOf(slots.flatMap(runsAt), (run) => indianPlate(paper, run, true)) ??
+    firstOf([false, true], (mayRepair) =>
+      firstOf(slots.flatMap(runsAt), (run) => indianPlate(paper, run, mayRepair)),
+    ) ??
     firstOf(anywhere, (run) => indianPlate(paper, run, false)) ??
     firstOf(isIndian ? [] : slots, (slot) => foreignPlate(paper, slot))
   );

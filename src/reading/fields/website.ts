@@ -1,40 +1,43 @@
-import { doubted, firstOf, type Reading } from '../layout/findings';
+import { doubted, type Reading } from '../layout/findings';
 import { type Paper, textOf } from '../layout/paper';
-import { calmCapitals } from '../letters';
+import { calmCapitals, capitalised } from '../letters';
 
-const WEBSITE = /(?:www\.|@|^|\s)([a-z][a-z-]{2,30})\.(?:com|in|org|net|co|coop|bank)\b/gm;
+const WEBSITE =
+  /(?<=www\.|@|^|\s)(?!www)[a-z][a-z-]{2,30}(?=\.(?:com|in|org|net|co|coop|bank)\b)/gm;
 const SHARED_HOSTS =
   /^(?:gmail|yahoo|hotmail|outlook|rediffmail|example|facebook|twitter|instagram)$/;
 
 const lettersOf = (text: string) => text.toLowerCase().replace(/[^a-z]/g, '');
 
-const websitesOn = ({ plain }: Paper) =>
-  [...plain.matchAll(WEBSITE)]
-    .map(([, name = '']) => lettersOf(name))
-    .filter((name) => !SHARED_HOSTS.test(name));
+function websitesOn({ plain }: Paper): Reading[] {
+  return [...plain.matchAll(WEBSITE)]
+    .map(({ 0: name, index }) => ({
+      start: index,
+      end: index + name.length,
+      value: lettersOf(name),
+    }))
+    .filter(({ value }) => !SHARED_HOSTS.test(value));
+}
 
 /** "Duke Energy", on a paper that prints duke-energy.com. */
 export function ownsWebsite(paper: Paper, { value }: Reading): boolean {
   const name = lettersOf(value);
   return (
     name.length > 3 &&
-    websitesOn(paper).some((site) => site.startsWith(name) || name.startsWith(site))
+    websitesOn(paper).some((site) => site.value.startsWith(name) || name.startsWith(site.value))
   );
 }
 
-/** Where the logo is a picture, the small print still spells out the name in the web address. */
+/** Where the logo is a picture, the web address still gives the name, and the small print its spelling. */
 export function websiteOwner(paper: Paper): Reading | null {
-  const sites = new Set(websitesOn(paper));
-  return firstOf(sites.size > 0 ? paper.cells : [], ({ words }) =>
-    firstOf(words.entries(), ([index, { start }]) => {
-      const runs = words.slice(index, index + 3).map(({ end }) => ({ start, end }));
-      const run = runs.find(
-        (phrase) =>
-          /^\p{Lu}/u.test(textOf(paper, phrase)) && sites.has(lettersOf(textOf(paper, phrase))),
-      );
-      return (
-        run && doubted({ ...run, value: calmCapitals(textOf(paper, run).replace(/\P{L}+$/u, '')) })
-      );
-    }),
+  const [site] = websitesOn(paper);
+  if (!site) return null;
+  const phrases = paper.cells.flatMap(({ words }) =>
+    words.flatMap(({ start, text }, index) =>
+      /^\p{Lu}/u.test(text) ? words.slice(index, index + 3).map(({ end }) => ({ start, end })) : [],
+    ),
   );
+  const spelt = phrases.find((phrase) => lettersOf(textOf(paper, phrase)) === site.value);
+  const name = spelt ? calmCapitals(textOf(paper, spelt)) : capitalised(textOf(paper, site));
+  return doubted({ ...(spelt ?? site), value: name.replace(/\P{L}+$/u, '') });
 }

@@ -55,6 +55,7 @@ export const COUNCIL: Source = {
 export const GOVERNMENT: readonly Source[] = [
   { listed: 'agencies' },
   { listed: 'states' },
+  { printed: '^(?:government|govt) of india', means: 'Government of India' },
   { listed: 'countries' },
   { label: 'issued by|(?:issuing|licensing|registering) authority|authority|4 ?c' },
   { named: 'government|republic|kingdom|ministry|department|authority|agency|state of' },

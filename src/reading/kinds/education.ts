@@ -30,7 +30,7 @@ const SHORT_DEGREE =
 const BOARD: readonly Source[] = [
   { printed: '^central board of secondary education', means: 'CBSE' },
   { printed: '^council for the indian school', means: 'CISCE' },
-  { named: 'board|council|parishad' },
+  { named: 'board|council|parishad|assessment|examinations|baccalaureate' },
 ];
 
 export const EDUCATION_KINDS = family('education', [
@@ -45,6 +45,7 @@ export const EDUCATION_KINDS = family('education', [
         'the (?:degree|diploma) of|(?:admitted to|awarded|qualified for) the degree',
         'conferred|confers?|convocation',
       ],
+      topic: 'degree|diploma|baccalaureate',
       signs: `
         university, institute, college, chancellor, provost, dean, registrar, senate, trustees,
         regents, academic, syndicate, faculty, degree, bachelor, master of, doctor of, diploma,
@@ -90,6 +91,7 @@ export const EDUCATION_KINDS = family('education', [
         'marks obtained|max(?:imum)? marks|total marks',
         'sgpa|grade points?|positional grade|gpa',
       ],
+      topic: 'marks|grades|examination|results?',
       signs: `
         subject, course code, semester, examination, (?:roll|seat|register) #, usn, result,
         theory, practical, credit, grade, mark, cgpa, percentage, internal, external, pass,
@@ -124,6 +126,7 @@ export const EDUCATION_KINDS = family('education', [
         '(?:reasons? for|date of) leaving|left the (?:school|college)',
         'last studied|last school attended',
       ],
+      topic: 't c|leaving',
       signs: `
         conduct, character, admission, admitted, promotion, pupil, student, scholar, principal,
         head master, head mistress, dues, school, class, leaving, studying, caste, working days,
@@ -144,13 +147,19 @@ export const EDUCATION_KINDS = family('education', [
         '(?:fees?|tuition) (?:payment )?(?:receipt|challan|voucher|acknowledgement|confirmation|invoice|bill)',
       proofs: ['tuition|term fees?'],
       needs: ['fees?|tuition'],
+      topic: '(?<!late |licence |license )fees?',
       signs: `
         receipt, fee, student, pupil, class, std, section, (?:admission|adm|roll) #, school,
         college, vidyalaya, academy, university, library, hostel, transport, semester,
-        academic year, session, quarter, instalment, late fine, refundable, parent`,
+        academic year, session, quarter, instalment, late fine, refundable, parent,
+        institute, programme, campus, mess, tuition`,
     },
     issuer: [SCHOOL, UNIVERSITY, LETTERHEAD],
-    holder: [...STUDENT, { after: 'on behalf of|fees? (?:of|for)|ward' }, RECEIVED_FROM],
+    holder: [
+      ...STUDENT,
+      { after: 'on (?:behalf|account) of|fees? (?:of|for)|ward|(?=master|kumari)' },
+      RECEIVED_FROM,
+    ],
     dated: [PAID_ON, 'issue'],
     numberLabels: [RECEIPT_NUMBER],
   },
@@ -166,6 +175,7 @@ export const EDUCATION_KINDS = family('education', [
         '(?:successfully|has|for|satisfactorily) (?:completed|completing|attended|participated)|successful completion',
         'credential id|validation number',
       ],
+      topic: 'course|training',
       signs: `
         course, training, workshop, bootcamp, programme, instructor, trainer, coordinator,
         certificate, certification, certified, online, hour, week, awarded to, presented to,
@@ -190,11 +200,15 @@ export const EDUCATION_KINDS = family('education', [
     detail: [
       { label: '(?:course|programme|program)(?: name| title)?' },
       { after: 'achieved (?:their|the)|earned the|recogni[sz]ed as(?: an?)?' },
-      { after: '(?:course|programme|program|training|workshop)(?: on| in| titled| entitled)?' },
+      {
+        after:
+          '(?:course|programme|program|training|workshop) (?:on|in|titled|entitled)|(?:the|hour|week|day|online|following) (?:course|programme|program|workshop)',
+      },
       {
         after:
           '(?:completed|completing|completion of|attended|participated in|certified as|competent in|proficiency in|passed|recogni[sz]ed as|requirements (?:of|for))(?: the| an?)?',
       },
+      { place: 'headings' },
     ],
     dated: ['issue', 'latest'],
     expiry: { not: 'course (?:period|duration|dates|end)|held|conducted|duration|training period' },

@@ -14,6 +14,7 @@ export const EMPLOYMENT_KINDS = family('employment', [
       titles:
         '(?:pay|salary|wages?) (?:slip|advice|stub|statement)|earnings statement|statement of earnings',
       proofs: ['net (?:pay|salary|wages)|take home'],
+      topic: 'salary|payroll|wages?',
       signs: `
         earnings, gross, deduction, basic, hra, allowance, overtime, provident fund, pf, esi, uan,
         national insurance, medicare, pay (?:period|date), (?:paid|working) days,
@@ -44,6 +45,7 @@ export const EMPLOYMENT_KINDS = family('employment', [
         '(?:pleased|delighted|happy|pleasure|excited|glad|thrilled) (?:to|in) (?:offer|offering|appoint|appointing|extend|confirm)|offer you',
         'probation|probationary|(?:accept|acceptance of) (?:this|the|our) offer',
       ],
+      topic: 'offer|appointment',
       signs: `
         joining, join, start date, cost to company, ctc, salary, compensation, remuneration,
         position, role, notice, interview, reporting, report to, employment, offer, appointment,
@@ -61,11 +63,12 @@ export const EMPLOYMENT_KINDS = family('employment', [
     aliases: ['experience letter', 'relieving letter', 'service certificate', 'experience'],
     evidence: {
       titles:
-        '(?:experience|relieving|service|employment) (?:letter|certificate)|certificate of (?:service|employment|experience)',
+        '(?:experience|relieving|service|employment|internship) (?:letter|certificate)|certificate of (?:service|employment|experience)',
       proofs: [
         '(?:was|been) (?:employed|working|associated)|(?:worked|served) (?:with|in|at|as|for|this|our|us|here)|(?:was|been) on (?:the|our) (?:rolls|payroll)|was an employee',
         'relieved|resignation|last working day',
       ],
+      topic: 'experience|relieving',
       signs: `
         it may concern, wish (?:him|her|you|them), conduct, character, sincere, hard working,
         diligent, tenure, during (?:his|her|your), future, endeavou?r, employed, employment,
@@ -77,7 +80,7 @@ export const EMPLOYMENT_KINDS = family('employment', [
     holder: [
       CERTIFIED,
       ...EMPLOYEE,
-      { before: '(?:was|has been) (?:employed|working)|worked' },
+      { before: '(?:was|has been) (?:employed|working)|worked|served|interned' },
       ...ADDRESSED,
     ],
     dated: ['issue', 'end', 'latest'],
@@ -91,14 +94,16 @@ export const EMPLOYMENT_KINDS = family('employment', [
     renewable: true,
     evidence: {
       titles:
-        '(?:employee|staff|faculty|corporate|contractor) (?:(?:id|identity|identification) )?(?:card|badge|pass)|^(?:identity|id) card$|^(?:staff|employee)$',
+        '(?:employee|staff|faculty|corporate|contractor) (?:(?:id|identity|identification|gate|entry|access) )?(?:card|badge|pass)|^(?:identity|id) card$|^(?:staff|employee)$',
       proofs: [EMPLOYEE_NUMBER, 'if found|card is (?:the )?property of'],
       needs: [
-        'employee|emp|staff|faculty|designation|desig|dept|ltd|limited|llp|inc|contractor|blood',
+        'employee|emp|staff|faculty|e #|designation|desig|dept|ltd|limited|llp|inc|contractor|blood',
       ],
+      topic: 'employee|staff',
       signs: `
         blood, designation, department, dept, emergency, ltd, limited, pvt, employee, staff,
-        valid, expires, joining, doj, issuing authority, engineer, manager, executive, officer`,
+        valid, expires, joining, doj, issuing authority, engineer, manager, executive, officer,
+        e #, doi, doe, holder, assistant, technician, supervisor`,
       against: [
         'net pay|deductions|salary',
         'dear|certify',

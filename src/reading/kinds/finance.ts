@@ -36,13 +36,17 @@ export const FINANCE_KINDS = family('finance', [
         '(?:bank|checking|savings|transaction) statement|statement of transactions|pass book|' +
         STATEMENT,
       proofs: ['withdrawals?|(?:paid|money) out'],
+      topic: 'statement',
       signs: `
         (?:opening|closing|beginning|ending|available) balance, (?:brought|carried) forward,
         ifsc?, sort code, iban, micr, bsb, savings, current account, checking, chequing,
         narration, particulars, deposit, (?:paid|money) in, balance, atm, neft, imps, upi, debit,
         credit, bank, branch, transaction, txn, value date, chq, (?:account|a/c) #, overdraft,
         statement, cif`,
-      against: ['minimum (?:amount|payment)|credit limit', 'loan (?:account|a/c|amount|#)'],
+      against: [
+        'minimum (?:amount|payment)|credit limit',
+        'loan (?:account|a/c|amount|#)|amount financed',
+      ],
     },
     issuer: BANK,
     holder: CUSTOMER,
@@ -56,8 +60,9 @@ export const FINANCE_KINDS = family('finance', [
     aliases: ['credit card statement', 'credit card', 'card statement', 'card bill'],
     evidence: {
       titles: 'card (?:account |monthly )?statement|' + STATEMENT,
-      needs: ['card|credit (?:limit|line)'],
+      needs: ['card|credit (?:limit|line)|minimum (?:amount|payment) due'],
       proofs: ['min(?:imum)? (?:amount|payment|amt|due)', 'credit (?:limit|line)'],
+      topic: 'credit card',
       signs: `
         payment due, credit card, card #, card member, card holder, reward, cashback,
         cash (?:limit|advance), purchase, new balance, previous balance, total (?:amount )?due,
@@ -78,11 +83,13 @@ export const FINANCE_KINDS = family('finance', [
       titles:
         '(?:fixed|term|time|recurring) deposit(?: receipt| advice| certificate)?|(?:deposit|fd) (?:receipt|advice|confirmation)|(?:certificate|confirmation) of deposit|national savings certificate',
       proofs: ['maturity (?:value|amount|instructions?|proceeds)|amount (?:on|at) maturity'],
+      topic: '(?<!security )deposit|fd',
       signs: `
         rate of interest, interest rate, interest pay[a-z]+, principal, deposit amount, maturity,
         matures, tenure, tenor, depositor, auto renewal, cumulative, deposit, fd, fdr,
         reinvestment, premature, senior citizen, not transferable, 15 [gh], compounded, apy,
-        nominee, bank`,
+        nominee, bank,
+        mature, booked, interest`,
       against: ['sum assured'],
     },
     issuer: BANK,
@@ -114,12 +121,13 @@ export const FINANCE_KINDS = family('finance', [
       titles:
         '(?:loan|mortgage) (?:account )?(?:statement|summary)|statement of loan|(?:repayment|amorti[sz]ation) schedule|interest certificate|statement for claiming deductions?|' +
         STATEMENT,
-      needs: ['loan|mortgage|principal balance'],
+      needs: ['loan|mortgage|principal balance|borrower|amount financed'],
       proofs: [
         'loan (?:account|a/c|amount|#)',
         'borrowers?',
         'principal outstanding|outstanding principal|principal balance',
       ],
+      topic: 'loan|mortgage',
       signs: `
         loan, mortgage, emi, instalment, installment, principal, interest, sanctioned,
         disburs[a-z]+, floating, tenure, escrow, outstanding, overdue, repayment, repayable,
@@ -148,6 +156,7 @@ export const FINANCE_KINDS = family('finance', [
         '(?:e filing )?acknowledgement #|date of (?:e )?filing|filing status',
         'filed u/s|adjusted gross income',
       ],
+      topic: 'income tax',
       signs: `
         assessment year, tax year, (?:total|taxable) income, tax payable, refund, refundable,
         taxes paid, income tax, assessee, taxpayer, filing, filed, self assessment, advance tax,
@@ -191,12 +200,14 @@ export const FINANCE_KINDS = family('finance', [
     evidence: {
       titles:
         '(?:tax |retail |sales |commercial |gst )?invoice|cash (?:memo|bill)|bill of (?:supply|sale)|sales receipt|rechnung|facture|factura',
+      topic: 'invoice|bill|receipt',
       signs: `
         invoice, (?:inv|bill) (?:#|date), (?:bill|billed|ship|sold) to,
         (?:billing|shipping|delivery) address, buyer, seller, sold by, qty, quantity, hsn, sac,
         sku, unit price, price, rate, mrp, sub total, grand total, order, item, description,
         discount, vat, sales tax, cgst, gstin, amount due, balance due, payment terms, goods,
-        shipping, purchase order`,
+        shipping, purchase order,
+        total, cashier, thank you`,
       against: [
         'premium(?= (?:receipt|paid|amount))|policy #',
         'meter|consumption|units consumed|(?:bill|billing) period',

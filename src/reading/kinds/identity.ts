@@ -1,16 +1,4 @@
-import {
-  ADDRESSED,
-  CERTIFICATE_NUMBER,
-  CERTIFIED,
-  CHILD_OF,
-  COUNCIL,
-  GOVERNMENT,
-  LETTERHEAD,
-  NAME,
-  nameOf,
-  OWN_LINE,
-  REGISTRATION_NUMBER,
-} from './common';
+import { ADDRESSED, GOVERNMENT, LETTERHEAD, NAME, nameOf, OWN_LINE } from './common';
 import { family, type Source } from './kind';
 
 const PERSONAL_DETAILS = `
@@ -43,6 +31,7 @@ export const IDENTITY_KINDS = family('identity', [
         '(?:मेरा|माझे) आधार|मेरी पहचान|माझी ओळख|आदमी का अधिकार|माणसाचा अधिकार',
         '^\\d{4} \\d{4} \\d{4}$|^x{4} x{4} \\d{4}$',
       ],
+      topic: 'aadhaar',
       signs: `
         aadhaar, आधार, government of india, भारत सरकार, dob, year of birth, yob, male, female,
         vid, enrolment, 1947, offline xml, authentication, qr code, download date, vtc,
@@ -64,6 +53,7 @@ export const IDENTITY_KINDS = family('identity', [
     evidence: {
       titles: 'permanent account number(?: card)?|e pan(?: card)?',
       proofs: ['income tax department|आयकर विभाग|income tax pan services'],
+      topic: 'permanent account',
       signs: `
         govt of india, भारत सरकार, father name, date of birth, signature, ^[a-z]{5}\\d{4}[a-z]$,
         income tax, pan, nsdl, utiitsl, protean, स्थायी लेखा`,
@@ -115,6 +105,7 @@ export const IDENTITY_KINDS = family('identity', [
         '(?:election|electoral) commission|निर्वाचन आयोग|निवडणूक आयोग',
         'electoral registration officer',
       ],
+      topic: 'electors?|voters?',
       signs: `
         elector, voter, epic, constituency, assembly, part #, polling, electoral roll,
         identity card, age as on, sex, gender, मतदाता, मतदार`,
@@ -141,12 +132,16 @@ export const IDENTITY_KINDS = family('identity', [
         'personalausweis|identitatskarte|carte (?:nationale )?d identite|identiteitskaart|carta d[i ] identita|' +
         'documento nacional de identidad|cedula de (?:identidad|ciudadania)|cartao de cidadao|dowod osobisty|' +
         'obcansky prukaz|carte de identitate|osobna iskaznica|kad pengenalan|overseas citizen of india|social security',
+      topic: 'identity|identification',
       signs: `
         ${PERSONAL_DETAILS}, identity, identification, id #, personal #, document #, citizen,
         citizenship, national, federal, interior, nin, nid, nric, cnic, dni, race, height,
         country of stay`,
       proofs: [NAMES_A_STATE],
-      against: ['employee|emp|designation|desig|staff|student|member|membership|elector|election'],
+      against: [
+        'employee|emp|designation|desig|staff|student|member|membership|customer|elector|election',
+        'policy #',
+      ],
       machineCodes: 'IAC',
     },
     issuer: NATION,
@@ -177,6 +172,7 @@ export const IDENTITY_KINDS = family('identity', [
         '^(?:[iac][rt]|c[12])[a-z<]{3}[a-z\\d]{8,}<',
         'residence permit',
       ],
+      topic: 'residence|residency',
       signs: `
         ${PERSONAL_DETAILS}, residence, resident, residency, permit, remarks, uscis, home office,
         immigration, migration, sponsor, category, profession, worker, employment, foreigner,
@@ -190,7 +186,7 @@ export const IDENTITY_KINDS = family('identity', [
     numberLabels: [
       'permit #',
       DOCUMENT_NUMBER,
-      'uscis(?: #)?|(?:file|id) #|^file|fin|residence permit',
+      'uscis(?: #)?|a #|(?:file|id) #|^file|fin|residence permit',
     ],
   },
   {
@@ -208,6 +204,7 @@ export const IDENTITY_KINDS = family('identity', [
         '(?:#|multiple|single) (?:of )?(?:entries|entry)|^entries',
         '(?:duration|length|period) of stay',
       ],
+      topic: 'visa',
       signs: `
         visa, passport, nationality, issuing post, embassy, consulate, consular, immigration,
         annotation, remarks, entry, entries, stay, tourist, visitor, visit, arrival, arrive, port,
@@ -229,88 +226,5 @@ export const IDENTITY_KINDS = family('identity', [
       'visa',
       'control #',
     ],
-  },
-  {
-    id: 'ration_card',
-    label: 'Ration Card',
-    aliases: ['ration card', 'ration', 'pds'],
-    numberLabel: 'Card number',
-    evidence: {
-      titles: 'ration card|(?:smart )?family card|food security card|household (?:supply )?card',
-      proofs: [
-        'fair price shop|fps',
-        'civil supplies|public distribution|food (?:and|&) supplies',
-        'राशन कार्ड|शिधापत्रिका',
-      ],
-      signs: `
-        ration, head of (?:the )?(?:family|household), food security, nfsa, priority, phh, aay,
-        apl, bpl, antyodaya, family members, kerosene, lpg, rice, wheat, food grains,
-        consumer affairs, pds`,
-    },
-    issuer: GOVERNMENT,
-    holder: [...nameOf('head of (?:the )?(?:family|household)|family head|hof|card holder'), NAME],
-    expiry: {},
-    numberLabels: ['(?:ration card|card|rc) (?:id #|#|id)', '#'],
-  },
-  {
-    id: 'birth_certificate',
-    label: 'Birth Certificate',
-    aliases: ['birth certificate', 'birth'],
-    numberLabel: 'Registration number',
-    evidence: {
-      titles:
-        'birth certificate|(?:certificate|certification|record|extract) of (?:live )?birth|entry of birth',
-      proofs: [
-        'births? (?:and|&) deaths?|vital (?:records|statistics)',
-        'record of birth|register of births',
-      ],
-      signs: `
-        place of birth, birth, born, mother, father, parent, registrar, date of registration,
-        informant, child, maiden, time of birth, sex, जन्म`,
-      against: ['date of death|deceased'],
-    },
-    issuer: [COUNCIL, ...GOVERNMENT, LETTERHEAD],
-    holder: [
-      ...nameOf('child|baby'),
-      NAME,
-      { after: '(?:child|boy|girl|son|daughter) (?:named|called)|birth of' },
-      CERTIFIED,
-      CHILD_OF,
-      { before: 'was born' },
-    ],
-    dated: [{ label: 'date (?:and (?:place|time) )?of birth|birth date|dob|born' }, 'issue'],
-    numberLabels: [REGISTRATION_NUMBER, CERTIFICATE_NUMBER],
-  },
-  {
-    id: 'marriage_certificate',
-    label: 'Marriage Certificate',
-    aliases: ['marriage certificate', 'marriage', 'wedding', 'nikahnama'],
-    numberLabel: 'Registration number',
-    evidence: {
-      titles:
-        'marriage (?:registration )?certificate|certificate of (?:registration of )?marriage|entry of marriage|nikah nama',
-      proofs: [
-        'marriages? (?:registration )?(?:act|officer|registrar)|(?:registrar|register|registration) of marriages?',
-        'solemni[sz]ed|(?:date|place) of marriage|(?:joined|united) in (?:marriage|matrimony)',
-      ],
-      signs: `
-        marriage, married, husband, wife, groom, bridegroom, bride, spouse, witness, witnesses,
-        wedding, matrimony, bachelor, spinster, ceremony, officiant, parties, rites, registrar,
-        विवाह`,
-      isProse: true,
-    },
-    issuer: [COUNCIL, ...GOVERNMENT, LETTERHEAD],
-    holder: [
-      ...nameOf('husband|groom|bridegroom|wife|bride'),
-      {
-        after:
-          'marriage (?:of|between)|between|in (?:lawful |holy )?(?:wedlock|marriage|matrimony)',
-      },
-      NAME,
-      CERTIFIED,
-      CHILD_OF,
-    ],
-    dated: ['issue', { label: 'date of registration|registered on' }, 'latest'],
-    numberLabels: [REGISTRATION_NUMBER, CERTIFICATE_NUMBER, 'serial #'],
   },
 ]);

@@ -22,20 +22,21 @@ const LIFE_WORDS = `
   ${POLICY_WORDS}, sum assured, face amount, death, life (?:assured|insured), life, assurance,
   beneficiary, appointee, premium (?:paying|payment) term, policy term, maturity, rider,
   commencement, age at entry`;
-const TWO_WHEELERS = 'two wheelers?|2 wheeler|motor (?:cycle|bike)|scooter|moped|bike';
+const TWO_WHEELERS = 'two wheelers?|2 wheeler|2w|motor (?:cycle|bike)|scooter|moped|bike';
 const SCHEDULE =
   '(?:policy|insurance|your) schedule|^(?:certificate of (?:[a-z]+ )?insurance|policy certificate|schedule$)';
 const LIFE_POLICY =
   'life (?:insurance|assurance) (?:savings )?(?:policy|plan)|policy (?:bond|document)';
 const RECEIPT = '^(?:(?:renewal |first )?(?:premium|payment) )?(?:receipt|acknowledgement)$';
-const A_VEHICLE = `vehicles?|motor|car|auto|automobile|vin|chassis|${TWO_WHEELERS}`;
-const A_CONTRACT = 'policy|premium|insured|cover|coverage|insurance card';
+const A_VEHICLE = `vehicles?|veh|motor|car|auto|automobile|vin|chassis|${TWO_WHEELERS}`;
+const A_CONTRACT =
+  'policy|premium|insured|assured|cover|coverage|insurance (?:card|certificate|period|#)|excess|deductible|member id|copays?';
 const COVER = '(?:insurance|assurance|policy|plan|cover|schedule|certificate)';
 
 const INSURER: readonly Source[] = [
   {
     named:
-      'insurance|assurance|takaful|life|mutual|casualty|indemnity|underwriters|provident|insurers',
+      'insurance|assurance|takaful|life|mutual|casualty|indemnity|underwriters|provident|insurers|bima company',
   },
   { listed: 'insurers' },
   { label: 'insurer(?: name)?|name of (?:the )?insurer|insurance company|company' },
@@ -52,7 +53,7 @@ const POLICYHOLDER: readonly Source[] = [
   ),
   NAME,
   ...nameOf(
-    '(?:primary |principal )?member|(?:person|life) (?:covered|insured)|(?:lead )?travell?er|subscriber|(?:main|principal|regular) (?:driver|rider)|certificate holder|applicant|issued to|prepared for|l a',
+    '(?:primary |principal )?member|(?:person|life) (?:covered|insured)|(?:lead )?travell?er|subscriber|(?:main|principal|regular) (?:driver|rider)|certificate holder|transferee|annuitant|applicant|issued to|prepared for|l a',
   ),
   { after: 'whereas|issued to|insures|in favou?r of|on the life of|covers' },
   CERTIFIED,
@@ -60,7 +61,7 @@ const POLICYHOLDER: readonly Source[] = [
 ];
 const POLICY_NUMBER = [
   '(?:policy|pol)(?: (?:/|cum|or|&|and) (?:certificate|cert))? (?:(?:ref|reference)(?: #)?|#|id)',
-  `(?:contract|plan|schedule|cover note) (?:#|id)|${CERTIFICATE_NUMBER}`,
+  `(?:contract|plan|schedule|cover note|(?<!national )insurance) (?:#|id)|${CERTIFICATE_NUMBER}`,
   'policy(?:, #)?',
   '(?:membership|agreement|cover|document) (?:#|ref|reference)|(?:our |your )?(?:reference|ref)(?: #)?',
   '(?:member|subscriber) (?:#|id)',
@@ -114,6 +115,7 @@ export const INSURANCE_KINDS = family('insurance', [
         'maruti|hyundai|toyota|mahindra (?:&|and)|kia|skoda|volkswagen|renault|nissan|ford|chevrolet|tata motors|honda (?:cars|city|amaze|civic|accord|jazz)',
       ],
       needs: [A_VEHICLE, A_CONTRACT],
+      topic: 'car|motor|auto|4 ?w',
       signs: `
         ${MOTOR_WORDS}, car, auto, windscreen, uninsured motorist`,
       against: [RECEIPT],
@@ -141,8 +143,10 @@ export const INSURANCE_KINDS = family('insurance', [
         'activa|splendor|pulsar|jupiter|royal enfield|tvs|yamaha|vespa|ather|ktm|hero|harley|kawasaki|ducati|ola s1|chetak',
       ],
       needs: [A_VEHICLE, A_CONTRACT],
+      topic: `motor|${TWO_WHEELERS}`,
       signs: `
-        ${MOTOR_WORDS}, pillion, helmet, side car`,
+        ${MOTOR_WORDS}, pillion, helmet, side car,
+        pol #, veh, prem`,
       against: [RECEIPT],
     },
   },
@@ -158,6 +162,8 @@ export const INSURANCE_KINDS = family('insurance', [
         SCHEDULE,
         'floater|mediclaim|room rent|cumulative bonus|ayush|tpa|rx bin|copays?|network hospitals?',
       ],
+      needs: [A_CONTRACT],
+      topic: 'health',
       signs: `
         ${POLICY_WORDS}, sum insured, pre existing, hospital, hospitali[sz]ation, in patient,
         out patient, cashless, co pay, co payment, co insurance, day care, health, medical,
@@ -180,6 +186,8 @@ export const INSURANCE_KINDS = family('insurance', [
         SCHEDULE,
         'endowment|(?:whole|universal) life|money back|unit linked|ulip|with profits?|savings (?:insurance )?plan|survival benefit|guaranteed (?:additions|maturity|income)|reversionary bonus|sum assured on maturity',
       ],
+      needs: [A_CONTRACT],
+      topic: 'life',
       signs: `
         ${LIFE_WORDS}, bonus, surrender, paid up, cash value, fund, vesting, annuity, guaranteed,
         savings`,
@@ -194,13 +202,15 @@ export const INSURANCE_KINDS = family('insurance', [
     renewable: false,
     evidence: {
       titles:
-        '(?<!long |short )term (?:life|insurance|assurance|plan|policy|cover)|(?:level|decreasing|tech|smart) term|pure (?:risk|protection)|' +
+        '(?<!long |short )term (?:life|insurance|assurance|plan|policy|cover)|(?:level|decreasing|tech|smart) term|(?:level|decreasing) life cover|pure (?:risk|protection)|' +
         LIFE_POLICY,
       proofs: [
         SCHEDULE,
         'pure (?:risk|term|protection)|(?<!long |short |policy |and |& )term (?:life|insurance|assurance|plan)|level term|i protect|click 2 protect|e shield|jeevan amar|saral jeevan bima|sampoorna raksha|(?<=\\()term(?=\\))|(?:e|tech|smart|digi) term',
         'no (?:maturity|survival) benefit|no benefit is payable on (?:maturity|survival)|no cash (?:in )?value|maturity benefit\\W+(?:nil|none|not)',
       ],
+      needs: [A_CONTRACT],
+      topic: 'life',
       signs: `
         ${LIFE_WORDS}, terminal illness, life cover, smoker, tobacco, convertible, protect,
         protection`,
@@ -215,6 +225,8 @@ export const INSURANCE_KINDS = family('insurance', [
     evidence: {
       titles: `(?:home|house|householders?|household|home owners?|renters?|contents|buildings?|dwelling|property|landlords?|flood)(?: [a-z]+)?? (?:insurance|policy|declarations)|griha raksha|fire (?:and|&) special perils`,
       proofs: [SCHEDULE, 'dwelling|home (?:building|contents)|buildings? (?:and|&) contents|griha'],
+      needs: [A_CONTRACT],
+      topic: 'home|house|buildings',
       signs: `
         ${POLICY_WORDS}, contents, personal property, building, structure, burglary, earthquake,
         flood, fire, storm, subsidence, escape of water, risk (?:location|address), premises,
@@ -234,8 +246,10 @@ export const INSURANCE_KINDS = family('insurance', [
       proofs: [
         SCHEDULE,
         'baggage|luggage',
-        'loss of passport|trip (?:delay|cancellation|interruption|duration)|(?:single|multi) trip',
+        'loss of passport|trip (?:delay|cancellation|interruption|duration|type|start|end)|(?:single|multi) trip',
       ],
+      needs: [A_CONTRACT],
+      topic: 'travel|overseas',
       signs: `
         ${POLICY_WORDS}, passport, destination, worldwide, schengen, repatriation, evacuation,
         trip, travel, travell?er, journey, overseas, departure, hijack, flight, geographical`,
@@ -252,11 +266,12 @@ export const INSURANCE_KINDS = family('insurance', [
     hasPlate: true,
     evidence: {
       titles:
-        'premium (?:paid |payment |collection |deposit )?(?:receipt|certificate|acknowledgement|statement|slip|confirmation)|(?:renewal|payment|official|collection|money) (?:receipt|acknowledgement|confirmation)|(?:80 d|tax benefit|tax) certificate|^(?:e )?receipt$|(?:receipt|certificate|acknowledgement) (?:for|of) (?:[a-z]+ )?(?:premium|payment)|payment received',
+        'premium (?:paid |payment |collection |deposit )?(?:receipt|certificate|acknowledgement|statement|slip|confirmation)|(?:renewal|payment|official|collection|money) (?:receipt|acknowledgement|confirmation)|(?:80 d|tax benefit|tax) certificate|^(?:e |tax invoice (?:/|cum|and) )?receipt$|(?:receipt|certificate|acknowledgement) (?:for|of) (?:[a-z]+ )?(?:premium|payment)|payment received',
       proofs: [
-        'received (?:with thanks|from|your|a sum|the sum)|(?:amount|premium) received|has paid|thank you for (?:your payment|paying)|acknowledge (?:the )?receipt',
+        'received (?:with thanks|from|your|a sum|the sum)|(?:amount|premium) received|^premium paid$|^(?:receipt|rcpt) #|has paid|thank you for (?:your payment|paying)|acknowledge (?:the )?receipt',
         'receipt of (?:[a-z]+ )?(?:payment|premium)|towards (?:the )?(?:renewal )?premium',
       ],
+      topic: 'receipt|payment',
       signs: `
         (?:policy|pol) #, premium, receipt, rcpt, next (?:premium )?due, mode, paid, payment,
         received, 80 [cd], insurance, assurance, life assured, policy holder, instalment,

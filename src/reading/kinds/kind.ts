@@ -51,6 +51,8 @@ export interface Evidence {
   titles: Wording;
   /** Wording that hardly any other paper has. */
   proofs?: readonly Wording[];
+  /** The word for its subject, which stands in for a title that is worded in a new way. */
+  topic?: Wording;
   /** Its everyday vocabulary, as wordings with commas between. Each one found counts a little. */
   signs: string;
   /** It is written in sentences, so these are not its small print. */

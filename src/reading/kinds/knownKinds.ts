@@ -1,3 +1,4 @@
+import { CIVIL_RECORD_KINDS } from './civilRecords';
 import { EDUCATION_KINDS } from './education';
 import { EMPLOYMENT_KINDS } from './employment';
 import { FINANCE_KINDS } from './finance';
@@ -12,6 +13,7 @@ import { REGISTRATION_KINDS } from './registration';
 /** Of two kinds with equal evidence, the earlier wins. */
 export const KNOWN_KINDS: readonly Kind[] = [
   ...IDENTITY_KINDS,
+  ...CIVIL_RECORD_KINDS,
   ...EDUCATION_KINDS,
   ...FINANCE_KINDS,
   ...INSURANCE_KINDS,

@@ -13,6 +13,7 @@ const PATIENT = [
   ...nameOf('patient|pt'),
   NAME,
   { label: 'for|prescribed (?:for|to)' },
+  { before: '\\(?\\d\\d? (?:years|yrs|y(?= ?[/,])|/ [mf])|dob' },
   ...ADDRESSED,
 ];
 const HOSPITAL = {
@@ -31,6 +32,7 @@ export const MEDICAL_KINDS = family('medical', [
         '(?:tab|cap|syp|syr|inj)\\.? [a-z]{4,}|tablets?|capsules?',
         '[01]-[01]-[01]|(?:once|twice|thrice|times) (?:a day|daily)|(?:after|before) (?:food|meals?)|tds|bd|bid|tid|qid|x \\d+ days',
       ],
+      topic: 'clinic|medicines?',
       signs: `
         m b b s, bds, bams, m d, dr, (?<=\\d[ ]?)mg, follow up, review, refill, clinic, patient,
         pt, advice, diagnosis, complaint, sig, dispense, dose, dosage, medicine, medication,
@@ -52,17 +54,22 @@ export const MEDICAL_KINDS = family('medical', [
         '(?:reference|ref|normal) (?:range|interval|values?)',
         'pathologist|radiologist|end of report',
       ],
+      topic: 'labs?|laboratory|laboratories|pathology|diagnostics?',
       signs: `
         sample, specimen (?:type|id|information), collected, collection, reported,
         (?:referred|ref) by, ordering physician, ha?emoglobin, cholesterol, glucose, creatinine,
         tsh, platelet, bilirubin, vitamin, m?g/dl, mmol/l, ng/ml, serum, plasma, urine, test,
         result, unit, lab, laboratory, diagnostic, radiology, ultrasound, x ray, mri, ct scan, ecg, finding,
         investigation, interpretation, impression,
-        patient`,
-      against: ['discharge summary'],
+        patient,
+        examination, albumin, cells, count, culture, blood, profile, negative`,
+      against: ['discharge summary', 'vehicle'],
     },
     issuer: [
-      { named: 'labs?|laboratory|laboratories|diagnostics?|path labs?|pathology|imaging|scans' },
+      {
+        named:
+          'labs?|laboratory|laboratories|diagnostics?|path labs?|labcorp|pathology|imaging|scans',
+      },
       HOSPITAL,
       LETTERHEAD,
     ],
@@ -90,6 +97,7 @@ export const MEDICAL_KINDS = family('medical', [
         'date of discharge|discharge date|discharged|d o d',
         'hospital course|course in (?:the )?hospital|(?:on|at) discharge',
       ],
+      topic: 'discharge',
       signs: `
         admission, admitted, d o a, diagnosis, uhid, ipd?, mrn, consultant, attending, ward, bed,
         hospital, patient, history, procedure, surgery, treatment, stable, medication, follow up,
@@ -108,6 +116,7 @@ export const MEDICAL_KINDS = family('medical', [
       titles:
         '(?:vaccination|immuni[sz]ation|vaccine|covid) (?:certificate|record|card|history)|(?:certificate|record) (?:of|for) (?:covid 19 )?(?:vaccination|immuni[sz]ation)',
       proofs: ['vaccinated|vaccine'],
+      topic: 'vaccinations?|immuni[sz]ations?',
       signs: `
         dose, batch, lot, beneficiary, covid, covishield, covaxin, pfizer, moderna, bcg, polio,
         opv, mmr, dpt, dtap, hepatitis, yellow fever, booster, vaccination, immuni[sz]ation`,

@@ -23,10 +23,12 @@ export const OTHER_KINDS = family('other', [
         'manufacturing defects?|defects in materials?|workmanship',
         '(?:warranty|guarantee) (?:period|valid|ends?|expires|expiry|start|is void)',
       ],
+      topic: 'warranty|guarantee',
       signs: `
-        warranty, warranted, guarantee, serial, imei, purchase, purchased, dealer, retailer,
+        warranty, warranted, guarantee, guaranteed, bought, registered, serial, imei, purchase, purchased, dealer, retailer,
         model, product, appliance, device, repair, replacement, service cent(?:re|er), defect,
-        void, parts, compressor, installation, manufacturer`,
+        void, parts, compressor, installation, manufacturer,
+        installed, unit, coverage`,
     },
     issuer: [{ label: 'brand|manufacturer' }, LETTERHEAD, COMPANY],
     holder: [
@@ -37,7 +39,10 @@ export const OTHER_KINDS = family('other', [
       ...ADDRESSED,
     ],
     detail: [
-      { label: '(?:product|item|appliance|device|equipment)(?: name| description| covered)?' },
+      {
+        label:
+          '(?:product|item|appliance|unit|machine|goods|device|equipment)(?: name| description| covered)?',
+      },
       { label: 'model(?: name| #)?' },
       { after: 'that (?:the|your)|purchasing(?: the| an?)?|covers (?:the|your)|your' },
     ],

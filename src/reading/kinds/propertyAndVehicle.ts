@@ -37,6 +37,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
       needs: [
         'vehicle|chassis|vin|fuel|engine|plate|zulassungsbescheinigung|immatriculation|kentekenbewijs',
       ],
+      topic: 'vehicles?',
       signs: `
         chassis, ch #, vin, (?:engine|motor|e) #, fuel, maker, make, mfr, mfg, model, vehicle,
         vehicle class, body, unladen, ulw, wheel base, seating, cylinder, cubic,
@@ -76,14 +77,16 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     renewable: true,
     evidence: {
       titles:
-        'pollution under control|(?:p u c|pucc|pollution)(?: check| test| control)? certificate|emissions? (?:test|testing|inspection|certificate|check|compliance)|smog check|form 59|mot test certificate',
+        'pollution under control|(?:p u c|pucc|pollution)(?: check| test| control)? (?:certificate|report)|emissions? (?:test|testing|inspection|certificate|check|compliance)|smog check|form 59|mot test certificate',
       proofs: [
         'carbon monoxide|hydro carbons?|smoke density|ppm|opacity',
         'pucc? (?:code|centre|center|operator)|idling|idle',
       ],
+      topic: 'pollution|emissions?|p u c',
       signs: `
         emission, pollution, measured, lambda, rpm, fuel, petrol, diesel, test, tested, hc, co2,
-        smoke, exhaust, norms, bharat stage, odometer, obd, inspection, vehicle, analy[sz]er, pass`,
+        smoke, exhaust, norms, bharat stage, odometer, obd, inspection, vehicle, analy[sz]er, pass,
+        ppm`,
     },
     issuer: [...GOVERNMENT, LETTERHEAD],
     holder: nameOf('(?:vehicle )?owner|customer'),
@@ -111,6 +114,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
         'vendee|grantee|sale consideration',
         'this (?:sale deed|deed of (?:absolute )?(?:sale|conveyance)|indenture)',
       ],
+      topic: 'deed|conveyance',
       signs: `
         vendor, seller, grantor, purchaser, buyer, sub registrar, encumbrance, hereinafter,
         possession, absolute, convey, conveyance, deed, consideration, witnesseth, heirs,
@@ -119,7 +123,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     },
     issuer: [{ printed: 'sub registrar', means: 'Sub-Registrar' }],
     holder: [
-      ...party('purchaser|vendee|buyer|grantee|transferee|claimant'),
+      ...party('purchaser|vendee|buyer|grantee|transferee|allottee|claimant'),
       { after: 'in favou?r of|^and$' },
     ],
     dated: [EXECUTED, 'issue', 'latest'],
@@ -134,6 +138,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
       titles:
         '(?:rent|rental|lease|tenancy) (?:agreement|deed|contract)|leave (?:and|&) (?:licence|license)|(?:agreement|deed) of (?:lease|tenancy|rent)|residential lease',
       proofs: ['landlord|lessor|licensor'],
+      topic: 'rent|rental|lease|tenancy',
       signs: `
         tenant, tenancy, lessee, licensee, lease, rent, rental, security deposit, premises,
         hereinafter, sub let, vacate, vacant, per month, notice, maintenance, lock in,
@@ -155,6 +160,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
       titles:
         '(?:property|house|council|municipal|holding|building|real estate) tax(?: payment)?(?: receipt| bill| statement)?',
       proofs: ['(?:property|house|council|general|holding) tax'],
+      topic: 'property',
       signs: `
         municipal, corporation, nagar, palike, panchayat, county, treasurer, ward, zone,
         (?:property|assessment|parcel|holding) (?:#|id|code), pid, upic, ptin, khata, cess,
@@ -164,7 +170,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     },
     issuer: [COUNCIL, LETTERHEAD],
     holder: [
-      ...nameOf('(?:property )?owner|assessee|tax payer|occupier'),
+      ...nameOf('(?:property )?owner|assessee|tax payer|occupier|paid by'),
       NAME,
       RECEIVED_FROM,
       ...ADDRESSED,
@@ -190,13 +196,15 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
         '(?:electricity|electric|energy|power|water|gas|png|utility|telephone|phone|mobile|broadband|postpaid|internet|sewerage)(?: [a-z&]+){0,2}? (?:bill|statement|invoice)',
       proofs: [
         'meter (?:#|reading|read)|(?:previous|current|present|prev|initial|final|opening|closing) (?:reading|read|rdg)|(?:consumer|service connection) #',
-        'kwh|units consumed|therms|scm|energy charges?|(?:monthly|plan) rentals?|data usage',
+        'kwh|units consumed|therms|scm|energy charges?|(?:monthly|plan) rentals?|data usage|^(?:internet|broadband)',
       ],
+      topic: 'electricity|electric|power|energy|water|gas|lpg|broadband|telecom',
       signs: `
         consumer, service (?:address|connection), (?:bill|billing) (?:date|period|month|cycle),
         due date, pay by, tariff, (?:sanctioned|connected) load, electricity, electric, energy,
         water, sewer, gas, broadband, wi fi, postpaid, landline, (?:fixed|standing) charge,
-        consumption, usage, meter, reading, unit, rental, arrears, disconnection, supply, bill`,
+        consumption, usage, meter, reading, unit, rental, arrears, disconnection, supply, bill,
+        cylinder, refill, internet, services? from, data, calls`,
     },
     issuer: [
       { listed: 'utilities' },

@@ -52,6 +52,7 @@ export const REGISTRATION_KINDS = family('registration', [
         '^4 ?a',
         '(?<![\\d/])4 ?b(?=[ .)]+(?:\\d|exp))',
       ],
+      topic: 'driving|driver',
       signs: `
         lmv, cov, dvla, dmv, rto, 4 ?[cd], dob, date of birth, blood, bg, donor, non transport,
         nt, class, restriction, endorsement, rstr, hgt, eyes, licence, license, driver, driving,
@@ -69,7 +70,13 @@ export const REGISTRATION_KINDS = family('registration', [
       OWN_LINE,
     ],
     expiry: { labels: '^(?:nt|tr|non transport|transport)', not: 'hazardous|hill|badge' },
-    numberLabels: [`d l #|dln|${LICENCE_NUMBER}|driver #`, '^5(?=[. ])', 'dl|lic', '4 ?d', '#|id'],
+    numberLabels: [
+      `d l #|dln|${LICENCE_NUMBER}|driver #|customer (?:identifier|#)`,
+      '^5(?=[. ]|$)(?! dd)',
+      'dl|lic',
+      '4 ?d(?: [a-z]{1,3}(?=[ ]))?',
+      '#|id',
+    ],
     numberFormats: [{ mask: 'AA99 99999999999', where: 'india|indian|lmv|mcwg' }],
   },
   {
@@ -106,17 +113,21 @@ export const REGISTRATION_KINDS = family('registration', [
     aliases: ['trade licence', 'trade license', 'shop act', 'business licence', 'gumasta'],
     evidence: {
       titles:
-        '(?:trade|business|commercial|shop|trading) (?:licence|license|permit)|certificate of enlistment|shops? (?:and|&) (?:commercial )?establishments?',
+        '(?:trade|business|commercial|shop|trading) (?:licence|license|permit)|certificate of enlistment|udyam registration|udyog aadhaar|business (?:registration|tax receipt)|shops? (?:and|&) (?:commercial )?establishments?',
       proofs: [
         '(?:nature|type|name|description) of (?:the )?(?:trade|establishment)|carry on the (?:trade|business)|establishments? act',
       ],
+      topic: 'trade',
       signs: `
         municipal, corporation, nagar, city of, licence, license, trade, business, proprietor,
         licensee, ward, premises, establishment, shop, activity, activities, commercial, economic,
         labour, employer, displayed, conspicuous`,
     },
     issuer: [COUNCIL, ...GOVERNMENT, LETTERHEAD],
-    holder: [...LICENSEE, ...nameOf('employer|establishment|business|firm|company|trade|shop')],
+    holder: [
+      ...LICENSEE,
+      ...nameOf('employer|establishment|enterprise|business|firm|company|trade|shop'),
+    ],
     numberLabels: [
       LICENCE_NUMBER,
       `${CERTIFICATE_NUMBER}|${REGISTRATION_NUMBER}|(?:c e|t l|permit|enlistment) #`,
@@ -130,8 +141,9 @@ export const REGISTRATION_KINDS = family('registration', [
     aliases: ['food licence', 'food license', 'fssai'],
     evidence: {
       titles:
-        'food safety and standards|(?:fssai|food(?: business| establishment| service)?) (?:licence|license|registration|permit)|under fss act',
+        'food safety and standards|(?:fssai|food(?: business| establishment| service)?) (?:licence|license|registration|permit)|under fss act|food (?:service )?establishment',
       proofs: ['food business', 'fss act|food safety and standards act'],
+      topic: 'food|fssai',
       signs: `
         fssai, kind of business, designated officer, registering authority, premises, food, fbo,
         foscos, restaurant, caterer, hygiene, licensee`,
@@ -166,6 +178,7 @@ export const REGISTRATION_KINDS = family('registration', [
       proofs: [
         '(?:medical|bar|nursing|pharmacy|dental|veterinary|midwives|midwifery|engineering|teaching) council|council of|institute of (?:chartered|company|cost)|board of (?:nursing|pharmacy|accountancy|medicine)',
       ],
+      topic: 'council',
       signs: `
         qualification, practi[cs]e, practitioner, advocate, nurse, midwife, pharmacist, architect,
         accountant, engineer, dentist, physician, mbbs, registrar, register, registered,
@@ -182,7 +195,7 @@ export const REGISTRATION_KINDS = family('registration', [
     numberLabels: [
       `${REGISTRATION_NUMBER}|(?:enrolment|enrollment|membership|roll) #|# (?:on|in) the (?:roll|register)|${LICENCE_NUMBER}`,
       CERTIFICATE_NUMBER,
-      'pin|#',
+      'pin|(?:under|at|bearing) #|#',
     ],
   },
 ]);

@@ -122,7 +122,11 @@ function neighbouringSlots(paper: Paper, label: Label): Run[] {
   const nextBelow = lower && rightOf(paper, lower);
   const isFar =
     next && next.left - first.right > 10 * heightOf(first) && !next.plain.startsWith(':');
-  const isInTable = next && nextBelow && Math.abs(next.left - nextBelow.left) < heightOf(next);
+  const isInTable =
+    next &&
+    nextBelow &&
+    Math.min(Math.abs(next.left - nextBelow.left), Math.abs(next.right - nextBelow.right)) <
+      heightOf(next);
   const row = rowOf(paper, first);
   const isHeaderRow =
     row.length > 2 &&

@@ -4,7 +4,7 @@ import { type Cell, type Grid, type Paper, wordsOf } from './paper';
 import { type Bounds, heightOf, sharedWidth } from './rows';
 
 /** In text heights. A line in another script may lie between a label and its value. */
-const REACH = 3.2;
+const REACH = 4;
 const ROWS_IN_REACH = 5;
 
 export const rowOf = (grid: Grid, cell: Cell) => grid.rows[cell.row] ?? [];

@@ -10,10 +10,11 @@ const LEGIBLE = 0.6;
 /** The Latin part of a word, if it has one and a place on the page. */
 export function latinPart(word: Word): Word[] {
   const text = word.text
+    .replace('™', '')
     .normalize('NFKC')
     .slice(0, MAX_WORD_LENGTH)
     .replace(OTHER_SCRIPT, '')
-    .replace(/\.{3,}|_+|^[|[]|\|$|\s+/g, ' ')
+    .replace(/\.{3,}|_+|^[|[]|\|$|®|^\*(?=\p{L})|\s+/gu, ' ')
     .trim();
   const { x, y, width, height } = word.box;
   const isPlaced = Number.isFinite(x + y + width + height) && width >= 0 && height > 0;

@@ -18,6 +18,9 @@ export interface WordGroup extends Bounds {
 /** A gap of this many text heights parts two cells. A space is about a third of one. */
 const CELL_GAP = 1.15;
 
+/** Passports set the parts of a date far apart. */
+const SPACED_DATE = /^(?:\d\d [A-Z]{3}|[A-Z/]{3,8} \d\d(?:\d\d)?)$/;
+
 export const heightOf = ({ top, bottom }: Bounds) => bottom - top;
 const middleOf = ({ top, bottom }: Bounds) => (top + bottom) / 2;
 
@@ -62,7 +65,8 @@ function level(words: Word[]): LevelWord[] {
 function fit(group: WordGroup, word: LevelWord): number {
   const height = Math.max(heightOf(group), heightOf(word));
   const gap = word.left - group.right;
-  if (gap > CELL_GAP * height || gap < -height) return 0;
+  const isOneDate = SPACED_DATE.test(`${group.words.at(-1)?.text} ${word.text}`);
+  if (gap > (isOneDate ? 2 : 1) * CELL_GAP * height || gap < -height) return 0;
   const isMark = !/[\p{L}\d]/u.test(word.text);
   const isWithin = middleOf(word) > group.top && middleOf(word) < group.bottom;
   return isMark && isWithin ? 1 : levelness(group, word);

@@ -39,10 +39,17 @@ const KEY_WORDS = (
   'aadhaar account address certificate commencement department election expiration expiry ' +
   'government identity insurance invoice licence license nominee number passport period ' +
   'permanent policy policyholder premium previous receipt registration schedule statement ' +
-  'surname university validity vehicle'
+  'surname university validity vehicle driving expires nationality republic residence resident ' +
+  'aufenthaltstitel conduire fuhrerschein immatriculation personalausweis rijbewijs verblijfstitel'
 ).split(' ');
 const NEAR_MISSES = new Set([
   'police',
+  'expired',
+  'republica',
+  'republik',
+  'president',
+  'drawing',
+  'nationalite',
   'polity',
   'expire',
   'precious',
@@ -77,9 +84,11 @@ function mendWord(word: string): string {
   const lookalike = word.length > 3 || /\d/.test(word) ? WORDS_BY_SHAPE.get(shapeOf(word)) : null;
   if (lookalike) return lookalike;
   if (word.length < 5 || NEAR_MISSES.has(word) || /\d$/.test(word)) return word;
+  const slips = word.length > 11 ? 2 : 1;
   return (
-    KEY_WORDS.find((key) => Math.abs(key.length - word.length) < 2 && distance(key, word) === 1) ??
-    word
+    KEY_WORDS.find(
+      (key) => Math.abs(key.length - word.length) <= slips && distance(key, word) <= slips,
+    ) ?? word
   );
 }
 

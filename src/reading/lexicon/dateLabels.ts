@@ -8,7 +8,7 @@ export const ENDS: Wording =
   `expiry|expires?|expired|expiring|expiration|exp|valid (?:${UNTIL}|date)|validity|` +
   `(?:valid|in force|in effect|effective|good|covered|cover|coverage|insured|protected|active|renewed|warranted|guaranteed|runs)(?: [a-z]+){0,7}? (?:till|until|up to|thru|through)|` +
   '(?:cover|coverage|effective|insured|period|policy|insurance) to|' +
-  'ends?|ending|last day (?:of )?(?:cover|insurance|validity)|ceases?|ceasing|cessation|terminates?|termination|lapses on|d o e|' +
+  '(?:not valid|invalid|void) after|ends?|ending|last day (?:of )?(?:cover|insurance|validity)|ceases?|ceasing|cessation|terminates?|termination|lapses on|d o e|' +
   'gultig bis|ablaufdatum|valable jusqu|validite|geldig tot|scadenza|caducidad|vencimiento|' +
   'valid[oa] (?:hasta|ate)|validez|validade|expiracion|waznosci|platnost do|giltigt? (?:till|t o m)|gyldig til';
 
@@ -52,12 +52,12 @@ export const OFFERS: Wording =
 export const ITSELF: Wording =
   'policy|cover|covered|coverage|insurance|insure[ds]|protection|indemnify|certificate|certification|licence|license|' +
   'licensed|registration|permit|permission|visa|passport|agreement|lease|tenancy|term|period|months|' +
-  'warranty|warranted|guarantee|membership|card|plan|credential|contract|^valid|in force|(?:is|be|remains?) valid';
+  'warranty|warranted|guarantee|membership|card|plan|credential|contract|^valid|valid from|in force|(?:is|be|remains?) valid';
 
 /** Other words that may come before "period" or "expiry" in the label of a paper's own end. */
 export const OWN_SUBJECTS: Wording =
   'the|and|for|your|this|date|time|risk|damage|party|liability|trip|travel|journey|effective|validity|' +
-  'current|new|renewed|renewal|operative|protection|assurance|rental|rent|document|schedule|benefit|final|' +
+  'original|current|new|renewed|renewal|operative|protection|assurance|rental|rent|document|schedule|benefit|final|' +
   'fixed|test|authori[sz]ation|enlistment|service|support|member|package|comprehensive|start|issue|from';
 
 /** Signs of a country that writes the day first. The last is an Indian postcode. */
@@ -65,8 +65,8 @@ export const DAY_FIRST_SIGNS: Wording =
   'india|indian|₹|rs|inr|rupees|gstin|irdai?|£|€|aed|dd ?[/-] ?mm|licence|uk|united kingdom|' +
   'australia|abn|new zealand|singapore|emirates|(?<=[a-z][ ,-]{1,3})[1-8]\\d{5}$';
 
-const STATE_CODES =
-  'a[klrz]|c[aot]|d[ce]|fl|ga|hi|i[adln]|k[sy]|la|m[adeinost]|n[cdehjmvy]|o[hkr]|pa|ri|s[cd]|t[nx]|ut|v[at]|w[aivy]';
-
-/** Signs of the United States. The last is a state and its ZIP code. */
-export const MONTH_FIRST_SIGNS: Wording = `mm ?[/-] ?dd|united states|usa|uscis|fdic|naic|dmv|cdc|drivers? license|${US_STATES.map(({ wording }) => wording).join('|')}|(?<=[a-z][, ]{1,2})(?:${STATE_CODES})[ ,.-]{0,2}\\d{5}(?!\\d)`;
+/** Signs of the United States. */
+export const MONTH_FIRST_SIGNS: Wording = [
+  'mm ?[/-] ?dd|united states|usa|uscis|fdic|naic|dmv|cdc|drivers? license',
+  ...US_STATES.map(({ wording }) => wording),
+].join('|');

@@ -64,7 +64,7 @@ export const FORM_WORDS = wordSet(`
   lessee lessor licensor list local mortgagee next northern occupant overview paying physician plate
   preamble proof proposed quarter reading reason religion representative request required respect
   escrow revenue second secondary security southern specialist statutory stamp technician territory thanks toll town
-  underwriter verification version voluntary
+  underwriter validation verification version voluntary
   apellido nombre nom prenom vorname cognome nome naam voornamen nationalite sexe sexo fecha datum
 `);
 

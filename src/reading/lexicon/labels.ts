@@ -4,7 +4,7 @@ import type { Wording } from '../kinds/kind';
 export const OTHER_PEOPLE: Wording =
   '(?:father|mother|parent|guardian|spouse|husband|wife|nominee|appointee|beneficiary|agent|broker|' +
   'intermediary|advis[eo]r|doctor|physician|consultant|officer|signatory|dealer|producer|sponsor|' +
-  'informant|representative|attendant|dependant|dependent)s?|nomination|beneficiaries|witness(?:es)?|posp|' +
+  'informant|representative|pcp|provider|attendant|dependant|dependent)s?|nomination|beneficiaries|witness(?:es)?|posp|' +
   'emergency|next of kin|co (?:applicant|borrower)|^co-|joint|second|additional|[sdwc]/o|s/[dw]/[dw]';
 
 /** What else a paper gives the name of. */
@@ -29,7 +29,7 @@ export const OTHER_BODIES: Wording =
 export const ADDRESS: Wording =
   'address|road|rd|street|lane|ln|avenue|ave|drive|marg|nagar|colony|sector|plot|flat|floor|apt|' +
   'apartments?|suite|house #|h no|p o box|box \\d+|village|dist|near|opp|layout|enclave|vihar|' +
-  'salai|(?<=[a-z][ ,-]{1,3})\\d{3}[ ]?\\d{2,3}(?![\\d/-])|^#?[a-z]?-?\\d{1,5}[a-z]?(?:[/-]\\d+)*,?[ ]+[a-z]{3,}[ ,]+[a-z]{2,}';
+  'salai|(?<=[a-z][ ,-]{1,3})\\d{3}[ ]?\\d{2,3}(?:-\\d{4})?(?![\\d/-])|[a-z]{1,2}\\d[a-z\\d]?[ ]\\d[a-z]{2}$|(?:nsw|vic|qld|tas|act|wa|sa)[ ]\\d{4}$|^#?[a-z]?-?\\d{1,5}[a-z]?(?:[/-]\\d+)*,?[ ]+[a-z]{3,}[ ,]+[a-z]{2,}';
 
 export const ADVERTISES: Wording =
   '(?:from|just|starting at) (?:rs|₹|£|\\$)|offer (?:valid|ends|expires)|limited (?:time|period) offer|' +
@@ -46,3 +46,13 @@ export const SURNAME: Wording =
 export const GIVEN_NAMES: Wording =
   '(?:given|first|fore|other|christian) (?:(?:and|&) middle )?names?|prenoms?|nombres?|nomes?|vornamen?|voornamen|imiona|' +
   'fornamn|fornavne?|etunimet|jmeno';
+
+/** Titles of papers that share a known kind's words and are not one. */
+export const LOOKALIKE_TITLES: Wording =
+  '(?:application|proposal|claim|request|enrolment|admission|nomination|consent) form|' +
+  'application for|quotation|quote$|estimate$|brochure|prospectus|check list|documents required|' +
+  'renewal (?:notice|reminder|invitation)|appointment (?:confirmation|receipt|slip)|how to|' +
+  'admit card|hall ticket$|boarding pass|e ticket|itinerary|certificate of death|' +
+  '(?:death|bonafide|domicile|income|caste|share) certificate|power of attorney|last will|' +
+  '^(?:notice|circular|menu|affidavit|curriculum vitae|resume|purchase order)$|minutes of|' +
+  '(?:rent|donation) receipt|(?:library|gift|loyalty) card|(?:price|rate) (?:list|card)';

@@ -18,7 +18,7 @@ function list(entries: string): ListedName[] {
 const INSURERS = list(`
   HDFC ERGO; ICICI Lombard; Bajaj Allianz Life; Bajaj Allianz; Tata AIG; Tata AIA; New India Assurance;
   Oriental Insurance; United India Insurance; National Insurance = national insurance (?:company|co);
-  Reliance General; SBI General; IFFCO Tokio; Royal Sundaram; Cholamandalam MS = chola(?:mandalam)? ms;
+  Reliance General; SBI General; IFFCO Tokio; Royal Sundaram; Cholamandalam MS; Chola MS;
   Future Generali; Go Digit = go digit|digit insurance; Acko; Zuno; Universal Sompo; Shriram General;
   Liberty General; Magma HDI; Zurich Kotak; Raheja QBE; Navi General; Bharti AXA; Star Health;
   Niva Bupa; Max Bupa; Care Health; Religare Health; ManipalCigna = manipal cigna; Apollo Munich;
@@ -26,7 +26,8 @@ const INSURERS = list(`
   HDFC Life = hdfc (?:standard )?life; ICICI Prudential = icici pru(?:dential)?; SBI Life; Axis Max Life;
   Max Life; Kotak Life = kotak (?:mahindra )?life; PNB MetLife; Canara HSBC Life; Reliance Nippon Life;
   IndiaFirst Life = india first life; Postal Life Insurance; GEICO; State Farm; Allstate; USAA; Aviva;
-  Admiral; Direct Line; Legal & General; Allianz; AXA; Bupa; Cigna; Aetna
+  Admiral; Direct Line; Legal & General; Allianz; AXA; Bupa; Cigna; Aetna; United Healthcare;
+  Blue Cross Blue Shield; Liberty Mutual
 `);
 
 const BANKS = list(`
@@ -43,25 +44,32 @@ const UTILITIES = list(`
   BESCOM = bescom|bangalore electricity supply; BSES Rajdhani; BSES Yamuna; Torrent Power; CESC;
   TANGEDCO = tangedco|tamil nadu generation and distribution; KSEB = kseb|kerala state electricity board;
   TSSPDCL; TGSPDCL; APSPDCL; UPPCL; PSPCL; WBSEDCL; JVVNL; DHBVN; UHBVN; BWSSB; Delhi Jal Board;
-  Mahanagar Gas; Indraprastha Gas; Gujarat Gas; Airtel; Jio; BSNL = bsnl|bharat sanchar nigam; MTNL;
-  Vodafone; ACT Fibernet; British Gas; Thames Water; PG&E; DEWA
+  Mahanagar Gas; Indraprastha Gas; Gujarat Gas; Airtel; Jio = jio(?: fiber)?; BSNL = bsnl|bharat sanchar nigam; MTNL;
+  Vodafone; ACT Fibernet; British Gas; Thames Water; Xfinity; Verizon; AT&T; PG&E; DEWA
 `);
 
 const AGENCIES = list(`
   DVLA = dvla|driver (?:and|&) vehicle licensing agency; Home Office = home office|uk visas (?:and|&) immigration;
   DVSA = dvsa|driver (?:and|&) vehicle standards agency;
   CDC = cdc|centers for disease control; NHS;
-  HMRC = hmrc|hm revenue; IRS = internal revenue service; RTA Dubai = rta dubai|roads (?:and|&) transport authority
+  HMRC = hmrc|hm revenue; IRS = internal revenue service|u s individual income tax|irs\\.gov; RTA Dubai = rta dubai|roads (?:and|&) transport authority
 `);
 
+/** By name, or by code before a ZIP code. */
 export const US_STATES = list(`
-  Alabama; Alaska; Arizona; Arkansas; California; Colorado; Connecticut; Delaware; Florida; Georgia;
-  Hawaii; Idaho; Illinois; Indiana; Iowa; Kansas; Kentucky; Louisiana; Maine; Maryland; Massachusetts;
-  Michigan; Minnesota; Mississippi; Missouri; Montana; Nebraska; Nevada; New Hampshire; New Jersey;
-  New Mexico; New York; North Carolina; North Dakota; Ohio; Oklahoma; Oregon; Pennsylvania;
-  Rhode Island; South Carolina; South Dakota; Tennessee; Texas; Utah; Vermont; West Virginia; Virginia;
-  District of Columbia; Washington; Wisconsin; Wyoming
-`);
+  Alabama = al; Alaska = ak; Arizona = az; Arkansas = ar; California = ca; Colorado = co;
+  Connecticut = ct; Delaware = de; Florida = fl; Georgia = ga; Hawaii = hi; Idaho = id;
+  Illinois = il; Indiana = in; Iowa = ia; Kansas = ks; Kentucky = ky; Louisiana = la; Maine = me;
+  Maryland = md; Massachusetts = ma; Michigan = mi; Minnesota = mn; Mississippi = ms;
+  Missouri = mo; Montana = mt; Nebraska = ne; Nevada = nv; New Hampshire = nh; New Jersey = nj;
+  New Mexico = nm; New York = ny; North Carolina = nc; North Dakota = nd; Ohio = oh;
+  Oklahoma = ok; Oregon = or; Pennsylvania = pa; Rhode Island = ri; South Carolina = sc;
+  South Dakota = sd; Tennessee = tn; Texas = tx; Utah = ut; Vermont = vt; West Virginia = wv;
+  Virginia = va; District of Columbia = dc; Washington = wa; Wisconsin = wi; Wyoming = wy
+`).map(({ name, wording: code }) => ({
+  name,
+  wording: `${name.toLowerCase()}|(?<=[a-z][, ]{1,3})${code}(?=[ ,.-]{0,2}\\d{5}(?!\\d))`,
+}));
 
 const STATES = list(`
   Andhra Pradesh; Arunachal Pradesh; Assam; Bihar; Chhattisgarh; Goa; Gujarat; Haryana;
