@@ -14,8 +14,9 @@ const MOST_PIXELS = 1_230_000;
 const MOST_PIXELS_CLOSE_UP = 1_900_000;
 /** In the map's pixels: the range in which the detector keeps lines apart and whole. */
 const PRINT_HEIGHT = { least: 9, best: 17, most: 45 };
+const LEAST_GAIN = 1.25;
 const STEEPEST_LEVEL = Math.PI / 12;
-const FEWEST_SMALL_LINES = 5;
+const FEWEST_CROSSWISE_LINES = 5;
 /** A small picture is enlarged, because the detector overlooks print under about 8 pixels. */
 const FEWEST_PIXELS = 600_000;
 const MOST_ENLARGEMENT = 2;
@@ -41,7 +42,7 @@ export async function detectLines(page: Grey, models: OcrModels): Promise<TextLi
     );
   };
   const minor =
-    crosswise.length < FEWEST_SMALL_LINES
+    crosswise.length < FEWEST_CROSSWISE_LINES
       ? crosswise
       : byDirection(await refine(crosswise, main))[0];
   return [...(await refine(main, minor)), ...minor];
@@ -49,14 +50,17 @@ export async function detectLines(page: Grey, models: OcrModels): Promise<TextLi
 
 /** `null` when the first map served these lines well. */
 function scaleForCloserLook(lines: TextLine[], firstScale: number): number | null {
-  const smallPrint = quantile(
-    lines.map(({ height }) => height),
-    0.25,
-  );
+  // Specks and bits of pattern are short, and say nothing of the print's size.
+  const heights = lines
+    .filter(({ length, height }) => length > 3 * height)
+    .map(({ height }) => height);
+  if (heights.length === 0) return null;
+  const smallPrint = quantile(heights, 0.25);
+  const scale = Math.min(MOST_ENLARGEMENT, PRINT_HEIGHT.best / smallPrint);
   const isSideways = Math.abs(mainAxis(lines)) > STEEPEST_LEVEL;
-  const isTiny = lines.length >= FEWEST_SMALL_LINES && smallPrint * firstScale < PRINT_HEIGHT.least;
+  const isTiny = smallPrint * firstScale < PRINT_HEIGHT.least && scale > LEAST_GAIN * firstScale;
   const isHuge = smallPrint * firstScale > PRINT_HEIGHT.most;
-  return isSideways || isTiny || isHuge ? PRINT_HEIGHT.best / smallPrint : null;
+  return isSideways || isTiny || isHuge ? scale : null;
 }
 
 function holds(line: TextLine, point: Point): boolean {

@@ -1,4 +1,4 @@
-import { range } from '../../utils/collections';
+import { chunk, range } from '../../utils/collections';
 import { mean, median } from '../imaging/numbers';
 import { pick } from './blankSpace';
 import { findBlobs, type Blob } from './blobs';
@@ -13,6 +13,8 @@ const FILLER = '<';
 const LINE_LENGTHS = [30, 36, 44];
 const SHORTEST_LINE = 20;
 const MOST_PIECES = 4;
+const SMALL_GROUP = 5;
+const GLYPH_MARGIN = 2;
 /** In strip heights. Anything smaller is a speck. */
 const SMALLEST_GLYPH = 0.2;
 /** How far a chevron's ink strays from the ideal shape on average, in glyph widths. */
@@ -38,34 +40,47 @@ const glyphsOf = (strip: Grey) =>
 
 /** Runs of chevrons upset both readers, so they are told by shape, and the rest is read alone. */
 export async function readMachineLine(strip: Grey, models: OcrModels): Promise<Piece[]> {
-  const glyphs = glyphsOf(strip);
-  const letters = glyphs.filter((glyph) => !isChevron(glyph, strip));
-  const columns = letters.flatMap(({ left, right }) =>
-    range(right - left + 5).map((at) => left - 2 + at),
-  );
-  const compact = pick(strip, { rows: range(strip.height), columns });
-  const read = withoutSpaces(await readColumns(compact, 0, compact.width, models));
-
   const characters =
-    glyphs.length >= SHORTEST_LINE && read.length === letters.length
-      ? glyphs.map((glyph) => ({
-          ...(read[letters.indexOf(glyph)] ?? { text: FILLER, confidence: 1 }),
-          left: glyph.left,
-          right: glyph.right,
-        }))
-      : withoutSpaces(await models.readCharacters(strip));
+    (await readByGlyph(strip, models)) ?? withoutSpaces(await models.readCharacters(strip));
   if (characters.length === 0) return [];
   const line = joined(withLostFillers(characters));
   return [{ ...line, text: line.text.toUpperCase(), confidence: confidenceOf(characters) }];
 }
 
-/** The print has a fixed pitch, so a gap is a character too faint to see: nearly always a filler. */
+/** `null` when the marks are not one to a character, as in print that is smeared or broken. */
+async function readByGlyph(strip: Grey, models: OcrModels): Promise<Piece[] | null> {
+  const glyphs = glyphsOf(strip);
+  if (glyphs.length < SHORTEST_LINE) return null;
+  const letters = glyphs.filter((glyph) => !isChevron(glyph, strip));
+  let read = await readGlyphs(letters, strip, models);
+  if (read.length !== letters.length && LINE_LENGTHS.includes(glyphs.length)) {
+    // A letter that is skipped in a crowd is often read in a small group.
+    const groups = chunk(letters, SMALL_GROUP).map((group) => readGlyphs(group, strip, models));
+    read = (await Promise.all(groups)).flat();
+  }
+  if (read.length !== letters.length) return null;
+  return glyphs.map((glyph) => {
+    const { text = FILLER, confidence = 1 } = read[letters.indexOf(glyph)] ?? {};
+    return { text, confidence, left: glyph.left, right: glyph.right };
+  });
+}
+
+async function readGlyphs(glyphs: Blob[], strip: Grey, models: OcrModels): Promise<Piece[]> {
+  const columns = glyphs.flatMap(({ left, right }) =>
+    range(right - left + 1 + 2 * GLYPH_MARGIN).map((at) => left - GLYPH_MARGIN + at),
+  );
+  const compact = pick(strip, { rows: range(strip.height), columns });
+  return withoutSpaces(await readColumns(compact, 0, compact.width, models));
+}
+
+/** The pitch is fixed, so a gap among fillers, or after the first letter, is a faint filler. */
 function withLostFillers(characters: Piece[]): Piece[] {
   const steps = characters.slice(1).map((next, at) => middleOf(next) - middleOf(characters[at]!));
   const filled = characters.flatMap((character, at) => {
     const pitch = Math.max(1, median(steps.slice(Math.max(0, at - 6), at + 7)));
     const lost = Math.max(0, Math.floor((steps[at] ?? 0) / pitch - 0.65));
-    return [character, ...range(lost).map(() => ({ ...character, text: FILLER }))];
+    const isFiller = at === 0 || textOf(characters.slice(at, at + 2)) === FILLER.repeat(2);
+    return [character, ...range(isFiller ? lost : 0).map(() => ({ ...character, text: FILLER }))];
   });
   return LINE_LENGTHS.includes(filled.length) ? filled : characters;
 }

@@ -18,6 +18,8 @@ import { eraseStrays, withoutNoise } from './noise';
 
 /** Enough to keep every thread fed, and few enough that a cancel is felt at once. */
 const LINES_AT_ONCE = 8;
+/** In the page's own pixels. */
+const SMALLEST_LEGIBLE = 4.5;
 
 /** The browser's OCR: PP-OCR finds the lines, Tesseract reads them, PP-OCR checks the doubts. */
 export async function readText(
@@ -29,7 +31,8 @@ export async function readText(
   discard(pixels.data.buffer);
   const found = await detectLines(page, models);
   throwIfCancelled(signal);
-  const lines = await setUpright(found, page, models);
+  const legible = found.filter(({ height }) => height >= SMALLEST_LEGIBLE);
+  const lines = await setUpright(legible, page, models);
   // Short lines hold the names and numbers, so they have first call on the second opinion.
   lines.sort((a, b) => a.length / a.height - b.length / b.height);
 
