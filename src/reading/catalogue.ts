@@ -10,11 +10,11 @@ const KINDS_BY_ID = new Map(KINDS.map((kind) => [kind.id, kind]));
 /** A record from a newer version of the app may name a kind that this one does not know. */
 export const kindFacts = (id: string): KindFacts => KINDS_BY_ID.get(id) ?? UNKNOWN_KIND;
 
-const squashed = (text: string) => text.toLowerCase().replace(/[\s.'’-]/g, '');
+const looseSpelling = (text: string) => text.toLowerCase().replace(/[\s.'’-]/g, '');
 
 /** The kind that a typed name means: its label, or an alias that only one kind has. */
 export function kindForLabel(text: string): KindFacts | null {
-  const isTyped = (name: string) => squashed(name) === squashed(text);
+  const isTyped = (name: string) => looseSpelling(name) === looseSpelling(text);
   const [aliased = null, rival] = KINDS.filter(({ aliases }) => aliases.some(isTyped));
   return KINDS.find(({ label }) => isTyped(label)) ?? (rival ? null : aliased);
 }

@@ -7,6 +7,9 @@ export const foldAccents = (text: string) => text.normalize('NFD').replace(/[\u0
 
 export const singleSpaced = (text: string) => text.replace(/\s+/g, ' ').trim();
 
+/** A code in capitals, with no spaces or punctuation. */
+export const squashed = (code: string) => code.toUpperCase().replace(/[^A-Z\d]/g, '');
+
 export const isShouted = (text: string) => text === text.toUpperCase() && /[A-Z]/.test(text);
 
 /** "O'ROURKE-SMITH" becomes "O'Rourke-Smith", and "MARY'S" becomes "Mary's". */

@@ -1,6 +1,8 @@
 import type { NumberFormat } from '../kinds/kind';
+import { squashed } from '../letters';
 import { asDigit, asLetter, withoutDouble } from '../lookalikes';
 
+const MOST_REPAIRS = 2;
 const VERHOEFF_STEP = [1, 5, 7, 6, 2, 8, 3, 0, 9, 4];
 
 /** Multiplication in the dihedral group of order 10, on which Verhoeff's check is built. */
@@ -29,8 +31,6 @@ const luhn = (base: number) => (characters: string) => {
 
 const CHECKS = { verhoeff, luhn: luhn(10), gstin: luhn(36) };
 
-export const squashed = (text: string) => text.toUpperCase().replace(/[^A-Z\d]/g, '');
-
 /** Fits characters to a mask, swapping lookalikes such as O and 0 where the mask calls for it. */
 export function fitMask(printed: string, mask: string): { value: string; repairs: number } | null {
   const isTooLong = squashed(printed).length > squashed(mask).length;
@@ -44,14 +44,13 @@ export function fitMask(printed: string, mask: string): { value: string; repairs
     const swapped = slot === '9' ? asDigit(character) : asLetter(character);
     return swapped === character ? '?' : swapped;
   });
-  return value.includes('?') ? null : { value, repairs };
+  return value.includes('?') || repairs > MOST_REPAIRS ? null : { value, repairs };
 }
 
+/** A check digit settles the doubt either way. With none, a repair raises it. */
 export function fitFormat(printed: string, { mask, check }: NumberFormat) {
   const fit = fitMask(printed, mask);
-  if (!fit || fit.repairs > 2) return null;
-  return {
-    value: fit.value,
-    isSound: check ? CHECKS[check](squashed(fit.value)) : fit.repairs === 0,
-  };
+  if (!fit) return null;
+  if (check) return { value: fit.value, doubtful: !CHECKS[check](squashed(fit.value)) };
+  return fit.repairs > 0 ? { value: fit.value, doubtful: true } : { value: fit.value };
 }

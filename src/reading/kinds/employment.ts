@@ -90,6 +90,7 @@ export const EMPLOYMENT_KINDS = family('employment', [
     label: 'Employee ID',
     aliases: ['employee id', 'office id', 'staff card', 'work id', 'badge'],
     numberLabel: 'Employee number',
+    shortestNumber: 3,
     paperSize: 'card',
     renewable: true,
     evidence: {

@@ -87,6 +87,7 @@ export interface Kind extends KindFacts {
   /** Labels of its own number, the surest first. */
   numberLabels: readonly Wording[];
   numberFormats: readonly NumberFormat[];
+  shortestNumber: number;
   /** It may be about one vehicle, so a plate is looked for. */
   hasPlate: boolean;
 }
@@ -113,6 +114,7 @@ export function defineKind(folder: BuiltInFolderKind, entry: KindEntry): Kind {
     numberField: 'idNumber',
     numberLabels: [],
     numberFormats: [],
+    shortestNumber: entry.expiry ? 5 : 3,
     hasPlate: Boolean(entry.vehicleSlot),
     ...entry,
   };

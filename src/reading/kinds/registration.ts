@@ -168,6 +168,7 @@ export const REGISTRATION_KINDS = family('registration', [
   {
     ...LICENCE,
     id: 'professional_registration',
+    shortestNumber: 3,
     label: 'Professional Registration',
     aliases: ['professional registration', 'council registration', 'certificate of practice'],
     numberLabel: 'Registration number',

@@ -2,23 +2,10 @@ import type { Source, Wording } from '../kinds/kind';
 import { englishShare } from '../lexicon/english';
 import { isFormWord } from '../lexicon/formWords';
 import { mentions, type Run, says } from '../wording';
+import { above, hasValueBeside, isLabelOnly, leftOf, lineAbove, lineBelow } from './neighbours';
 import { isNoise } from './noise';
-import {
-  above,
-  below,
-  columnOf,
-  halfBeside,
-  hasValueBeside,
-  isLabelOnly,
-  leftOf,
-  lineAbove,
-  lineBelow,
-  lineGap,
-  rightOf,
-  rowOf,
-} from './neighbours';
 import { type Cell, cellOf, type Paper, plainOf, reachOf, wordsOf } from './paper';
-import { heightOf } from './rows';
+import { type Label, valuesAround } from './valuesAround';
 
 /** Where a label's value may start. The field's own parser decides whether it does. */
 export interface Slot extends Run {
@@ -29,31 +16,25 @@ export interface Slot extends Run {
   isLoose?: boolean;
 }
 
-interface Label extends Run {
-  /** The cells in which it starts and ends. They differ when it wraps. */
-  first: Cell;
-  last: Cell;
-  isOneWord: boolean;
-}
-
-/** Translations and remarks between a label and its value: "/ Nom (1) :", "& Date -", "is". */
-const LABEL_TAIL =
-  /^(?: in (?:full|english|block letters))?[ .*]*(?:(?:[/(,&]|and |or )[^:\d]{0,60}:|(?:\([^)]{0,40}\)?[ .]*|\w\][ a-z/]*|(?:[/&]|and |or )(?:[ .'°/]*[a-z]+(?![a-z]*[\d-]))*[ .°]*)*)[ .:;=#>|-]*(?:is:? )?/;
+const UP_TO_COLON = '(?:[/(,&]|and |or )[^:\\d]{0,60}:';
+const REMARK = '\\([^)]{0,40}\\)?[ .]*|\\w\\][ a-z/]*';
+const TRANSLATION = "(?:[/&]|and |or )(?:[ .'°/]*[a-z]+(?![a-z]*[\\d-]))*[ .°]*";
+/** What comes between a label and its value: "/ Nom (1) :", "& Date -", "is". */
+const LABEL_TAIL = new RegExp(
+  `^(?: in (?:full|english|block letters))?[ .*]*(?:${UP_TO_COLON}|(?:${REMARK}|${TRANSLATION})*)[ .:;=#>|-]*(?:is:? )?`,
+);
 
 function labelsIn(paper: Paper, first: Cell, wording: Wording): Label[] {
-  const second = isLabelOnly(first) ? lineBelow(paper, first) : undefined;
-  const lines = second ? `${first.plain}\n${second.plain}` : first.plain;
-  const wrapped = mentions(lines, wording, first.start).flatMap(({ start, end }) =>
-    second && start < first.end && end > first.end + 1
-      ? [{ start, end: second.start + end - first.end - 1, first, last: second, isOneWord: false }]
-      : [],
-  );
-  const whole = mentions(first.plain, wording, first.start).map((run) => {
-    const isOneWord =
-      /^[a-z]+$/.test(plainOf(paper, run)) &&
-      (isFormWord(plainOf(paper, run)) || run.end - run.start < 7);
-    return { ...run, first, last: first, isOneWord: isOneWord || run.end - run.start < 3 };
-  });
+  const whole = mentions(first.plain, wording, first.start).map((run) => ({
+    ...run,
+    first,
+    last: first,
+  }));
+  const last = isLabelOnly(first) ? lineBelow(paper, first) : undefined;
+  if (!last) return whole;
+  const wrapped = mentions(`${first.plain}\n${last.plain}`, wording, first.start)
+    .filter(({ start, end }) => start < first.end && end > first.end + 1)
+    .map(({ start, end }) => ({ start, end: last.start + end - first.end - 1, first, last }));
   return [...wrapped, ...whole];
 }
 
@@ -66,103 +47,34 @@ function leadOf(paper: Paper, { first, start }: Label): string {
   return isFirstHalf ? `${upper.plain}/` : (/[^:;,\d]{0,32}$/.exec(before)?.[0] ?? '');
 }
 
-const valueIn = (cell: Cell): Run => ({
-  start: cell.start + (/^[ .:;=>|'"-]*/.exec(cell.plain)?.[0].length ?? 0),
-  end: reachOf(cell),
-});
-
-function besideSlot(paper: Paper, cell: Cell): Run[] {
-  return halfBeside(paper, cell, 'right').slice(0, 1).map(valueIn);
-}
-
-function underSlot(paper: Paper, label: Label): Run[] {
-  const column = columnOf(paper, label.last, label);
-  let cell = below(paper, label.last, column);
-  const isRestOfLabel = (line: Cell) =>
-    line === lineBelow(paper, label.last) &&
-    isLabelOnly(line) &&
-    /^(?:[(/&]|(?:of|and|the) )/.test(line.plain);
-  const isScrap = (line: Cell) =>
-    !/[a-z]{3}|\d{3}|[a-z]{2} [a-z]{2}/.test(line.plain) &&
-    line.plain.length < 5 &&
-    /[^A-Z]/.test(line.text.slice(1));
-  if (cell && (isRestOfLabel(cell) || isScrap(cell))) cell = below(paper, cell, column);
-  if (!cell) return [];
-  // Where OCR ran a row's values together, this one starts under its own label.
-  const neighbour = label.start > label.first.start + 4 ? label.first : leftOf(paper, label.last);
-  const isShared =
-    neighbour &&
-    cell.left < Math.min(neighbour.right, column.left - 4 * heightOf(cell)) &&
-    !/(?:[/&-]|and) *$/.test(paper.plain.slice(label.first.start, label.start));
-  const word = isShared
-    ? cell.words.find(({ left, right }) => (left + right) / 2 > column.left)
-    : undefined;
-  return [word ? { start: word.start, end: cell.end } : valueIn(cell)];
-}
-
-/** A form that is filled in on ruled lines has its labels under them. */
-function overSlot(paper: Paper, cell: Cell): Run[] {
-  const [upper, lower, row] = [above(paper, cell), below(paper, cell), rowOf(paper, cell)];
-  const isNearer = upper && (!lower || lineGap(upper, cell) <= lineGap(cell, lower));
-  return isNearer &&
-    row.length > 1 &&
-    row.every(isLabelOnly) &&
-    rowOf(paper, upper).length === row.length &&
-    cell.plain.includes('name')
-    ? [valueIn(upper)]
-    : [];
-}
-
-function neighbouringSlots(paper: Paper, label: Label): Run[] {
-  const { first, last } = label;
-  const beside = [...new Set([first, last])].flatMap((cell) => besideSlot(paper, cell));
-  const under = underSlot(paper, label);
-  const next = rightOf(paper, first);
-  const lower = below(paper, last);
-  const nextBelow = lower && rightOf(paper, lower);
-  const isFar =
-    next && next.left - first.right > 10 * heightOf(first) && !next.plain.startsWith(':');
-  const isInTable =
-    next &&
-    nextBelow &&
-    Math.min(Math.abs(next.left - nextBelow.left), Math.abs(next.right - nextBelow.right)) <
-      heightOf(next);
-  const row = rowOf(paper, first);
-  const isHeaderRow =
-    row.length > 2 &&
-    row.every(isLabelOnly) &&
-    row.filter(({ plain }) => englishShare(plain) >= 0.5).length > 0.76 * row.length;
-  return [
-    ...((isFar && !isInTable) || isHeaderRow ? [...under, ...beside] : [...beside, ...under]),
-    ...overSlot(paper, first),
-  ];
-}
+/** A long run of letters is most likely two words whose space OCR lost. */
+const isOneWord = (plain: string) =>
+  plain.length < 3 || (/^[a-z]+$/.test(plain) && (plain.length < 7 || isFormWord(plain)));
 
 function slotsOf(paper: Paper, label: Label): Slot[] {
   const { first, last } = label;
   const lead = leadOf(paper, label);
   const [tail = ''] = LABEL_TAIL.exec(paper.plain.slice(label.end, last.end)) ?? [];
   const rest = { start: label.end + tail.length, end: last.end };
-  const restText = plainOf(paper, rest);
-  // What OCR makes of a script that it cannot read is no value.
-  const endsCell = /^\D{0,2}$/.test(restText) || wordsOf(paper, rest).every(isNoise);
-  const wordBefore = /([a-z]{2,})[ .'-]*$/.exec(lead)?.[1];
-  if (wordBefore && label.isOneWord) {
-    const isOwnLabel =
+  const endsCell = /^\D{0,2}$/.test(plainOf(paper, rest)) || wordsOf(paper, rest).every(isNoise);
+
+  // "Name" is no label in "Bank name", but "policy" is one in "we issued policy AB/1234".
+  const [, wordBefore] = /([a-z]{2,})[ .'-]*$/.exec(lead) ?? [];
+  if (wordBefore && isOneWord(plainOf(paper, label))) {
+    const standsAlone =
       !isFormWord(wordBefore) && (tail.includes(':') || (endsCell && !first.isProse));
-    // In "we have issued policy AB/1234", the code shows that the word is a label.
-    const leadsToCode = first.isProse && /^[a-z/-]*\d[\w/-]{5}/.test(restText);
-    if (!isOwnLabel && !leadsToCode) return [];
+    const leadsToCode = first.isProse && /^[a-z/-]*\d[\w/-]{5}/.test(plainOf(paper, rest));
+    if (!standsAlone && !leadsToCode) return [];
   }
-  const inline = restText
-    ? [{ start: rest.start, end: reachOf(last), isLoose: !/[:.#-]/.test(tail) }]
-    : [];
-  const elsewhere = () =>
-    first.isProse && last.runsInto ? [valueIn(last.runsInto)] : neighbouringSlots(paper, label);
   // "Accident cover for the owner" is another field, whose value is not the owner.
   const isOtherField =
     !first.isProse && says(lead, '(?:for|to|by|with|of) (?:the )?$') && !says(lead, 'name|details');
-  return [...(endsCell && !isOtherField ? elsewhere() : []), ...inline].map((slot) => ({
+  const around = endsCell && !isOtherField ? valuesAround(paper, label) : [];
+  const inline =
+    rest.start < rest.end
+      ? [{ start: rest.start, end: reachOf(last), isLoose: !/[:.#-]/.test(tail) }]
+      : [];
+  return [...around, ...inline].map((slot) => ({
     ...slot,
     qualifier: `${lead} ${tail}`,
     labelCell: first,
@@ -171,17 +83,16 @@ function slotsOf(paper: Paper, label: Label): Slot[] {
 
 /** Where the values of a label may be: after it, beside it or under it. Sentences come last. */
 export function labelled(paper: Paper, wording: Wording): Slot[] {
-  const cells = paper.cells.filter((cell) => isLabelOnly(cell) || says(cell.plain, wording));
-  return [...cells.filter((cell) => !cell.isProse), ...cells.filter((cell) => cell.isProse)]
-    .flatMap((cell) => labelsIn(paper, cell, wording))
+  const labels = paper.cells.flatMap((cell) => labelsIn(paper, cell, wording));
+  return labels
+    .sort((a, b) => Number(a.first.isProse) - Number(b.first.isProse))
     .flatMap((label) => slotsOf(paper, label));
 }
 
 /** Where a sentence goes on after these words, which may be on its next line. */
 export function following(paper: Paper, wording: Wording): Slot[] {
-  return mentions(paper.plain, wording).map((run) => {
-    const start =
-      run.end + (/^[\s:,."'-]*/.exec(paper.plain.slice(run.end, run.end + 8))?.[0].length ?? 0);
+  return mentions(paper.plain, wording).map(({ end }) => {
+    const start = end + paper.plain.slice(end, end + 8).search(/[^\s:,."'-]|$/);
     const cell = cellOf(paper, { start });
     return { start, end: cell ? reachOf(cell) : start };
   });

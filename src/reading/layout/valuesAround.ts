@@ -1,0 +1,101 @@
+import { englishShare } from '../lexicon/english';
+import type { Run } from '../wording';
+import {
+  above,
+  below,
+  columnOf,
+  halfBeside,
+  isLabelOnly,
+  leftOf,
+  lineBelow,
+  lineGap,
+  rightOf,
+  rowOf,
+} from './neighbours';
+import { type Cell, type Paper, reachOf } from './paper';
+import { heightOf } from './rows';
+
+export interface Label extends Run {
+  /** The cells in which it starts and ends. They differ when it wraps. */
+  first: Cell;
+  last: Cell;
+}
+
+/** A cell's text after any colon, with the lines that it wraps onto. */
+export const valueIn = (cell: Cell): Run => ({
+  start: cell.start + cell.plain.search(/[^ .:;=>|'"-]|$/),
+  end: reachOf(cell),
+});
+
+/** A few characters that OCR was sure of, left over from another script. */
+const isScrap = ({ text, plain }: Cell) =>
+  plain.length < 5 && !/[a-z]{3}|\d{3}/.test(plain) && /[^A-Z]/.test(text.slice(1));
+
+function valueUnder(paper: Paper, label: Label): Run[] {
+  const { first, last } = label;
+  const column = columnOf(paper, last, label);
+  const next = below(paper, last, column);
+  const isRestOfLabel =
+    next &&
+    next === lineBelow(paper, last) &&
+    isLabelOnly(next) &&
+    /^(?:[(/&]|(?:of|and|the) )/.test(next.plain);
+  const cell = next && (isRestOfLabel || isScrap(next)) ? below(paper, next, column) : next;
+  if (!cell) return [];
+
+  // Where OCR ran a row's values together, this one starts under its own label.
+  const lead = paper.plain.slice(first.start, label.start);
+  const labelBefore = lead.length > 4 ? first : leftOf(paper, last);
+  const isShared =
+    labelBefore &&
+    !/(?:[/&-]|and) *$/.test(lead) &&
+    cell.left < Math.min(labelBefore.right, column.left - 4 * heightOf(cell));
+  const word = isShared
+    ? cell.words.find(({ left, right }) => (left + right) / 2 > column.left)
+    : undefined;
+  return [word ? { start: word.start, end: cell.end } : valueIn(cell)];
+}
+
+/** A form that is filled in on ruled lines has "First name" and "Last name" under them. */
+function valueOver(paper: Paper, cell: Cell): Run[] {
+  const [upper, lower, row] = [above(paper, cell), below(paper, cell), rowOf(paper, cell)];
+  if (!upper || !cell.plain.includes('name') || row.length < 2 || !row.every(isLabelOnly))
+    return [];
+  const isNearer = !lower || lineGap(upper, cell) <= lineGap(cell, lower);
+  return isNearer && rowOf(paper, upper).length === row.length ? [valueIn(upper)] : [];
+}
+
+function isColumnHeading(paper: Paper, cell: Cell): boolean {
+  const row = rowOf(paper, cell);
+  const wordy = row.filter(({ plain }) => englishShare(plain) >= 0.5);
+  return row.length > 2 && row.every(isLabelOnly) && wordy.length > 0.75 * row.length;
+}
+
+/** "Bill to" over a name, with something unrelated far across the page. */
+function isBlockHeading(paper: Paper, { first, last }: Label): boolean {
+  const next = rightOf(paper, first);
+  if (!next || next.plain.startsWith(':') || next.left - first.right < 10 * heightOf(first))
+    return false;
+  const lower = below(paper, last);
+  const nextBelow = lower && rightOf(paper, lower);
+  return (
+    !nextBelow ||
+    Math.min(Math.abs(next.left - nextBelow.left), Math.abs(next.right - nextBelow.right)) >=
+      heightOf(next)
+  );
+}
+
+/** Where the value of a label that ends its cell may be, the likeliest first. */
+export function valuesAround(paper: Paper, label: Label): Run[] {
+  const { first, last } = label;
+  if (first.isProse && last.runsInto) return [valueIn(last.runsInto)];
+  const beside = [...new Set([first, last])].flatMap((cell) =>
+    halfBeside(paper, cell, 'right').slice(0, 1).map(valueIn),
+  );
+  const under = valueUnder(paper, label);
+  const isHeading = isColumnHeading(paper, first) || isBlockHeading(paper, label);
+  return [
+    ...(isHeading ? [...under, ...beside] : [...beside, ...under]),
+    ...valueOver(paper, first),
+  ];
+}
