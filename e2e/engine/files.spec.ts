@@ -58,6 +58,8 @@ test('an empty, cut-off or foreign file is named for what it is', async ({ page 
   }
   await expect(inspect(flatTiff([0, 255], { loops: true }))).rejects.toThrow('damaged');
 
+  const withVideo = Buffer.concat([wholeFiles[2], Buffer.alloc(20_000)]);
+  expect((await inspect(withVideo)).format).toBe('jpeg');
   const withWebPage = Buffer.concat([wholeFiles[0], Buffer.from('<p>Thank you</p>'.repeat(2000))]);
   expect((await inspect(withWebPage)).pages).toHaveLength(3);
 });
@@ -78,6 +80,9 @@ test('pictures come out upright, on white, and each page of a TIFF as itself', a
     lock: 'none',
   });
   expect(await draw(sideways)).toMatchObject({ width: 300, height: 900 });
+  const orientationAt = sideways.indexOf(Buffer.from([0x12, 0x01, 3, 0, 1, 0, 0, 0, 6])) + 8;
+  const unstated = Buffer.from(sideways).fill(0, orientationAt, orientationAt + 1);
+  expect(await draw(unstated)).toMatchObject({ width: 900, height: 300 });
   expect((await draw(await slip().png().toBuffer())).level).toBeGreaterThan(230);
   expect((await draw(flatTiff([40, 120, 200]), 1)).level).toBeCloseTo(120, -1);
 });

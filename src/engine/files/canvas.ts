@@ -1,5 +1,6 @@
 import type { JpegImage } from '../../types/engine';
 import type { Size } from '../../types/geometry';
+import type { Picture } from '../Device';
 import type { Pixels } from '../imaging/pixels';
 import { damagedFile } from './refusals';
 
@@ -63,4 +64,18 @@ export async function decodeBitmap(bytes: Uint8Array): Promise<ImageBitmap> {
   } catch (error) {
     throw damagedFile(error);
   }
+}
+
+/** Keeps no more of a very large photo than a canvas could ever show. */
+export async function toPicture(original: ImageBitmap): Promise<Picture> {
+  const size = { width: original.width, height: original.height };
+  const { width: resizeWidth, height: resizeHeight } = canvasSize(size, 1);
+  if (resizeWidth === size.width) return { bitmap: original, size };
+  const bitmap = await createImageBitmap(original, {
+    resizeWidth,
+    resizeHeight,
+    resizeQuality: 'medium',
+  });
+  original.close();
+  return { bitmap, size };
 }

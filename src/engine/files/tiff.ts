@@ -3,7 +3,7 @@ import type { QuarterTurn, Size } from '../../types/geometry';
 import type { Picture } from '../Device';
 import { applyRecipe } from '../imaging/applyRecipe';
 import { framedSize } from '../imaging/framing';
-import { toImageData } from './canvas';
+import { toImageData, toPicture } from './canvas';
 import { damagedFile } from './refusals';
 
 const TAGS = {
@@ -65,7 +65,9 @@ export async function decodeTiffPage(file: ArrayBuffer, index: number): Promise<
   if (!page) throw damagedFile();
   decodeImage(file, page);
   const stored = { ...storedSize(page), data: new Uint8ClampedArray(toRGBA8(page)) };
-  const upright = applyRecipe(stored, { ...framingOf(page), filter: 'original' }, Infinity);
-  const bitmap = await createImageBitmap(toImageData(upright));
-  return { bitmap, size: { width: upright.width, height: upright.height } };
+  const framing = framingOf(page);
+  const upright = framing.rotation
+    ? applyRecipe(stored, { ...framing, filter: 'original' }, Infinity)
+    : stored;
+  return toPicture(await createImageBitmap(toImageData(upright)));
 }

@@ -1,4 +1,4 @@
-import { decodeBitmap } from '../files/canvas';
+import { decodeBitmap, toPicture } from '../files/canvas';
 import { readText } from '../ocr/readText';
 import { serveJobs } from '../serveJobs';
 import { fetchAsset } from './assets';
@@ -11,8 +11,8 @@ serveJobs(() => ({
   pdfiumWasm: () => fetchAsset('pdfium.wasm'),
 
   async decodePhoto({ format, bytes }) {
-    const bitmap = await (format === 'heic' ? decodeHeic : decodeBitmap)(await bytes());
-    return { bitmap, size: { width: bitmap.width, height: bitmap.height } };
+    const decode = format === 'heic' ? decodeHeic : decodeBitmap;
+    return toPicture(await decode(await bytes()));
   },
 
   readText: (pixels, work) => readText(pixels, models, work),
