@@ -44,8 +44,7 @@ const RUNTIMES = {
   'tesseract-relaxedsimd.wasm': 'tesseract.js-core/tesseract-core-relaxedsimd-lstm.wasm',
 };
 
-const PHONE_POLICY =
-  "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval'; worker-src blob:";
+const PHONE_POLICY = "default-src 'none'; script-src 'unsafe-inline' 'wasm-unsafe-eval'";
 
 type Files = [name: string, content: Uint8Array][];
 
@@ -85,15 +84,14 @@ function webFiles(): Files {
 }
 
 function phoneFiles(): Files {
-  const script = (entry: string, constant: string, value: string) =>
-    bundle([entry], { format: 'iife', define: { [constant]: JSON.stringify(value) } })[0]!.text;
   const pdfium = fromPackage(RUNTIMES['pdfium.wasm']).toString('base64');
-  const worker = script('phone/phoneWorker.ts', 'PDFIUM_BASE64', pdfium);
+  const define = { PDFIUM_BASE64: JSON.stringify(pdfium) };
+  const [script] = bundle(['phone/enginePage.ts'], { format: 'iife', define });
   const page = `<!doctype html>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${PHONE_POLICY}">
 <title>Paperkin page engine</title>
-<script>${script('phone/enginePage.ts', 'WORKER_SOURCE', worker)}</script>`;
+<script>${script!.text}</script>`;
   return [['engine.html', Buffer.from(page)]];
 }
 

@@ -135,18 +135,14 @@ test('the phones’ page takes photos in chunks, and turns them until they read'
   }
 });
 
-test('the phones’ page passes on refusals, and comes back after its worker dies', async ({
-  page,
-}) => {
+test('the phones’ page passes on refusals, and comes back after a crash', async ({ page }) => {
   const { engine, put } = await openPhoneEngine(page);
   await put('locked', await paperBytes('t129.pdf'));
   await expect(engine.run('inspectFile', { mediaId: 'gone' })).rejects.toThrow(
     'not on this device',
   );
 
-  await page.workers()[0].evaluate(() => {
-    self.postMessage = () => reportError(new Error('Out of memory'));
-  });
+  await page.evaluate("void (receiveFrame = () => reportError(new Error('Out of memory')))");
   await expect(engine.run('inspectFile', { mediaId: 'locked' })).rejects.toThrow(
     'stopped unexpectedly',
   );

@@ -1,4 +1,4 @@
-import { createBirpc, type BirpcReturn } from 'birpc';
+import { createBirpc, type BirpcReturn, type ChannelOptions } from 'birpc';
 import type { JobInput, JobName } from '../types/engine';
 import { messageOf, throwIfCancelled } from '../utils/errors';
 import type { Device } from './Device';
@@ -7,17 +7,16 @@ import type { EngineContext } from './jobs/EngineContext';
 import { jobs } from './jobs/jobs';
 import { crash } from './lazy';
 import type { EngineCalls, HostCalls, PhoneCalls } from './protocol';
-import { over } from './workerChannel';
 
 /** Only a phone answers `PhoneCalls`, and only a phone's `Device` makes them. */
 export type Host = BirpcReturn<HostCalls & PhoneCalls, EngineCalls>;
 
-/** Makes this worker the page engine. */
-export function serveJobs(createDevice: (host: Host) => Device): void {
+/** Makes this thread the page engine. */
+export function serveJobs(channel: ChannelOptions, createDevice: (host: Host) => Device): void {
   const running = new Map<number, AbortController>();
   const host: Host = createBirpc<HostCalls & PhoneCalls, EngineCalls>(
     { run, cancel: (jobId) => running.get(jobId)?.abort() },
-    { ...over(self), eventNames: ['reportProgress'] },
+    { ...channel, eventNames: ['reportProgress'], timeout: -1 },
   );
   const device = createDevice(host);
   const files = new SourceFiles(host, device);

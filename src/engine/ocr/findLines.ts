@@ -1,4 +1,3 @@
-import type { Point } from '../../types/geometry';
 import { mean } from '../imaging/numbers';
 import { distance } from '../imaging/quad';
 import { findBlobs } from './blobs';

@@ -1,4 +1,5 @@
 import type { Point, Quad } from '../../types/geometry';
+import { range } from '../../utils/collections';
 import type { PlacedWord } from '../text/placedWords';
 import { readFloats } from './pdfium';
 import type { PdfPage } from './PdfPage';
@@ -7,14 +8,13 @@ import type { PdfPage } from './PdfPage';
 export const UNKNOWN_CHARACTER = '\ufffd';
 /** PDFium's mark for a hyphen at the end of a line. */
 const LINE_END_HYPHEN = 2;
-/** Gaps, in line heights. PDFium guesses spaces inside Indic words, where glyphs overlap. */
-const NARROWEST_SPACE = 0.08;
+/** In line heights. */
 const WIDEST_GAP_IN_WORD = 0.6;
 /** In font sizes. */
 const TALLEST_LINE = 1.45;
 const USUAL_ASCENT = 0.93;
 const USUAL_DESCENT = 0.24;
-const JOINED_SCRIPT = /[\u0900-\u0dff]/;
+const INSIDE_INDIC_TEXT = /[\u0900-\u0dff] [\u0900-\u0dff]/;
 
 /** A run of characters, measured along and across the direction that it is written in. */
 interface Run {
@@ -46,23 +46,28 @@ export function readTextLayer(page: PdfPage): PlacedWord[] {
 
 function wordRuns(page: PdfPage, textPage: number): Run[] {
   const { lib } = page;
+  const characters = range(lib.FPDFText_CountChars(textPage)).map((at) =>
+    characterAt(page, textPage, at),
+  );
+  const isGuessed = (index: number) => lib.FPDFText_IsGenerated(textPage, index) === 1;
+  // PDFium guesses spaces inside Indic words. A page that prints its own spaces needs no guesses.
+  const printsSpaces = characters.some((text, index) => text === ' ' && !isGuessed(index));
+  const isFalseSpace = (index: number) =>
+    printsSpaces &&
+    INSIDE_INDIC_TEXT.test(characters.slice(index - 1, index + 2).join('')) &&
+    isGuessed(index);
+
   const words: Run[] = [];
-  let space: 'none' | 'guessed' | 'printed' = 'none';
-  for (let index = 0, count = lib.FPDFText_CountChars(textPage); index < count; index++) {
-    const text = characterAt(page, textPage, index);
+  let word: Run | undefined;
+  characters.forEach((text, index) => {
     if (/\s/.test(text)) {
-      if (space !== 'printed')
-        space = lib.FPDFText_IsGenerated(textPage, index) ? 'guessed' : 'printed';
-      continue;
+      if (!isFalseSpace(index)) word = undefined;
+      return;
     }
     const glyph = measure(page, textPage, index, text);
-    const word = words.at(-1);
-    const mayJoin = space === 'none' || (space === 'guessed' && JOINED_SCRIPT.test(text));
-    const widestGap = space === 'none' ? WIDEST_GAP_IN_WORD : NARROWEST_SPACE;
-    if (word && mayJoin && continues(word, glyph, widestGap)) extend(word, glyph);
-    else words.push(glyph);
-    space = 'none';
-  }
+    if (word && continues(word, glyph)) extend(word, glyph);
+    else words.push((word = glyph));
+  });
   return words;
 }
 
@@ -97,12 +102,13 @@ function measure(page: PdfPage, textPage: number, index: number, text: string): 
   };
 }
 
-function continues(word: Run, glyph: Run, widestGap: number): boolean {
+function continues(word: Run, glyph: Run): boolean {
   const height = Math.max(word.top - word.bottom, glyph.top - glyph.bottom);
   const sameWay =
     word.direction.x * glyph.direction.x + word.direction.y * glyph.direction.y > 0.99;
   const sameLine = glyph.bottom <= word.top && glyph.top >= word.bottom;
-  const follows = glyph.start - word.end <= widestGap * height && glyph.end >= word.start - height;
+  const follows =
+    glyph.start - word.end <= WIDEST_GAP_IN_WORD * height && glyph.end >= word.start - height;
   return sameWay && sameLine && follows;
 }
 

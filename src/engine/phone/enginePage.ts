@@ -1,22 +1,42 @@
-// The script of the hidden page on phones: it relays between the app and the engine's worker.
+// The script of the hidden page on phones. A web view is a process of its own, so it needs no
+// worker; and in WebKit, a worker of a file:// page cannot read the Blobs that images come in.
+import { toByteArray } from 'base64-js';
+import type { Device } from '../Device';
+import { decodeBitmap, encodeJpeg } from '../files/canvas';
+import { serveJobs, type Host } from '../serveJobs';
 import { createFrameReader, DEAD_FRAME, READY_FRAME, toFrames } from './frames';
+import { readEveryWay } from './readEveryWay';
 
-/** The worker's bundle, put in by the build, because a file:// page cannot load a worker's file. */
-declare const WORKER_SOURCE: string;
+/** Put in by the build, because a file:// page cannot fetch a second file. */
+declare const PDFIUM_BASE64: string;
 declare const ReactNativeWebView: { postMessage(frame: string): void };
 
-const worker = new Worker(
-  URL.createObjectURL(new Blob([WORKER_SOURCE], { type: 'text/javascript' })),
+const OCR_QUALITY = 0.88;
+
+const createDevice = (host: Host): Device => ({
+  pdfiumWasm: () => Promise.resolve(new Uint8Array(toByteArray(PDFIUM_BASE64)).buffer),
+
+  async decodePhoto({ mediaId, format }) {
+    const { bytes, size } = await host.shrinkPhoto(mediaId, format === 'png' || format === 'webp');
+    return { bitmap: await decodeBitmap(bytes), size };
+  },
+
+  readText: (pixels, work) =>
+    readEveryWay(pixels, work, async (turned) =>
+      host.recognizeText((await encodeJpeg(turned, OCR_QUALITY)).bytes),
+    ),
+});
+
+serveJobs(
+  {
+    post: (message) => toFrames(message).forEach((frame) => ReactNativeWebView.postMessage(frame)),
+    on: (listener) => void Object.assign(window, { receiveFrame: createFrameReader(listener) }),
+  },
+  createDevice,
 );
-worker.onmessage = ({ data }) => {
-  for (const frame of toFrames(data)) ReactNativeWebView.postMessage(frame);
-};
-worker.onerror = (event) => {
+
+window.addEventListener('error', (event) => {
   event.preventDefault();
   ReactNativeWebView.postMessage(DEAD_FRAME);
-};
-
-Object.assign(window, {
-  receiveFrame: createFrameReader((message) => worker.postMessage(message)),
 });
 ReactNativeWebView.postMessage(READY_FRAME);

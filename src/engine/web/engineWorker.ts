@@ -4,10 +4,11 @@ import { serveJobs } from '../serveJobs';
 import { fetchAsset } from './assets';
 import { decodeHeic } from './heic';
 import { createOcrThreads } from './ocrThreads';
+import { over } from './workerChannel';
 
 const models = createOcrThreads();
 
-serveJobs(() => ({
+serveJobs(over(self), () => ({
   pdfiumWasm: () => fetchAsset('pdfium.wasm'),
 
   async decodePhoto({ format, bytes }) {

@@ -3,8 +3,8 @@ import { range } from '../../utils/collections';
 import { clamp } from '../imaging/numbers';
 import { crash } from '../lazy';
 import type { OcrModels } from '../ocr/OcrModels';
-import { over } from '../workerChannel';
 import { ENGINE_PATH } from './assets';
+import { over } from './workerChannel';
 
 /** Memory sets these: a thread takes about 40 MB, and 130 MB more once it runs PP-OCR. */
 const MOST_THREADS = 4;

@@ -3,8 +3,8 @@ import { createBirpc } from 'birpc';
 import type { OcrModels } from '../ocr/OcrModels';
 import { createPaddleModels } from '../ocr/paddle';
 import { createWordReader } from '../ocr/tesseract';
-import { over } from '../workerChannel';
 import { fetchAsset } from './assets';
+import { over } from './workerChannel';
 
 createBirpc<object, OcrModels>(
   { ...createPaddleModels(fetchAsset), readWords: createWordReader(fetchAsset) },
