@@ -156,3 +156,20 @@ test('two tabs read each page once, and only one of them files the draft', async
   expect(saves.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   expect(tabs[1].core.library.visible.getState().documents).toHaveLength(1);
 });
+
+test('a policy whose expiry was not read is not saved with the sure ones', async () => {
+  const { drop, review } = await openFilingDesk();
+  const [id] = await drop({ kind: 'car_policy', docType: 'Car Insurance' });
+  expect(review(id).concern).toBe('No expiry date was found');
+});
+
+test('editing a PDF that is still unread keeps the folder and person that were chosen', async () => {
+  const { drafts, file, save } = await openFilingDesk();
+  const chosen = { kind: 'pan', owner: 'Asha Rao', person: 'none', folderId: 'other' };
+  const { id } = await file({ password: 'x' }, chosen);
+
+  expect(await save(await drafts.startEdit(id))).toMatchObject({
+    personId: null,
+    folderId: 'other',
+  });
+});

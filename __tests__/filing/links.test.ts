@@ -48,12 +48,56 @@ test('three years filed in any order leave the latest active, and none rewrites 
   ]);
 });
 
-test('two covers that run side by side do not replace each other', async () => {
+const held = (kind, expiry, more = {}) => ({ kind, owner: 'Asha Rao', expiry, ...more });
+
+test.each([
+  [
+    'two covers that run side by side',
+    cover(2026),
+    cover(2026, { policyNumber: 'TP1', expiry: '2029-03-31' }),
+  ],
+  [
+    'two covers of one year with no first day',
+    cover(2026),
+    cover(2026, { policyNumber: 'TP1', expiry: '2029-03-31', issueDate: undefined }),
+  ],
+  [
+    'a cover and the longer one that it quotes',
+    cover(2025, { policyNumber: 'TP1', expiry: '2028-03-31' }),
+    cover(2026, { previousPolicyNumber: 'TP1' }),
+  ],
+  [
+    'two cars under one fleet policy',
+    cover(2025),
+    cover(2026, { policyNumber: 'P2025', registrationNo: 'DL01AB1234' }),
+  ],
+  [
+    'two people under one group policy',
+    held('health_policy', '2027-03-31', { policyNumber: 'G1' }),
+    held('health_policy', '2027-09-30', { policyNumber: 'G1', owner: 'Vikram Shah' }),
+  ],
+  [
+    'two warranties from one maker',
+    held('warranty', '2027-06-01', { issuer: 'Bajaj' }),
+    held('warranty', '2028-02-01', { issuer: 'Bajaj' }),
+  ],
+  [
+    'two papers of no known kind',
+    held('unknown', '2027-06-01', { docType: 'Gym Pass', idNumber: '42' }),
+    held('unknown', '2028-02-01', { docType: 'Parking Permit', idNumber: '42' }),
+  ],
+  ['two visas with no country read', held('visa', '2027-06-01'), held('visa', '2030-02-01')],
+])('%s do not replace each other', async (_, saved, incoming) => {
   const { file, suggest } = await openFilingDesk();
-  await file(cover(2026));
-  expect(
-    (await suggest(cover(2026, { policyNumber: 'TP1', expiry: '2029-03-31' }))).edition,
-  ).toBeNull();
+  await file(saved);
+  expect((await suggest(incoming)).edition).toBeNull();
+});
+
+test('a passport that is renewed early replaces the old one', async () => {
+  const { file, suggest } = await openFilingDesk();
+  await file(held('passport', '2027-11-01', { idNumber: 'K1234567' }));
+  const renewed = held('passport', '2036-12-01', { idNumber: 'Z7654321', issueDate: '2026-12-02' });
+  expect((await suggest(renewed)).edition.isReplaced).toBe(true);
 });
 
 test('the same number with a later expiry is a renewal, not a duplicate', async () => {

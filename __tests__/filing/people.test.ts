@@ -122,3 +122,24 @@ test('a pile is confirmed once and saved together, leaving doubts and twins', as
       .sort(),
   ).toEqual(['Check the year', 'May be a duplicate']);
 });
+
+test('a short number that two papers happen to share picks nobody', async () => {
+  const { file, suggest } = await openFilingDesk();
+  await file(card('Gita Joshi', { kind: 'employee_id', idNumber: '1042' }));
+
+  const report = card('Uma Kale', { kind: 'lab_report', idNumber: '1042' });
+  expect((await suggest(report)).form.person).toBe('new');
+});
+
+test('"same as" follows a name that is itself the same as another', async () => {
+  const { inbox, drop, review } = await openFilingDesk();
+  const ids = await drop(card('Gita Kale'), card('Gita Rao'), card('Gita Joshi'));
+  const choices = new Map([
+    ['Gita Kale', { sameAs: 'Gita Rao' }],
+    ['Gita Rao', { sameAs: 'Gita Joshi' }],
+    ['Gita Joshi', 'new'],
+  ]);
+  await inbox.confirmPeople(inbox.people.getState(), choices);
+
+  expect(ids.map((id) => review(id).filing.name)).toEqual(Array(3).fill('Aadhaar – Gita Joshi'));
+});

@@ -20,11 +20,9 @@ export async function openCore(platform: CorePlatform) {
 
   const texts = createTextRepository(database);
   const member = await openMemberRepository(database, crypto.newId());
-  const [settings, records, drafts] = await Promise.all([
-    openSettingsRepository(database),
-    openRecordRepository({ database, member, texts, clock }),
-    openDraftRepository(database),
-  ]);
+  const settings = await openSettingsRepository(database);
+  const drafts = await openDraftRepository(database);
+  const records = await openRecordRepository({ database, member, texts, drafts, clock });
 
   return {
     ...{ tabs, media, engine, clock, crypto, lifecycle, region },

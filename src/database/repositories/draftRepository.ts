@@ -1,6 +1,7 @@
 import type { Draft } from '../../types/draft';
 import type { Paged } from '../../utils/documents';
 import type { Database } from '../Database';
+import { followDocument, hasSamePages } from '../followDocument';
 import { draftSchema } from '../schemas/draft';
 import type { Table } from '../table';
 import type { Transaction } from '../Transaction';
@@ -11,27 +12,47 @@ const DRAFTS: Table<Draft> = { name: 'drafts', schema: draftSchema, bucketCount:
 export type DraftRepository = Awaited<ReturnType<typeof openDraftRepository>>;
 
 export async function openDraftRepository(database: Database) {
+  const rows = await database.load(DRAFTS);
+
   const get = (transaction: Transaction, id: string) => transaction.get(DRAFTS, id);
 
-  return {
-    ...(await database.load(DRAFTS)),
-    get,
+  function requireDraft(transaction: Transaction, id: string): Draft {
+    const draft = get(transaction, id);
+    if (!draft) throw new Error('This draft has already been saved or discarded.');
+    return draft;
+  }
 
-    require(transaction: Transaction, id: string): Draft {
-      const draft = get(transaction, id);
-      if (!draft) throw new Error('This draft has already been saved or discarded.');
-      return draft;
-    },
+  /** A document's unfinished edit. */
+  function editOf(transaction: Transaction, documentId: string): Draft | undefined {
+    const stored = [...rows.getState().values()].find(
+      ({ purpose }) => purpose.type === 'edit' && purpose.documentId === documentId,
+    );
+    return stored && get(transaction, stored.id);
+  }
 
-    put(transaction: Transaction, draft: Draft): void {
-      purgeDropped(transaction, get(transaction, draft.id), draft);
-      transaction.put(DRAFTS, draft.id, draft);
-    },
+  function put(transaction: Transaction, draft: Draft): void {
+    purgeDropped(transaction, get(transaction, draft.id), draft);
+    transaction.put(DRAFTS, draft.id, draft);
+  }
 
-    /** Its files go too, but for those of the document that it has become. */
-    remove(transaction: Transaction, id: string, filedAs?: Paged): void {
-      purgeDropped(transaction, get(transaction, id), filedAs);
-      transaction.remove(DRAFTS, id);
-    },
-  };
+  /** Its files go too, but for those of the document that it has become. */
+  function remove(transaction: Transaction, id: string, filedAs?: Paged): void {
+    purgeDropped(transaction, get(transaction, id), filedAs);
+    transaction.remove(DRAFTS, id);
+  }
+
+  /** So that an unfinished edit neither undoes newer pages nor keeps a deleted document's files. */
+  function follow(
+    transaction: Transaction,
+    documentId: string,
+    before: Paged,
+    after: Paged | null,
+  ) {
+    const edit = editOf(transaction, documentId);
+    if (!edit) return;
+    if (!after) remove(transaction, edit.id);
+    else if (!hasSamePages(before, after)) put(transaction, followDocument(edit, before, after));
+  }
+
+  return { ...rows, get, require: requireDraft, editOf, put, remove, follow };
 }

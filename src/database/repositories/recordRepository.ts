@@ -4,6 +4,7 @@ import type { Database } from '../Database';
 import { recordSchema } from '../schemas/record';
 import type { Table } from '../table';
 import type { Transaction } from '../Transaction';
+import type { DraftRepository } from './draftRepository';
 import type { MemberRepository } from './memberRepository';
 import { enqueue, OUTBOX } from './outboxRepository';
 import { purgeDropped } from './purgeRepository';
@@ -15,6 +16,7 @@ interface Dependencies {
   database: Database;
   member: MemberRepository;
   texts: TextRepository;
+  drafts: DraftRepository;
   clock: Clock;
 }
 
@@ -24,7 +26,13 @@ export const documentBodyOf = (record: StoredRecord | undefined) =>
   record?.type === 'document' ? record.body : null;
 
 /** Documents, people, folders, vehicles and aliases: everything that is backed up and synced. */
-export async function openRecordRepository({ database, member, texts, clock }: Dependencies) {
+export async function openRecordRepository({
+  database,
+  member,
+  texts,
+  drafts,
+  clock,
+}: Dependencies) {
   const [rows] = await Promise.all([database.load(RECORDS), database.load(OUTBOX)]);
 
   const get = (transaction: Transaction, id: string) => transaction.get(RECORDS, id);
@@ -37,6 +45,7 @@ export async function openRecordRepository({ database, member, texts, clock }: D
     const before = documentBodyOf(get(transaction, id));
     const after = documentBodyOf(record);
     purgeDropped(transaction, before, after);
+    if (before) drafts.follow(transaction, id, before, after);
     if (before && !after) texts.remove(transaction, id);
     if (record) transaction.put(RECORDS, id, record);
     else transaction.remove(RECORDS, id);

@@ -10,8 +10,9 @@ import { plainText } from '../../utils/plainText';
 import { deriveStore, nextChange, type ReadonlyStore } from '../../utils/store';
 import type { Core } from '../core';
 import { readPageText } from '../pages/pageService';
-import { readingKey, readPage, renderPage } from './pageWork';
+import { type PageResult, readingKey, readPage, renderPage, storeResults } from './pageWork';
 import {
+  leadingPart,
   nextStep,
   NO_NOTES,
   type ReadingNotes,
@@ -20,6 +21,8 @@ import {
   wordsKey,
 } from './readingPlan';
 
+// Short enough that progress shows, and that a draft which is opened meanwhile does not wait.
+const MAX_STEP_MS = 1000;
 const UNREAD_PAGE: PageText = { width: 1, height: 1, words: [], source: 'ocr', turn: 0 };
 
 /**
@@ -107,11 +110,14 @@ export class DraftReader {
     this.notes.setState(Object.fromEntries(all), true);
   }
 
+  /** What is being looked at, then a name for every draft, and only then the long tails. */
   private pickStep(): { draft: Draft; step: Step } | undefined {
     const drafts = this.core.drafts.getState();
+    const oldestFirst = [...drafts.values()].sort((a, b) => a.createdAt - b.createdAt);
     const queue = [
       ...this.watched.flatMap(({ draftId }) => drafts.get(draftId) ?? []),
-      ...[...drafts.values()].sort((a, b) => a.createdAt - b.createdAt),
+      ...oldestFirst.map(leadingPart),
+      ...oldestFirst,
     ];
     for (const draft of queue) {
       const step = nextStep(draft, this.notesOn(draft.id));
@@ -131,8 +137,7 @@ export class DraftReader {
     try {
       const options = { signal: stop.signal, background };
       if (step.action === 'propose') await this.propose(draft, step.pages, options);
-      else if (step.action === 'read') await this.read(draft, step.page, options);
-      else await renderPage(this.core, draft, step.page, options);
+      else await this.workThrough(draft, step, options);
     } catch (error) {
       if (!isCancelled(error)) this.note(draft.id, { storeProblem: messageOf(error) });
     } finally {
@@ -140,16 +145,33 @@ export class DraftReader {
     }
   }
 
-  private async read(draft: Draft, page: DraftPage, options: JobOptions): Promise<void> {
-    // Always in the background: OCR is slow, and a preview should not wait behind it.
-    await readPage(this.core, draft, page, { ...options, background: true }).then(
-      (store) => store(),
-      (error: unknown) => {
-        if (isCancelled(error)) return;
-        const givenUp = new Set(this.notesOn(draft.id).givenUp).add(readingKey(page));
-        this.note(draft.id, { givenUp, readProblem: messageOf(error) });
-      },
-    );
+  private async workThrough(draft: Draft, step: Step, options: JobOptions): Promise<void> {
+    const { engine, clock } = this.core;
+    const work = step.action === 'read' ? readPage : renderPage;
+    const results = new Map<string, PageResult>();
+    const startedAt = clock.now();
+
+    for (const page of step.pages) {
+      try {
+        results.set(page.id, await work(engine, draft, page, options));
+      } catch (error) {
+        if (!isCancelled(error)) this.noteFailure(draft, page, step, messageOf(error));
+        break;
+      }
+      if (clock.now() - startedAt > MAX_STEP_MS) break;
+    }
+    if (results.size > 0) await storeResults(this.core, draft.id, results);
+  }
+
+  /** A page can be filed without its words, but not without its picture. */
+  private noteFailure({ id, pages }: Draft, page: DraftPage, { action }: Step, reason: string) {
+    if (action === 'read') {
+      const givenUp = new Set(this.notesOn(id).givenUp).add(readingKey(page));
+      this.note(id, { givenUp, readProblem: reason });
+    } else {
+      const storeProblem = `Page ${pages.indexOf(page) + 1} could not be drawn. ${reason}`;
+      this.note(id, { storeProblem });
+    }
   }
 
   private async propose(draft: Draft, leading: DraftPage[], options: JobOptions): Promise<void> {

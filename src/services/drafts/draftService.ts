@@ -1,4 +1,5 @@
 import { UNTOUCHED } from '../../constants/pages';
+import { hasSamePages } from '../../database/followDocument';
 import { documentBodyOf } from '../../database/repositories/recordRepository';
 import type { Draft, DraftPage, IncomingFile } from '../../types/draft';
 import type { Library } from '../../types/library';
@@ -7,6 +8,7 @@ import { range } from '../../utils/collections';
 import { needsPassword } from '../../utils/documents';
 import { deriveStore } from '../../utils/store';
 import type { Core } from '../core';
+import { requireDocument } from '../library/documentService';
 import { storeFile, unlockFile, withNewFiles } from './storeFile';
 
 /** The draft that a file goes to. It is made with its first file, so none is ever empty. */
@@ -30,7 +32,7 @@ function withPages(draft: Draft, pages: DraftPage[]): Draft {
 }
 
 export function createDraftService(core: Core) {
-  const { database, drafts, records, library, crypto, clock, problems } = core;
+  const { database, drafts, records, library, crypto, clock } = core;
 
   const blank = (start: DraftStart): Draft => ({
     ...start,
@@ -58,15 +60,6 @@ export function createDraftService(core: Core) {
 
   const discard = (draftIds: string[]) =>
     database.write((transaction) => draftIds.forEach((id) => drafts.remove(transaction, id)));
-
-  // An unfinished edit must not keep the files of a document that was deleted for good.
-  records.subscribe(() => {
-    const orphans = [...drafts.getState().values()].filter(
-      ({ purpose }) =>
-        purpose.type === 'edit' && records.getState().get(purpose.documentId)?.body === null,
-    );
-    if (orphans.length > 0) problems.watch(discard(orphans.map(({ id }) => id)));
-  });
 
   return {
     /** Oldest first, without those that belong to a shut drawer. */
@@ -138,13 +131,12 @@ export function createDraftService(core: Core) {
     /** A draft over a saved document, for Review. An unfinished edit of it is resumed. */
     startEdit: (documentId: string) =>
       database.write((transaction) => {
-        const document = library.visible.getState().document(documentId);
-        if (!document) throw new Error('This document is no longer in your library.');
-        const id = `edit-${documentId}`;
-        if (!drafts.get(transaction, id)) {
-          const draft = blank({ id, purpose: { type: 'edit', documentId }, stage: 'review' });
-          drafts.put(transaction, { ...draft, files: document.files, pages: document.pages });
-        }
+        const { files, pages } = requireDocument(library.visible.getState(), documentId);
+        const unfinished = drafts.editOf(transaction, documentId);
+        if (unfinished) return unfinished.id;
+        const id = crypto.newId();
+        const draft = blank({ id, purpose: { type: 'edit', documentId }, stage: 'review' });
+        drafts.put(transaction, { ...draft, files, pages });
         return id;
       }),
 
@@ -154,8 +146,7 @@ export function createDraftService(core: Core) {
         const draft = drafts.get(transaction, draftId);
         if (draft?.purpose.type !== 'edit' || Object.keys(draft.edits).length > 0) return;
         const saved = documentBodyOf(records.get(transaction, draft.purpose.documentId));
-        if (JSON.stringify(saved?.pages) === JSON.stringify(draft.pages))
-          drafts.remove(transaction, draftId);
+        if (saved && hasSamePages(saved, draft)) drafts.remove(transaction, draftId);
       }),
 
     discard,

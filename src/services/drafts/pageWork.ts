@@ -1,68 +1,66 @@
 import { PAGE_IMAGE, THUMBNAIL } from '../../constants/pages';
-import type { JobOptions } from '../../platform/PageEngine';
+import { schedulePurge } from '../../database/repositories/purgeRepository';
+import type { JobOptions, PageEngine } from '../../platform/PageEngine';
 import type { Draft, DraftPage } from '../../types/draft';
 import { jsonToBytes } from '../../utils/bytes';
-import { pageRefOf } from '../../utils/documents';
+import { mediaIdsOf, pageRefOf } from '../../utils/documents';
 import { Cancelled } from '../../utils/errors';
 import type { Core } from '../core';
-import { withNewFiles } from './storeFile';
+import { type Keep, withNewFiles } from './storeFile';
+
+/** Leaves a page as it is if the user has changed it since the engine saw it. */
+type PageChange = (current: DraftPage) => DraftPage;
+
+/** What the engine made of a page, still to be stored: the two steps fail in different ways. */
+export type PageResult = (keep: Keep) => Promise<PageChange>;
 
 /** The same for as long as a page would be read the same way. */
 export const readingKey = ({ id, framedByUser, recipe }: DraftPage) =>
   JSON.stringify([id, framedByUser && [recipe.crop, recipe.rotation]]);
 
-const renderingKey = ({ id, recipe }: DraftPage) => JSON.stringify([id, recipe]);
+const looksTheSame = (one: DraftPage, other: DraftPage) =>
+  JSON.stringify(one.recipe) === JSON.stringify(other.recipe);
 
-/** Stores what was made from a page, unless the user has changed or removed it meanwhile. */
-function updatePage(
-  { database, drafts }: Core,
-  draftId: string,
-  isSame: (page: DraftPage) => boolean,
-  changeOf: (page: DraftPage) => DraftPage,
-) {
-  return database.write((transaction) => {
-    const draft = drafts.get(transaction, draftId);
-    if (!draft?.pages.some(isSame)) throw new Cancelled();
-    const pages = draft.pages.map((page) => (isSame(page) ? changeOf(page) : page));
-    drafts.put(transaction, { ...draft, pages });
-  });
-}
-
-/** Reads a page, and gives the step that stores its words: the two fail in different ways. */
-export async function readPage(core: Core, draft: Draft, page: DraftPage, options: JobOptions) {
+export async function readPage(
+  engine: PageEngine,
+  draft: Draft,
+  page: DraftPage,
+  options: JobOptions,
+): Promise<PageResult> {
   const { crop, rotation } = page.recipe;
-  const { text, framing } = await core.engine.run(
+  const { text, framing } = await engine.run(
     'readPage',
     { page: pageRefOf(draft, page), framing: page.framedByUser ? { crop, rotation } : null },
-    options,
+    // OCR is slow, and a preview should not wait behind it.
+    { ...options, background: true },
   );
 
-  return () =>
-    withNewFiles(core, async (keep) => {
-      const wordsId = await keep(jsonToBytes(text));
-      await updatePage(
-        core,
-        draft.id,
-        (each) => each.id === page.id && readingKey(each) === readingKey(page),
-        (current) => {
-          const read = { ...current, wordsId, recipe: { ...current.recipe, ...framing } };
-          return renderingKey(read) === renderingKey(current) ? read : { ...read, rendering: null };
-        },
-      );
-    });
+  return async (keep) => {
+    const wordsId = await keep(jsonToBytes(text));
+    return (current) => {
+      if (readingKey(current) !== readingKey(page)) return current;
+      const read = { ...current, wordsId, recipe: { ...current.recipe, ...framing } };
+      return looksTheSame(read, current) ? read : { ...read, rendering: null };
+    };
+  };
 }
 
-export async function renderPage(core: Core, draft: Draft, page: DraftPage, options: JobOptions) {
+export async function renderPage(
+  engine: PageEngine,
+  draft: Draft,
+  page: DraftPage,
+  options: JobOptions,
+): Promise<PageResult> {
   const source = { page: pageRefOf(draft, page) };
-  const [image, thumbnail] = await core.engine.run(
+  const [image, thumbnail] = await engine.run(
     'renderPage',
     { ...source, recipe: page.recipe, requests: [PAGE_IMAGE, THUMBNAIL] },
     options,
   );
-  if (!image || !thumbnail) throw new Error('This page could not be drawn.');
-  const fingerprint = await core.engine.run('fingerprintPage', source, options);
+  if (!image || !thumbnail) throw new Error('It gave no picture.');
+  const fingerprint = await engine.run('fingerprintPage', source, options);
 
-  await withNewFiles(core, async (keep) => {
+  return async (keep) => {
     const rendering = {
       imageId: await keep(image.bytes),
       thumbnailId: await keep(thumbnail.bytes),
@@ -71,11 +69,28 @@ export async function renderPage(core: Core, draft: Draft, page: DraftPage, opti
       byteSize: image.bytes.length + thumbnail.bytes.length,
       fingerprint,
     };
-    await updatePage(
-      core,
-      draft.id,
-      (each) => each.id === page.id && renderingKey(each) === renderingKey(page),
-      (current) => ({ ...current, rendering }),
-    );
-  });
+    return (current) => (looksTheSame(current, page) ? { ...current, rendering } : current);
+  };
 }
+
+/** One write for all the results, which go by page id. The files of outdated ones go again. */
+export const storeResults = (core: Core, draftId: string, results: Map<string, PageResult>) =>
+  withNewFiles(core, async (keep, written) => {
+    const changes = new Map<string, PageChange>();
+    for (const [pageId, result] of results) changes.set(pageId, await result(keep));
+
+    await core.database.write((transaction) => {
+      const draft = core.drafts.get(transaction, draftId);
+      if (!draft) throw new Cancelled();
+      const changed = {
+        ...draft,
+        pages: draft.pages.map((page) => changes.get(page.id)?.(page) ?? page),
+      };
+      const named = new Set(mediaIdsOf(changed));
+      core.drafts.put(transaction, changed);
+      schedulePurge(
+        transaction,
+        written.filter((id) => !named.has(id)),
+      );
+    });
+  });

@@ -20,8 +20,13 @@ export const NO_NOTES: ReadingNotes = {
   givenUp: new Set(),
 };
 
-export type Step =
-  { action: 'propose'; pages: DraftPage[] } | { action: 'read' | 'render'; page: DraftPage };
+export interface Step {
+  action: 'propose' | 'read' | 'render';
+  pages: DraftPage[];
+}
+
+// Each step rewrites the whole draft, so a long one is stored many pages at a time.
+const MAX_PAGES_PER_STEP = 25;
 
 export const wordsKey = (pages: DraftPage[]) =>
   pages
@@ -39,18 +44,32 @@ function proposablePages(draft: Draft, notes: ReadingNotes): DraftPage[] | undef
     .find((pages) => !pages.some((page) => isUnread(page, notes)));
 }
 
+/** The pages that a name comes from go one at a time, so that it shows early. */
+function stepOver(action: Step['action'], due: DraftPage[], draft: Draft): Step | undefined {
+  const [first] = due;
+  const isLeading = first && draft.pages.indexOf(first) < PAGES_FOR_PROPOSAL;
+  return first && { action, pages: due.slice(0, isLeading ? 1 : MAX_PAGES_PER_STEP) };
+}
+
 /** The name comes first, then the first page's picture, then the rest. */
 export function nextStep(draft: Draft, notes: ReadingNotes): Step | undefined {
   if (notes.storeProblem !== null) return undefined;
   const pages = proposablePages(draft, notes);
   if (pages && wordsKey(pages) !== notes.proposedFrom) return { action: 'propose', pages };
 
-  const unread = draft.pages.find((page) => isUnread(page, notes));
-  const undrawn = draft.pages.find(({ rendering }) => !rendering);
-  const coverIsDue = pages !== undefined && undrawn === draft.pages[0];
-  if (unread && !coverIsDue) return { action: 'read', page: unread };
-  return undrawn && { action: 'render', page: undrawn };
+  const unread = draft.pages.filter((page) => isUnread(page, notes));
+  const undrawn = draft.pages.filter(({ rendering }) => !rendering);
+  const coverIsDue = pages !== undefined && undrawn[0] === draft.pages[0];
+  return unread.length > 0 && !coverIsDue
+    ? stepOver('read', unread, draft)
+    : stepOver('render', undrawn, draft);
 }
+
+/** As much of a draft as its name and its thumbnail need. */
+export const leadingPart = (draft: Draft): Draft => ({
+  ...draft,
+  pages: draft.pages.slice(0, PAGES_FOR_PROPOSAL),
+});
 
 export function readingOf(draft: Draft, notes: ReadingNotes): DraftReading {
   const { proposedFrom, givenUp, ...shown } = notes;

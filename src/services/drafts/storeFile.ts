@@ -9,16 +9,18 @@ export type Keep = (bytes: Uint8Array) => Promise<string>;
 /** Files are written before the record that names them. If the work fails, they go again. */
 export async function withNewFiles<Result>(
   { media, crypto, database }: Core,
-  work: (keep: Keep) => Promise<Result>,
+  work: (keep: Keep, written: readonly string[]) => Promise<Result>,
 ): Promise<Result> {
   const written: string[] = [];
+  async function keep(bytes: Uint8Array) {
+    const id = crypto.newId();
+    await media.put(id, bytes);
+    written.push(id);
+    return id;
+  }
+
   try {
-    return await work(async (bytes) => {
-      const id = crypto.newId();
-      await media.put(id, bytes);
-      written.push(id);
-      return id;
-    });
+    return await work(keep, written);
   } catch (error) {
     // The first failure is the one to report; files left behind show in the library check.
     await Promise.allSettled([database.write((change) => schedulePurge(change, written))]);

@@ -1,12 +1,14 @@
+import { hasSamePages } from '../../database/followDocument';
 import { documentBodyOf } from '../../database/repositories/recordRepository';
 import type { Transaction } from '../../database/Transaction';
 import { singleSpaced } from '../../reading/letters';
 import { formatPlate, plateKey } from '../../reading/plates';
-import type { Draft } from '../../types/draft';
+import type { Draft, DraftPage } from '../../types/draft';
 import type { Filing } from '../../types/filing';
 import type { DocumentBody, Page } from '../../types/records';
 import { textToBytes } from '../../utils/bytes';
 import { idOf } from '../../utils/choices';
+import { throwIfCancelled } from '../../utils/errors';
 import { plainText } from '../../utils/plainText';
 import type { Core } from '../core';
 import { readPageText } from '../pages/pageService';
@@ -70,12 +72,7 @@ function linkEditions(core: Core, transaction: Transaction, id: string, editionI
   return others.filter((other) => other.seriesId === seriesId).map((other) => other.id);
 }
 
-function finishedPages({ pages }: Draft): Page[] {
-  return pages.map(({ rendering, ...page }) => {
-    if (!rendering) throw new Error('The pages changed while they were being saved. Save again.');
-    return { ...page, rendering };
-  });
-}
+const isDrawn = (page: DraftPage): page is Page => page.rendering !== null;
 
 async function contentOf({ media, crypto }: Core, draft: Draft) {
   const texts: string[] = [];
@@ -87,7 +84,12 @@ async function contentOf({ media, crypto }: Core, draft: Draft) {
 }
 
 /** Turns a finished draft into a document, with any new person and vehicle, in one write. */
-export async function fileDraft(core: Core, draftId: string, filing: Filing): Promise<string> {
+export async function fileDraft(
+  core: Core,
+  draftId: string,
+  filing: Filing,
+  signal?: AbortSignal,
+): Promise<string> {
   const { database, drafts, records, texts, clock, region } = core;
   const { form, proposal } = filing;
   const draft = await database.write((transaction) => drafts.require(transaction, draftId));
@@ -95,13 +97,18 @@ export async function fileDraft(core: Core, draftId: string, filing: Filing): Pr
   const id = draft.purpose.type === 'edit' ? draft.purpose.documentId : core.crypto.newId();
 
   await database.write((transaction) => {
+    throwIfCancelled(signal);
     const current = drafts.require(transaction, draftId);
+    const { files, pages } = current;
+    if (!hasSamePages(current, draft) || !pages.every(isDrawn)) {
+      throw new Error('The pages changed while they were being saved. Save again.');
+    }
     const saved = documentBodyOf(records.get(transaction, id)) ?? undefined;
     const personId =
       form.person === 'new' ? addPerson(core, transaction, form.owner) : idOf(form.person);
     const keepsLinks = saved && !proposal && !('editionId' in current.edits);
     const body: DocumentBody = {
-      originalFilename: current.files[0]?.name ?? '',
+      originalFilename: files[0]?.name ?? '',
       createdAt: clock.now(),
       binnedAt: null,
       ...saved,
@@ -114,13 +121,13 @@ export async function fileDraft(core: Core, draftId: string, filing: Filing): Pr
         ? saved.editionIds
         : linkEditions(core, transaction, id, form.editionId),
       useOriginalName: form.useOriginalName,
-      files: current.files,
-      pages: finishedPages(current),
+      files,
+      pages,
       contentHash,
     };
+    drafts.remove(transaction, draftId, body);
     records.save(transaction, 'document', id, body);
     texts.put(transaction, id, text);
-    drafts.remove(transaction, draftId, body);
   });
   return id;
 }

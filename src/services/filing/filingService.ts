@@ -16,14 +16,29 @@ export type FilingService = ReturnType<typeof createFilingService>;
 export function createFilingService(core: Core, model: NamingModel | null, reader: DraftReader) {
   const hasHelper = async () => (await model?.isAvailable()) ?? false;
 
+  const suggest = (draft: Draft, proposal: Proposal | null, library: Library, hints?: NameHints) =>
+    suggestFiling({ draft, proposal, hints, library, region: core.region });
+
+  /** Pages that were still being read at Save may print an expiry that the user has not seen. */
+  function isOvertaken(draftId: string, seen: Proposal | null): boolean {
+    const draft = core.drafts.getState().get(draftId);
+    const latest = reader.readings.getState().get(draftId)?.proposal;
+    if (!draft || !latest || latest === seen) return false;
+    const formOf = (proposal: Proposal | null) =>
+      JSON.stringify(suggest(draft, proposal, core.library.visible.getState()).form);
+    return formOf(latest) !== formOf(seen);
+  }
+
   return {
-    suggest: (draft: Draft, proposal: Proposal | null, library: Library, hints?: NameHints) =>
-      suggestFiling({ draft, proposal, hints, library, region: core.region }),
+    suggest,
 
     /** Files the draft exactly as `filing` shows it, and gives the document's id. */
     async save(draftId: string, filing: Filing, options?: WorkOptions): Promise<string> {
       await reader.finish(draftId, options);
-      return fileDraft(core, draftId, filing);
+      if (isOvertaken(draftId, filing.proposal)) {
+        throw new Error('More of this document has been read. Check it, then save again.');
+      }
+      return fileDraft(core, draftId, filing, options?.signal);
     },
 
     hasHelper,

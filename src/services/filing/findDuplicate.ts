@@ -1,28 +1,23 @@
 import { kindFacts } from '../../reading/catalogue';
 import type { Duplicate } from '../../types/filing';
 import type { Library } from '../../types/library';
-import { fieldValue, numberKey, type Paged } from '../../utils/documents';
+import type { Paged } from '../../utils/documents';
 import { indexOf } from './libraryIndex';
 import { ownNumberOf, type Paper } from './paperFacts';
-
-type Trait = (paper: Paper) => string | number | null | undefined;
-
-const expiry: Trait = (paper) => paper.expiryDate;
-const issuer: Trait = (paper) => numberKey(paper.issuer);
-const detail: Trait = (paper) => numberKey(paper.detail);
-const year: Trait = (paper) => paper.year;
-const issueDate: Trait = (paper) => fieldValue(paper, 'issue_date');
-const quotedPolicy: Trait = (paper) => numberKey(fieldValue(paper, 'policy_number'));
-const vehicle: Trait = (paper) => paper.vehicleId;
+import {
+  detail,
+  differ,
+  expiry,
+  issueDate,
+  issuer,
+  quotedPolicy,
+  share,
+  vehicle,
+  year,
+} from './traits';
 
 export const fingerprintsOf = ({ pages }: Paged) =>
   pages.map(({ rendering }) => rendering?.fingerprint).join();
-
-const share = (one: Paper, other: Paper, traits: Trait[]) =>
-  traits.every((of) => of(one) && of(one) === of(other));
-
-const differ = (one: Paper, other: Paper, traits: Trait[]) =>
-  traits.some((of) => of(one) && of(other) && of(one) !== of(other));
 
 function hasSameNumber(paper: Paper, other: Paper): boolean {
   // Each month's bill prints the same account number, while an ID may be reprinted any year.

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { Choice, Draft, DraftReading } from '../../types/draft';
 import type { Filing, InboxItem, PileChoice, PilePerson } from '../../types/filing';
 import type { Library } from '../../types/library';
@@ -34,15 +36,21 @@ export function createInboxService(
     return { draft, reading, filing: suggested, concern: concernOf(draft, reading, suggested) };
   }
 
-  const items = deriveStore([drafts.visible, reader.readings, library], (all, readings, shelves) =>
-    all.flatMap((draft) => {
-      const reading = readings.get(draft.id);
-      return reading ? itemOf(draft, reading, shelves) : [];
-    }),
+  // Every save changes the library, and weighing all the rest again each time is quadratic.
+  const beforeSaving = createStore<Library | null>(() => null);
+  const listedAgainst = deriveStore([beforeSaving, library], (before, now) => before ?? now);
+
+  const items = deriveStore(
+    [drafts.visible, reader.readings, listedAgainst],
+    (all, readings, shelves) =>
+      all.flatMap((draft) => {
+        const reading = readings.get(draft.id);
+        return reading ? itemOf(draft, reading, shelves) : [];
+      }),
   );
 
   /** Empty until the whole pile is read, since the fullest form of a name may come last. */
-  const people = deriveStore([items, library], (all, shelves) => {
+  const people = deriveStore([items, listedAgainst], (all, shelves) => {
     if (all.some(({ reading }) => !reading.settled)) return [];
     const unsettled = all.filter((item) => isHolderUnsettled(item.draft, item.filing));
     const named = unsettled.map((item) => ({
@@ -61,11 +69,13 @@ export function createInboxService(
         if (choice === 'new') settled.set(name, { id: addPerson(core, transaction, name) });
         else if (choice === 'none' || 'id' in choice) settled.set(name, choice);
       }
-      for (const { name, draftIds } of pile) {
+      const personFor = (name: string): Choice | undefined => {
         const choice = choices.get(name);
-        const person = settled.get(
-          typeof choice === 'object' && 'sameAs' in choice ? choice.sameAs : name,
-        );
+        const isAlias = typeof choice === 'object' && 'sameAs' in choice;
+        return isAlias ? personFor(choice.sameAs) : settled.get(name);
+      };
+      for (const { name, draftIds } of pile) {
+        const person = personFor(name);
         for (const id of draftIds) {
           const draft = core.drafts.get(transaction, id);
           if (draft && person)
@@ -75,7 +85,7 @@ export function createInboxService(
     });
 
   /** Each is weighed again at its turn: one saved before it may be its twin, or its older year. */
-  async function saveSure(
+  async function saveEach(
     draftIds: string[],
     { signal, onProgress }: WorkOptions = {},
   ): Promise<number> {
@@ -91,6 +101,11 @@ export function createInboxService(
       saved += 1;
     }
     return saved;
+  }
+
+  function saveSure(draftIds: string[], options?: WorkOptions): Promise<number> {
+    beforeSaving.setState(library.getState(), true);
+    return saveEach(draftIds, options).finally(() => beforeSaving.setState(null, true));
   }
 
   return { items, people, confirmPeople, saveSure };

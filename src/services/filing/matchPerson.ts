@@ -13,6 +13,8 @@ interface PersonMatch {
 }
 
 const MASKED = /XXX/;
+// A passport's. Anything shorter, such as a staff number, two papers may share by chance.
+const MIN_NUMBER_LENGTH = 8;
 
 const settled = (choice: Choice): PersonMatch => ({ choice, question: null });
 
@@ -21,7 +23,7 @@ export const isCertain = ({ choice, question }: PersonMatch) => choice !== 'new'
 /** Only a card's number names one person: a ration card or an account can be shared. */
 function holderOfNumber(idNumber: string, library: Library): Person | undefined {
   const key = numberKey(idNumber);
-  if (MASKED.test(key)) return undefined;
+  if (key.length < MIN_NUMBER_LENGTH || MASKED.test(key)) return undefined;
   const card = indexOf(library)
     .withIdNumber(key)
     .find(({ kind }) => kindFacts(kind).paperSize !== 'sheet' && !kindFacts(kind).vehicleSlot);

@@ -15,8 +15,8 @@ export type PaperFacts = Pick<
   'kind' | 'docType' | 'detail' | 'issuer' | 'year' | 'expiryDate' | 'expirySource' | 'fields'
 >;
 
-/** A paper with its place in the household. */
-export type Paper = PaperFacts & Pick<DocumentBody, 'personId' | 'vehicleId'>;
+/** A paper with its place in the household. It has an id once it is filed. */
+export type Paper = PaperFacts & Pick<DocumentBody, 'personId' | 'vehicleId'> & { id?: string };
 
 export const ownNumberOf = (paper: PaperFacts) =>
   numberKey(fieldValue(paper, kindFacts(paper.kind).isPolicy ? 'policy_number' : 'id_number'));

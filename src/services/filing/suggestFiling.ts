@@ -92,7 +92,14 @@ function suggestNew(renewed: LibraryDocument | undefined, sources: Sources): Sug
     personId: idOf(person),
     vehicleId: idOf(vehicle),
   };
-  const edition = renewed ?? findEdition(paper, proposal?.previousPolicyNumber?.value, library);
+  // A person or vehicle that is still to be added is none of the known ones.
+  const placed = {
+    ...paper,
+    id: purpose.type === 'edit' ? purpose.documentId : undefined,
+    ...(person === 'new' && { personId: person }),
+    ...(vehicle === 'new' && { vehicleId: vehicle }),
+  };
+  const edition = renewed ?? findEdition(placed, proposal?.previousPolicyNumber?.value, library);
   const form: FilingForm = {
     folderId: expected?.folderId ?? kindFacts(text.kind).folder,
     policyId: null,
@@ -132,7 +139,8 @@ export function suggestFiling(sources: Sources): Filing {
   const { purpose, edits, files, createdAt } = draft;
   const subject = purpose.type === 'new' ? undefined : library.document(purpose.documentId);
   const saved = purpose.type === 'edit' ? subject : undefined;
-  const suggestAgain = saved?.pages.some(({ wordsId }) => wordsId) ? suggestEdit : suggestLate;
+  const isFirstRead = sources.proposal && !saved?.pages.some(({ wordsId }) => wordsId);
+  const suggestAgain = isFirstRead ? suggestLate : suggestEdit;
   const suggestion = saved ? suggestAgain(saved, sources) : suggestNew(subject, sources);
 
   const { form, proposal, personQuestion } = suggestion;

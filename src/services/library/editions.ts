@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../../types/calendar';
 import type { DocumentBody, LiveRecord } from '../../types/records';
 import { groupBy } from '../../utils/collections';
 import { connect } from '../../utils/connect';
@@ -10,6 +11,13 @@ const PRINTED_DATES = [
   (document: Dated) => fieldValue(document, 'issue_date'),
   (document: Dated) => document.year,
 ];
+
+export const startOf = (
+  document: Pick<Dated, 'fields' | 'year'>,
+  dayIfOnlyYear: string,
+): CalendarDate | undefined =>
+  fieldValue(document, 'issue_date') ??
+  (document.year ? `${document.year}-${dayIfOnlyYear}` : undefined);
 
 /** Oldest first, by the first date that both print. The order of filing only settles a tie. */
 export function compareEditions(one: Dated, other: Dated): number {

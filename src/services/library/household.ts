@@ -28,8 +28,9 @@ export const personKey = (name: string) =>
 export const folderKey = (name: string) => name.normalize('NFKC').trim().toLowerCase();
 
 export function lockStateOf(personIds: string[], locks: DrawerLocks) {
-  const locked = personIds.some((id) => locks.locked.has(id));
-  return { locked, concealed: locked && !personIds.some((id) => locks.revealed.has(id)) };
+  const lockedIds = personIds.filter((id) => locks.locked.has(id));
+  const concealed = lockedIds.some((id) => !locks.revealed.has(id));
+  return { locked: lockedIds.length > 0, concealed };
 }
 
 /** A name counts as a person's variant for as long as a paper that prints it is filed under them. */

@@ -17,11 +17,15 @@ export async function startPurgingFiles(core: Core): Promise<void> {
   const pending = await database.load(PURGES);
 
   const purge = coalesce(async () => {
-    const ids = [...pending.getState().keys()];
-    if (ids.length === 0) return;
-    await database.refresh();
-    const named = namedMediaIds(core);
-    for (const id of ids) if (!named.has(id)) await media.delete(id);
+    if (pending.getState().size === 0) return;
+    // A named file leaves the list in the same write, or a letting go meanwhile would be missed.
+    const ids = await database.write((transaction) => {
+      const named = namedMediaIds(core);
+      const listed = [...pending.getState().keys()];
+      for (const id of listed) if (named.has(id)) transaction.remove(PURGES, id);
+      return listed.filter((id) => !named.has(id));
+    });
+    for (const id of ids) await media.delete(id);
     await database.write((transaction) => ids.forEach((id) => transaction.remove(PURGES, id)));
   });
 

@@ -1,10 +1,9 @@
 import { kindFacts } from '../../reading/catalogue';
-import type { CalendarDate } from '../../types/calendar';
 import type { DocumentBody } from '../../types/records';
 import { daysBetween } from '../../utils/calendar';
 import { groupBy } from '../../utils/collections';
 import { fieldValue, numberKey } from '../../utils/documents';
-import { compareEditions } from './editions';
+import { compareEditions, startOf } from './editions';
 
 // A renewal is often paid for some weeks before its cover starts.
 const EARLY_PAYMENT_DAYS = 45;
@@ -12,10 +11,6 @@ const EARLY_PAYMENT_DAYS = 45;
 type Receipt = Pick<DocumentBody, 'fields' | 'year'>;
 
 const policyKey = (document: Receipt) => numberKey(fieldValue(document, 'policy_number'));
-
-const startOf = (document: Receipt, dayIfOnlyYear: string): CalendarDate | undefined =>
-  fieldValue(document, 'issue_date') ??
-  (document.year ? `${document.year}-${dayIfOnlyYear}` : undefined);
 
 /** Finds a receipt's policy by number and, where several years share the number, by period. */
 export function createPolicyFinder<Policy extends DocumentBody>(documents: Policy[]) {

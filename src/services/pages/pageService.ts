@@ -17,8 +17,6 @@ export function createPageService({ media, engine }: Core) {
   return {
     openImage: (mediaId: string) => media.open(mediaId),
 
-    readText: (wordsId: string) => readPageText(media, wordsId),
-
     /** A page under any recipe, drawn now and not stored. */
     async preview(page: PageRef, recipe: PageRecipe, maxSide: number, signal: AbortSignal) {
       const requests = [{ maxSide, quality: PREVIEW_QUALITY }];
