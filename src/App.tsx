@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -11,6 +12,7 @@ import { useSettings } from './hooks/useSettings';
 import { useStoreValue } from './hooks/useStoreValue';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { Launch } from './services/launch';
+import { messageOf } from './utils/errors';
 
 interface AppProps {
   launch: Launch;
@@ -42,14 +44,20 @@ function OpenApp({ hosts }: Pick<AppProps, 'hosts'>) {
 
   return (
     <ThemeProvider preference={theme}>
-      <LockGate>
-        <AppNavigator>
-          <AppHosts />
-        </AppNavigator>
-      </LockGate>
-      {hosts.map((Host, index) => (
-        <Host key={index} />
-      ))}
+      <ErrorBoundary FallbackComponent={FailedApp}>
+        <LockGate>
+          <AppNavigator>
+            <AppHosts />
+          </AppNavigator>
+        </LockGate>
+        {hosts.map((Host, index) => (
+          <Host key={index} />
+        ))}
+      </ErrorBoundary>
     </ThemeProvider>
   );
+}
+
+function FailedApp({ error, resetErrorBoundary }: FallbackProps) {
+  return <LaunchView error={messageOf(error)} onRetry={resetErrorBoundary} />;
 }

@@ -113,3 +113,10 @@ test('a lock hides documents and their vehicle, even after the person is removed
   expect(visible.document(id)).toBeUndefined();
   expect(core.library.whole.getState().documents).toHaveLength(1);
 });
+
+test('settings that were stored before a field was added keep their values', async () => {
+  const device = testPlatform();
+  await device.storage.setMany({ 'settings/0': '1\n["value",{"appLock":true}]' });
+  const { settings } = await openTestCore(device);
+  expect(settings.getState()).toMatchObject({ appLock: true, policyLeadDays: 30 });
+});

@@ -144,3 +144,26 @@ test('bad files are named with their cause, and the good one goes on', async ({ 
   await button(page, 'OK').click();
   await expect(heading(page, /^PAN.* – Meera Nair$/)).toBeVisible();
 });
+
+test('an open edit leaves the screen when its drawer is locked, and comes back as it was', async ({
+  page,
+  context,
+}) => {
+  await fileDocument(page, panCard());
+  await button(page, 'Edit').click();
+  await field(page, 'Detail').fill('Reprint');
+
+  const other = await context.newPage();
+  await other.goto('/settings/locks');
+  await other.getByRole('switch', { name: 'Meera Nair' }).click();
+  await field(other, 'New PIN').fill('4826');
+  await field(other, 'Type it again').fill('4826');
+  await button(other, 'Set PIN').click();
+  await button(other, 'I have kept it').click();
+  await expect(field(page, 'Detail')).toBeHidden();
+
+  await button(page, 'Unlock').click();
+  await field(page, 'PIN').fill('4826');
+  await button(page, 'Continue').click();
+  await expect(field(page, 'Detail')).toHaveValue('Reprint');
+});

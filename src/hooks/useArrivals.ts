@@ -11,7 +11,7 @@ import { useStoreValue } from './useStoreValue';
 /** Leads each batch of files on: first its refusals, then "one document or many?", then a screen. */
 export function useArrivals() {
   const { intake, drafts } = useServices();
-  const { attempt } = useFeedback();
+  const { attempt, notify } = useFeedback();
   const navigation = useNavigation();
   const { progress, arrivals } = useStoreValue(intake.state);
   const [acknowledged, setAcknowledged] = useState<Arrival>();
@@ -29,6 +29,8 @@ export function useArrivals() {
     dismiss();
     const draft = drafts.visible.getState().find(({ id }) => id === draftIds[0]);
     if (draft) navigation.dispatch(StackActions.push(screenFor(draft), { draftId: draft.id }));
+    else if (draftIds.length > 0)
+      notify('It is waiting in a locked drawer. Unlock that to file it.');
   }
 
   const moveOn = useEffectEvent(openFirstDraft);

@@ -8,7 +8,7 @@ import { useGoBack } from './useGoBack';
 import { useServices } from './useServices';
 
 /** A crop is stored before the page's turn, and shown after it. */
-export function useCrop(draftId: string, { id: pageId, recipe }: DraftPage) {
+export function useCrop(draftId: string, { id: pageId, recipe, wordsId }: DraftPage) {
   const { capture } = useServices();
   const { attempt, notify } = useFeedback();
   const goBack = useGoBack();
@@ -28,7 +28,8 @@ export function useCrop(draftId: string, { id: pageId, recipe }: DraftPage) {
     apply: () =>
       attempt(async () => {
         const chosen = crop === UNCROPPED ? null : crop;
-        if (JSON.stringify(chosen) !== JSON.stringify(recipe.crop))
+        // Until a page is read, the engine would still crop it in its own way.
+        if (!wordsId || JSON.stringify(chosen) !== JSON.stringify(recipe.crop))
           await capture.crop(draftId, pageId, chosen);
         goBack();
       }),

@@ -39,7 +39,7 @@ export function useLoaded<Value>(
     /** The last value loaded under any key, to show while the next one comes. */
     latest: outcome?.value,
     error: current?.error ?? null,
-    retry() {
+    retry: () => {
       setOutcome(undefined);
       setAttempt(attempt + 1);
     },

@@ -12,8 +12,8 @@ export function useOpenDraft(draftId: string) {
   const draft = useDraft(draftId);
   const { reading, stop, retry } = useDraftReading(draftId);
   const [last, setLast] = useState({ draft, reading });
-  if (draft && reading && (draft !== last.draft || reading !== last.reading))
-    setLast({ draft, reading });
+  // A reading with no draft means that its drawer was shut, and then nothing may stay.
+  if (reading && (draft !== last.draft || reading !== last.reading)) setLast({ draft, reading });
 
   useEffect(() => () => attempt(() => drafts.dropIfUnchanged(draftId)), [attempt, drafts, draftId]);
 

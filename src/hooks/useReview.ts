@@ -21,7 +21,7 @@ export function useReview(draft: Draft, reading: DraftReading) {
   const { hints, error: helperError } = useNameHints(draft, reading);
   const { leaveSaved } = useLeaveDraft(draft);
   const saving = useTask();
-  const [edits, setEdits] = useState(draft.edits);
+  const [typed, setTyped] = useState<Draft['edits']>({});
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
 
   const storeEdits = useDebouncedCallback(
@@ -31,11 +31,14 @@ export function useReview(draft: Draft, reading: DraftReading) {
   );
   useEffect(() => storeEdits.flush, [storeEdits]);
 
+  const edits = { ...draft.edits, ...typed };
   const filing = filingService.suggest({ ...draft, edits }, reading.proposal, library, hints);
 
   function change(changes: Draft['edits']) {
-    const next = { ...edits, ...changes };
-    setEdits(next);
+    // A save that is still waiting for its pages would file the form without this change.
+    if (saving.busy) saving.cancel();
+    const next = { ...typed, ...changes };
+    setTyped(next);
     storeEdits(next);
   }
 

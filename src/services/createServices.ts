@@ -43,7 +43,6 @@ export async function createServices(platform: Platform) {
     reader,
     locks,
     pages: createPageService(core),
-    intake: createIntakeService(core, platform.intake, drafts),
     capture: createCaptureService(core, drafts),
     filing,
     inbox: createInboxService(core, drafts, reader, filing),
@@ -57,5 +56,7 @@ export async function createServices(platform: Platform) {
     reminders: await createReminderService(core, platform),
     backup: await createBackupService(core, platform, locks, drafts),
     sync: await createSyncService(core, platform.sync, locks),
+    // After all that can fail, or Retry would leave two of these taking in every dropped file.
+    intake: createIntakeService(core, platform.intake, drafts),
   };
 }

@@ -9,7 +9,7 @@ interface LaunchViewProps {
   onRetry: () => void;
 }
 
-/** All that there is to show until the library has opened. */
+/** All that there is to show until the library has opened, or when the app cannot be drawn. */
 export function LaunchView({ error, onRetry }: LaunchViewProps) {
   const { colors } = useTheme();
   return (

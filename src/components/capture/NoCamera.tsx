@@ -1,5 +1,6 @@
 import type { CaptureRequest } from '../../hooks/useCaptureSheet';
 import { useCaptureSources } from '../../hooks/useCaptureSources';
+import { useGoBack } from '../../hooks/useGoBack';
 import type { Action } from '../../types/feedback';
 import { ButtonRow } from '../common/ButtonRow';
 import { EmptyState } from '../common/EmptyState';
@@ -13,6 +14,12 @@ interface Props {
 
 export function NoCamera({ request, message, action }: Props) {
   const { pickPhotos, pickFiles } = useCaptureSources(request);
+  const goBack = useGoBack();
+  const leaveFor = (pick: () => void) => () => {
+    pick();
+    goBack();
+  };
+
   return (
     <Screen title="Scan">
       <EmptyState
@@ -23,8 +30,13 @@ export function NoCamera({ request, message, action }: Props) {
       />
       <ButtonRow
         buttons={[
-          { label: 'Photos', icon: 'images-outline', size: 'large', onPress: pickPhotos },
-          { label: 'Files', icon: 'folder-open-outline', size: 'large', onPress: pickFiles },
+          { label: 'Photos', icon: 'images-outline', size: 'large', onPress: leaveFor(pickPhotos) },
+          {
+            label: 'Files',
+            icon: 'folder-open-outline',
+            size: 'large',
+            onPress: leaveFor(pickFiles),
+          },
         ]}
       />
     </Screen>

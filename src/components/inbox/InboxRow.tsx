@@ -14,8 +14,12 @@ interface Props {
 }
 
 export function InboxRow({ item: { draft, reading, filing, concern }, ...card }: Props) {
-  const { expiry } = filing.form;
-  const facts = [draft.files.map(({ name }) => name).join(' + '), expiry && `Expiry ${expiry}`];
+  const { form, edition } = filing;
+  const facts = [
+    draft.files.map(({ name }) => name).join(' + '),
+    form.expiry && `Expiry ${form.expiry}`,
+    edition && (edition.isReplaced ? 'Renewal' : 'Older copy'),
+  ];
   const tone = reading.settled ? 'warning' : 'neutral';
 
   return (

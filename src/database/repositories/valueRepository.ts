@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { deriveStore, type ReadonlyStore } from '../../utils/store';
 import type { Database } from '../Database';
@@ -19,7 +19,9 @@ export async function openValueRepository<Value extends object>(
   database: Database,
   { name, schema, initial }: { name: string; schema: z.ZodType<Value>; initial: NoInfer<Value> },
 ): Promise<ValueRepository<Value>> {
-  const table: Table<Value> = { name, schema, bucketCount: 1 };
+  // A field that a later version adds must not cost the user all the others, locks included.
+  const completed = z.preprocess((stored: object) => ({ ...initial, ...stored }), schema);
+  const table: Table<Value> = { name, schema: completed, bucketCount: 1 };
   const store = deriveStore([await database.load(table)], (rows) => rows.get(ONLY_ROW) ?? initial);
 
   function patch(transaction: Transaction, changes: Partial<Value>) {

@@ -32,7 +32,7 @@ function withPages(draft: Draft, pages: DraftPage[]): Draft {
 }
 
 export function createDraftService(core: Core) {
-  const { database, drafts, records, library, crypto, clock } = core;
+  const { database, drafts, records, library, crypto, clock, problems } = core;
 
   const blank = (start: DraftStart): Draft => ({
     ...start,
@@ -84,7 +84,8 @@ export function createDraftService(core: Core) {
             pages: [...draft.pages, ...pages],
           });
         });
-        incoming.release?.();
+        // The file is in by now, so a failure to tidy up must not read as its refusal.
+        problems.watch(Promise.resolve().then(incoming.release));
         return pages;
       }),
 

@@ -40,6 +40,7 @@ export function findSnippet(text: string, terms: Term[]): Snippet | null {
   const pages = text.split('\f');
   for (const lead of terms) {
     for (const [pageIndex, page] of pages.entries()) {
+      if (!squash(fold(page)).includes(lead.text)) continue;
       const words = page.split(/\s+/).filter(Boolean);
       const folded = words.map(fold);
       const [around] = findTerm(folded, lead);
