@@ -3,68 +3,98 @@ import { kindFacts } from '../../reading/catalogue';
 import type { Library, LibraryDocument } from '../../types/library';
 import type { DocumentBody, LiveRecord } from '../../types/records';
 import { fieldValue, generateName, isReceiptKind, shownName } from '../../utils/documents';
+import { memoizeWith } from '../../utils/memoize';
 import { traceEditions } from './editions';
 import { type DrawerLocks, lockStateOf } from './household';
 import { createPolicyFinder } from './receipts';
+
+type DocumentRecord = LiveRecord<DocumentBody>;
 
 interface Surroundings extends Pick<Library, 'person' | 'folder' | 'vehicle'> {
   memberId: string;
   locks: DrawerLocks;
 }
 
-/** Works out what no record stores: names, status and links. Newest first. */
-export function viewDocuments(
-  records: LiveRecord<DocumentBody>[],
-  { person, folder, vehicle, memberId, locks }: Surroundings,
-): LibraryDocument[] {
-  const { seriesOf, successorOf } = traceEditions(records);
+/** All that a document takes from outside its own record. */
+type Standing = { holderName: string | undefined } & Pick<
+  LibraryDocument,
+  | 'personId'
+  | 'folderId'
+  | 'vehicleId'
+  | 'policyId'
+  | 'supersededById'
+  | 'seriesId'
+  | 'editable'
+  | 'locked'
+  | 'concealed'
+>;
 
-  const documents = records.map((record): LibraryDocument => {
+/** An unchanged document stays the same object, so that nothing made from it is made again. */
+const documentOf = memoizeWith(
+  (record: DocumentRecord, { holderName, ...standing }: Standing): LibraryDocument => {
     const { id, ownerId, revision, updatedAt, conflictOf, body } = record;
-    const holder = person(body.personId);
-    const generatedName = generateName(body, holder?.displayName ?? fieldValue(body, 'name'));
+    const generatedName = generateName(body, holderName ?? fieldValue(body, 'name'));
     const name = shownName(body, generatedName);
-    const supersededById = successorOf(id);
-    const filedStatus = supersededById ? 'superseded' : 'active';
-    // The stored id counts too: a lock outlasts its person's removal on another device.
-    const drawerIds = holder?.recordIds ?? (body.personId ? [body.personId] : []);
+    const filedStatus = standing.supersededById ? 'superseded' : 'active';
     return {
-      ...body,
-      ...lockStateOf(drawerIds, locks),
       id,
       ownerId,
       revision,
       updatedAt,
       conflictOf,
-      personId: holder?.id ?? null,
-      folderId: folder(body.folderId)?.id ?? FALLBACK_FOLDER_ID,
-      vehicleId: vehicle(body.vehicleId)?.id ?? null,
       generatedName,
       displayName: conflictOf ? `${name} (conflict)` : name,
       status: body.binnedAt === null ? filedStatus : 'binned',
-      supersededById,
-      seriesId: seriesOf(id),
       isPolicy: kindFacts(body.kind).isPolicy,
-      editable: ownerId === memberId,
+      ...body,
+      ...standing,
     };
-  });
+  },
+);
 
-  return linkReceipts(documents).sort(
+/** Works out what no record stores: names, status and links. Newest first. */
+export function viewDocuments(
+  records: DocumentRecord[],
+  { person, folder, vehicle, memberId, locks }: Surroundings,
+): LibraryDocument[] {
+  const { seriesOf, successorOf } = traceEditions(records);
+
+  function view(record: DocumentRecord, policy?: LibraryDocument): LibraryDocument {
+    const { id, ownerId, body } = record;
+    const holder = person(body.personId);
+    // The stored id counts too: a lock outlasts its person's removal on another device.
+    const drawerIds = holder?.recordIds ?? (body.personId ? [body.personId] : []);
+    const { locked, concealed } = lockStateOf(drawerIds, locks);
+    return documentOf(record, {
+      holderName: holder?.displayName,
+      personId: holder?.id ?? null,
+      folderId: folder(body.folderId)?.id ?? FALLBACK_FOLDER_ID,
+      vehicleId: vehicle(body.vehicleId)?.id ?? policy?.vehicleId ?? null,
+      policyId: isReceiptKind(body.kind) ? (policy?.id ?? null) : body.policyId,
+      supersededById: successorOf(id),
+      seriesId: seriesOf(id),
+      editable: ownerId === memberId,
+      locked,
+      concealed,
+    });
+  }
+
+  const papers = records.filter(({ body }) => !isReceiptKind(body.kind)).map((each) => view(each));
+  const policyOf = policyFinderAmong(papers);
+  const receipts = records
+    .filter(({ body }) => isReceiptKind(body.kind))
+    .map((each) => view(each, policyOf(each.body)));
+
+  return [...papers, ...receipts].sort(
     (a, b) => b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1),
   );
 }
 
-function linkReceipts(documents: LibraryDocument[]): LibraryDocument[] {
+function policyFinderAmong(documents: LibraryDocument[]) {
   const policies = documents.filter(
     ({ isPolicy, status, conflictOf }) => isPolicy && status !== 'binned' && !conflictOf,
   );
   const byId = new Map(policies.map((policy) => [policy.id, policy]));
-  const findPolicy = createPolicyFinder(policies);
-
-  return documents.map((document) => {
-    if (!isReceiptKind(document.kind)) return document;
-    const policy = byId.get(document.policyId ?? '') ?? findPolicy(document);
-    const vehicleId = document.vehicleId ?? policy?.vehicleId ?? null;
-    return { ...document, policyId: policy?.id ?? null, vehicleId };
-  });
+  const findByNumber = createPolicyFinder(policies);
+  return (receipt: DocumentBody) => byId.get(receipt.policyId ?? '') ?? findByNumber(receipt);
 }

@@ -4,22 +4,20 @@ import { chunk } from '../../utils/collections';
 import { fold, holds, termsOf } from '../../utils/searchKey';
 import type { Core } from '../core';
 import { askedNumber, kindsNamedBy } from './askedNumber';
-import { createHeadingKeys } from './headingKeys';
+import { headingKeyOf } from './headingKeys';
 import { findSnippet } from './snippet';
 
 const POINTS = { namedKind: 100, termInHeading: 10, givenName: 5, current: 1 };
 const HEADINGS_PER_PAUSE = 250;
 
 export function createSearchService({ library, texts, clock }: Core) {
-  const headingKeysOf = createHeadingKeys();
-
   /** Loads what a search scans. It follows every later change by itself. */
   async function open(): Promise<Searcher> {
     const bodyKeys = await texts.loadSearchKeys();
     const atOpening = library.visible.getState();
     for (const batch of chunk(atOpening.documents, HEADINGS_PER_PAUSE).slice(1)) {
       await new Promise<void>((resume) => clock.after(0, resume));
-      batch.forEach(headingKeysOf(atOpening));
+      for (const document of batch) headingKeyOf(document, atOpening);
     }
 
     /** Documents that hold every word of the query: best first, then newest first. */
@@ -27,19 +25,20 @@ export function createSearchService({ library, texts, clock }: Core) {
       const terms = termsOf(query).sort((one, other) => other.text.length - one.text.length);
       if (terms.length === 0) return [];
       const kinds = kindsNamedBy(terms);
-      const headingKeyOf = headingKeysOf(shelves);
+      // A father's name is often in his children's, and "anil pan" means his own card.
+      const named = shelves.people.filter(({ displayName }) =>
+        terms.some(({ text }) => fold(displayName).startsWith(text)),
+      );
       const bodies = bodyKeys.getState();
 
       const found: { document: LibraryDocument; points: number }[] = [];
       for (const document of shelves.documents) {
-        const heading = headingKeyOf(document);
+        const heading = headingKeyOf(document, shelves);
         const body = bodies.get(document.id) ?? '';
         const elsewhere = terms.filter((term) => !holds(heading, term));
         if (!elsewhere.every((term) => holds(body, term))) continue;
-        // A father's name is often in his children's, and "anil pan" means his own card.
-        const holder = fold(shelves.person(document.personId)?.displayName ?? '');
         const points =
-          (terms.some(({ text }) => holder.startsWith(text)) ? POINTS.givenName : 0) +
+          (named.some(({ id }) => id === document.personId) ? POINTS.givenName : 0) +
           (terms.length - elsewhere.length) * POINTS.termInHeading +
           (kinds.has(document.kind) ? POINTS.namedKind : 0) +
           (document.status === 'active' ? POINTS.current : 0);
@@ -55,7 +54,7 @@ export function createSearchService({ library, texts, clock }: Core) {
 
     /** Shows first what the name does not. */
     async function snippetFor(document: LibraryDocument, query: string) {
-      const heading = headingKeysOf(library.visible.getState())(document);
+      const heading = headingKeyOf(document, library.visible.getState());
       const body = bodyKeys.getState().get(document.id) ?? '';
       const terms = termsOf(query)
         .filter((term) => holds(body, term))
