@@ -7,6 +7,8 @@ import { unique } from './collections';
 export interface Term {
   text: string;
   isLoose: boolean;
+  /** As a search key spells it. */
+  needle: string;
 }
 
 const NOT_PLAIN = /[^a-z]/;
@@ -24,16 +26,22 @@ export const squash = (folded: string) =>
 
 export const plainWords = (folded: string): string[] => folded.match(/[a-z]+/g) ?? [];
 
+const capitalise = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
+
 export function termsOf(query: string): Term[] {
   const texts = fold(query)
     .split(/\s+/)
     .flatMap((piece) => (NOT_PLAIN.test(squash(piece)) ? squash(piece) : plainWords(piece)));
-  return unique(texts).map((text) => ({ text, isLoose: NOT_PLAIN.test(text) }));
+  return unique(texts).map((text) => {
+    const isLoose = NOT_PLAIN.test(text);
+    return { text, isLoose, needle: isLoose ? text : capitalise(text) };
+  });
 }
 
 /**
- * A text boiled down for searching: each plain word once, then each number or foreign word run
- * together with its neighbours, so that "MH 12 UX 4827" holds "mh12ux4827".
+ * A text boiled down for searching: each plain word once, with a capital to mark its start. Then
+ * each number or foreign word, run together with its neighbours so that "MH 12 UX 4827" holds
+ * "mh12ux4827".
  */
 export function searchKeyOf(text: string): string {
   const folded = fold(text);
@@ -43,13 +51,8 @@ export function searchKeyOf(text: string): string {
     if (isLoose[index] || isLoose[index + 1]) return piece;
     return isLoose[index - 1] ? `${piece} ` : '';
   });
-  return ` ${unique([...plainWords(folded), ...runs.join('').split(' ')]).join(' ')}`;
+  const words = unique(plainWords(folded)).map(capitalise);
+  return [words.join(''), ...unique(runs.join('').split(' '))].join(' ');
 }
 
-export function holds(searchKey: string, { text, isLoose }: Term): boolean {
-  // Looking for the space with the word is several times slower: spaces are everywhere.
-  for (let at = searchKey.indexOf(text); at >= 0; at = searchKey.indexOf(text, at + 1)) {
-    if (isLoose || searchKey[at - 1] === ' ') return true;
-  }
-  return false;
-}
+export const holds = (searchKey: string, { needle }: Term) => searchKey.includes(needle);
