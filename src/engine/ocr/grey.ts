@@ -46,14 +46,21 @@ function resampleRows({ data, width, height }: Grey, count: number): Grey {
   const levels = turned.data;
   const step = width / count;
   const reach = Math.max(1, step) / 2;
-  const sums = new Int32Array(width + 2);
-  const sumTo = (x: number) => sums[x | 0]! + (x - (x | 0)) * (sums[(x | 0) + 1]! - sums[x | 0]!);
+  const starts = new Float64Array(count).map((_, x) => Math.max(0, (x + 0.5) * step - reach));
+  const ends = new Float64Array(count).map((_, x) =>
+    Math.min(width - 1e-6, (x + 0.5) * step + reach),
+  );
+  const sums = new Int32Array(width + 1);
   for (let y = 0; y < height; y++) {
-    for (let x = 0, total = 0; x < width; x++) sums[x + 1] = total += data[y * width + x]!;
+    const row = y * width;
+    for (let x = 0, total = 0; x < width; x++) sums[x + 1] = total += data[row + x]!;
     for (let x = 0; x < count; x++) {
-      const start = Math.max(0, (x + 0.5) * step - reach);
-      const end = Math.min(width, (x + 0.5) * step + reach);
-      levels[x * height + y] = (sumTo(end) - sumTo(start)) / (end - start);
+      const start = starts[x]!;
+      const end = ends[x]!;
+      const first = start | 0;
+      const last = end | 0;
+      const parts = (end - last) * data[row + last]! - (start - first) * data[row + first]!;
+      levels[x * height + y] = ((sums[last]! - sums[first]! + parts) / (end - start) + 0.5) | 0;
     }
   }
   return turned;

@@ -1,7 +1,8 @@
 import { createBirpc } from 'birpc';
 import { range } from '../../utils/collections';
 import { clamp } from '../imaging/numbers';
-import { crash } from '../lazy';
+import { crash, lazy } from '../lazy';
+import { createGrey } from '../ocr/grey';
 import type { OcrModels } from '../ocr/OcrModels';
 import { ENGINE_PATH } from './assets';
 import { over } from './workerChannel';
@@ -49,11 +50,20 @@ export function createOcrThreads(): OcrModels {
   );
   const paddle = all.slice(-MOST_PADDLE_THREADS);
   const readers = { latin: all, devanagari: all.slice(0, 2) };
+  // The other threads load Tesseract while the first page is being mapped.
+  const wakeReaders = lazy(() =>
+    Promise.all(
+      all
+        .slice(0, -MOST_PADDLE_THREADS)
+        .map((thread) => thread.run(0, (models) => models.readWords(createGrey(48, 48), 'latin'))),
+    ),
+  );
   return {
-    mapText: (page) =>
-      leastBusy(paddle).run(Math.round(COST.mapText * page.data.length), (models) =>
-        models.mapText(page),
-      ),
+    mapText(page) {
+      void wakeReaders();
+      const cost = Math.round(COST.mapText * page.data.length);
+      return leastBusy(paddle).run(cost, (models) => models.mapText(page));
+    },
     upsideDown: (strips) =>
       leastBusy(paddle).run(strips.length, (models) => models.upsideDown(strips)),
     readCharacters: (strip) =>
