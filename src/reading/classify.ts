@@ -14,20 +14,22 @@ export interface Classification {
   docType: Reading | null;
 }
 
-const LEAST_SUPPORT = { record: 3.6, note: 6.5, leaflet: 15 };
+const LEAST_SUPPORT = { record: 3.6, note: 6.5, leaflet: Infinity };
 const LEAST_TO_BE_SURE = 8;
 const CLEAR_LEAD = 1.5;
 const TITLE_WEIGHT = { plain: 5, prominent: 6 };
 
-const CERTIFIES = 'hereby|certify|certified|certifies|hereinafter|received';
+const CERTIFIES = 'hereby|certify|certified|certifies|hereinafter|received|may concern';
 const NUMBER_OR_DATE = /\d{4}|\d[/.-]\w+[/.-]\d|[a-z,]\d{3}|\d\.\d\d/;
+const LABELLED_NUMBER =
+  '(?:account|a/c|policy|invoice|bill|receipt|rcpt|card|consumer|order|certificate) (?:#|id|date)';
 const OWN_NUMBER = /\d[\d/-]{4}|[a-z][/-]?\d{4}/;
 
 /** A record has numbers and dates of its own. A note or a leaflet only mentions records. */
 function genreOf({ cells, plain }: Paper): keyof typeof LEAST_SUPPORT {
-  if (mentions(plain, ADVERTISES).length > 1 && !says(plain, '#\\W+[a-z/-]*\\d+')) return 'leaflet';
+  if (mentions(plain, ADVERTISES).length > 1 && !says(plain, LABELLED_NUMBER)) return 'leaflet';
   const figures = cells.filter((cell) => NUMBER_OR_DATE.test(cell.plain));
-  return figures.length >= 2 || says(plain, CERTIFIES) ? 'record' : 'note';
+  return figures.length >= 2 || /\d{7}/.test(plain) || says(plain, CERTIFIES) ? 'record' : 'note';
 }
 
 function isArticle({ cells, plain }: Paper): boolean {

@@ -30,7 +30,7 @@ function titleWeight(paper: Paper, run: Run): number {
   const isLarge = cell.size >= 1.2;
   const isInTable = !isLarge && rowOf(paper, cell).length > 1 && cell.rowOnPage > 2;
   const isField =
-    says(after, '^ (?:#|date|details|expiry|type|country)') ||
+    says(after, '^ (?:#|date|details|expiry|type|country|[a-z]?\\d{6}.*,)') ||
     /\d{5}\W*$/.test(paper.plain.slice(cell.start, run.start));
   if (isField && !isLarge) return 1.5;
   if (says(after, `^ (?:${LEGAL_FORM})`) || isInTable) return 2;

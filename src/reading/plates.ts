@@ -35,5 +35,5 @@ export const isIndianPlate = (text: string) =>
 /** An Indian plate, or anything short enough to be a foreign one. */
 export function isPlate(text: string): boolean {
   if (/[^A-Za-z0-9\s./·–-]/.test(text)) return false;
-  return isIndianPlate(text) || /^(?=.*\d)[A-Z0-9]{4,8}$/.test(squashed(text));
+  return isIndianPlate(text) || /^(?=.*\d)[A-Z0-9]{4,9}$/.test(squashed(text));
 }

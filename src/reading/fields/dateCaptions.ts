@@ -14,7 +14,7 @@ import {
 import type { Cell, Paper } from '../layout/paper';
 import { heightOf, sharedWidth } from '../layout/rows';
 import { CLOSES } from '../lexicon/dateLabels';
-import { isGeneric } from '../lexicon/formWords';
+import { isGeneric, wordsIn } from '../lexicon/formWords';
 import { type Run, says } from '../wording';
 import { type DateRole, roleOf, withoutTimes } from './dateRoles';
 
@@ -35,6 +35,7 @@ export interface DatePlace extends Run {
   datedCells: ReadonlySet<Cell>;
 }
 
+const isFromOrTo = (plain: string) => says(plain, `^(?:from|${CLOSES})\\W*$`);
 const hasFigures = ({ plain }: Cell) => /\d{3}|^:/.test(plain);
 
 /** The label to the left, with its other line if it wraps. */
@@ -61,7 +62,7 @@ function sideLabel(paper: Paper, cell: Cell, { datedCells }: DatePlace): string 
 }
 
 /** The heading over a date, which in a table may be some rows up. */
-function topLabel(paper: Paper, cell: Cell, date: DatePlace): string {
+function headingOver(paper: Paper, cell: Cell, date: DatePlace): Cell | undefined {
   const column = cell === date.cell ? columnOf(paper, cell, date) : cell;
   const isEntry = (other: Cell) =>
     date.datedCells.has(other) ||
@@ -70,10 +71,9 @@ function topLabel(paper: Paper, cell: Cell, date: DatePlace): string {
   let head = above(paper, cell, column);
   let climbed = 0;
   for (; head && isEntry(head) && climbed < 6; climbed++) head = above(paper, head, column);
-  if (!head || isEntry(head)) return '';
+  if (!head || isEntry(head)) return undefined;
   const row = rowOf(paper, head);
-  if (climbed > 0 && (row.length < 2 || row.some(hasFigures))) return '';
-  return ownPartOf(paper, head, date) ?? [upperHalfOf(paper, head), head.plain].join(' ').trim();
+  return climbed > 0 && (row.length < 2 || row.some(hasFigures)) ? undefined : head;
 }
 
 /** Where OCR ran two headings together, the words that stand over this date. */
@@ -126,6 +126,41 @@ function trailingLabel(paper: Paper, { cell, end, datedCells }: DatePlace): stri
   return isFree && next.left - cell.right < 6 * heightOf(cell) ? next.plain : '';
 }
 
+/** The caption of a date that has no words of its own, or only "From" or "To". */
+function captionFromAround(paper: Paper, first: Cell, date: DatePlace, lead: string) {
+  const side = sideLabel(paper, first, date);
+  const head = headingOver(paper, first, date);
+  const top = head
+    ? (ownPartOf(paper, head, date) ?? `${upperHalfOf(paper, head)} ${head.plain}`.trim())
+    : '';
+  const rowHead =
+    side ||
+    (rowOf(paper, first).find((other) => other.left < first.left && !hasFigures(other))?.plain ??
+      '');
+
+  // Beside the value of another field, as on a card, the label is the one above.
+  const both = isGeneric(side) || roleOf(top) === 'none' ? [side, top] : [top, side];
+  const around = says(side, 'date|dt|on$') ? [side] : both;
+  // "Expiry date | To 23:59 on" is an end by its label, with or without a start.
+  const outranking =
+    roleOf(lead) === 'closes' && date.after <= first.start
+      ? around.filter((text) => roleOf(text) === 'ends')
+      : [];
+  // Last year's date and this year's, side by side, share the label of their row.
+  const inSecondColumn = !side && rowOf(paper, first).length === 3 ? [rowHead] : [];
+  const labels = [...outranking, lead, ...around, ...inSecondColumn, trailingLabel(paper, date)];
+  const label = labels.find((text) => roleOf(text) !== 'none') ?? `${top}\n${side}`.trim();
+
+  if (label === side && !isFromOrTo(side)) return { label, heads: [side] };
+  // A table of riders says so only in its first heading.
+  const [corner] =
+    head && label === top ? rowOf(paper, head).filter(({ plain }) => says(plain, 'riders?')) : [];
+  return {
+    label,
+    heads: [...new Set([corner?.plain ?? '', rowHead, top, label === lead ? '' : label])],
+  };
+}
+
 export function captionOfDate(paper: Paper, date: DatePlace): DateCaption {
   const { cell } = date;
   const first = cell.runsFrom?.runsFrom ?? cell.runsFrom ?? cell;
@@ -135,43 +170,20 @@ export function captionOfDate(paper: Paper, date: DatePlace): DateCaption {
   const lead = before
     .slice(Math.max(0, date.after - from))
     .replace(/.*[a-z.] ?:(?=.*[a-z]{2}.*:\s*$)/, '');
-  const isInSentence = (cell.isProse || first.isProse) && !/[a-z] ?: *$/.test(lead);
-  const side = date.start - first.start < 60 ? sideLabel(paper, first, date) : '';
-  const top = isInSentence ? '' : topLabel(paper, first, date);
+  const followsSentence = / [a-z]{4,}[.!] /.test(paper.text.slice(from, date.start));
+  const isInSentence =
+    (cell.isProse || first.isProse || followsSentence) && !/[a-z] ?: *$/.test(lead);
 
-  const ownWords =
-    withoutTimes(lead)
-      .match(/[a-z]{2,}/g)
-      ?.join(' ') ?? '';
-  const isBare = ownWords.length < 3 || says(ownWords, `^(?:from|${CLOSES})$`);
-  // Beside the value of another field, as on a card, the label is the one above.
-  const around = isGeneric(side) || roleOf(top) === 'none' ? [side, top] : [top, side];
-  const outer = says(side, 'date|dt|on$') ? [side] : around;
-  const isFirst = date.after <= first.start;
-  const labels = isBare
-    ? [
-        ...outer
-          .filter((text) => isFirst && ownWords !== 'from' && roleOf(text) === 'ends')
-          .slice(0, ownWords ? 1 : 0),
-        lead,
-        ...outer,
-      ]
-    : [lead];
-  const label =
-    [...labels, ...(isBare ? [trailingLabel(paper, date)] : [])].find(
-      (text) => roleOf(text, isInSentence) !== 'none',
-    ) ?? (isBare ? `${top}\n${side}`.trim() : lead);
-  const rowHead =
-    side ||
-    (rowOf(paper, first).find((other) => other.left < first.left && !hasFigures(other))?.plain ??
-      '');
-  const heads = isBare
-    ? [rowHead, label === side && !says(side, `^(?:from|${CLOSES})\\W*$`) ? '' : top]
-    : [/\d/.test(side) ? '' : side];
+  const ownWords = wordsIn(withoutTimes(lead)).join(' ');
+  const isBare = !isInSentence && (ownWords.length < 3 || isFromOrTo(ownWords));
+  const side = isBare || date.start - first.start > 60 ? '' : sideLabel(paper, first, date);
+  const { label, heads } = isBare
+    ? captionFromAround(paper, first, date, lead)
+    : { label: lead, heads: [/\d/.test(side) ? '' : side] };
   return {
     label,
     role: roleOf(label, isInSentence),
     isInSentence,
-    context: [...heads, ...(labels.includes(label) ? [] : [label]), before].join('\n'),
+    context: [...heads, before].join('\n'),
   };
 }

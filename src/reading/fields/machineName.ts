@@ -23,25 +23,30 @@ function spellings(word: string): string[] {
 /** The word on the face of the document that the line goes on with. */
 function nextWord(rest: string, face: PlacedWord[], isFirst: boolean) {
   const fits = face.flatMap((word) =>
-    spellings(word.text).flatMap((spelling) =>
-      Array.from({ length: LONGEST_GAP + 1 }, (_, gap) => {
-        const slips = distance(spelling, rest.slice(gap, gap + spelling.length));
-        const end = gap + spelling.length;
-        const isWhole =
-          (isFirst || (gap > 0 && FILLER.test(rest.slice(0, gap)))) &&
-          FILLER.test(rest.charAt(end));
-        const isSure = !FILLER.test(spelling) || (spelling.length > 2 && slips === 0);
-        return {
-          word,
-          gap,
-          end,
-          fit:
-            isWhole && isSure && slips <= Number(spelling.length > 4)
-              ? spelling.length - 1.5 * slips
-              : 0,
-        };
-      }),
-    ),
+    // A line that lost a character of its country code is read from one letter too late.
+    spellings(word.text)
+      .flatMap((spelling) =>
+        isFirst && spelling.length > 5 ? [spelling, spelling.slice(1)] : [spelling],
+      )
+      .flatMap((spelling) =>
+        Array.from({ length: LONGEST_GAP + 1 }, (_, gap) => {
+          const slips = distance(spelling, rest.slice(gap, gap + spelling.length));
+          const end = gap + spelling.length;
+          const isWhole =
+            (isFirst || (gap > 0 && FILLER.test(rest.slice(0, gap)))) &&
+            FILLER.test(rest.charAt(end));
+          const isSure = !FILLER.test(spelling) || (spelling.length > 2 && slips === 0);
+          return {
+            word,
+            gap,
+            end,
+            fit:
+              isWhole && isSure && slips <= Number(spelling.length > 4)
+                ? spelling.length - 1.5 * slips
+                : 0,
+          };
+        }),
+      ),
   );
   return fits.filter(({ fit }) => fit > 0).sort((a, b) => b.fit - a.fit || a.gap - b.gap)[0];
 }

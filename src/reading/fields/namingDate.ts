@@ -6,8 +6,9 @@ import { OFFERS } from '../lexicon/dateLabels';
 import { EARLIER } from '../lexicon/labels';
 import { mentions, type Run, says } from '../wording';
 import type { DateRole } from './dateRoles';
+import { isOwn } from './ownDates';
 import type { PrintedDate } from './printedDates';
-import { isOwn, type Validity } from './validity';
+import type { Validity } from './validity';
 
 /** A date, a month or only a year. */
 export interface NamingDate extends Run, Pick<PrintedDate, 'year' | 'date'> {

@@ -17,7 +17,7 @@ const LINKS = /^(?:of|and|&|for|de|the)$/;
 const TRADES = /^(?:general|life|health|supply|medical|agency)$/;
 /** Words that name a paper or a field, so no organisation's name runs through them. */
 const PAPER_WORDS =
-  /^(?:policy|schedule|certificate|statement|receipt|invoice|bill|report|summary|slip|payslip|plan|form|name|no|number|date|details|page|welcome|dear|issued|branch|office|trustees|regents|senate|chancellor|members|registrar|licen[cs]e|period|cum|account|code|id|address|gstin|cin|tel|phone|email|regd|registered|examination|warranty)$/;
+  /^(?:policy|schedule|certificate|statement|receipt|invoice|bill|report|summary|slip|payslip|plan|form|name|no|number|date|details|page|welcome|dear|issued|branch|office|trustees|regents|senate|chancellor|members|registrar|licen[cs]e|period|cum|account|code|id|address|gstin|cin|tel|phone|email|regd|registered|warranty)$/;
 
 /** Laws and officials borrow an organisation's words: "Insurance Act", "Municipal Commissioner". */
 const NOT_A_BODY =
@@ -149,7 +149,10 @@ export function organisationsNamed(paper: Paper, keywords: Wording): Organisatio
       plainOf(paper, name).includes(', ') ||
       !isGeneric(others) ||
       /\bindian?\b|\bof \w+ \w+/.test(others) ||
-      (name.hasLegalForm && says(others, 'national|union|standard|new|first'));
+      says(
+        others,
+        name.hasLegalForm ? 'national|union|standard|new|first' : '^(?:general|national) medical',
+      );
     return isNamed && !says(others, NOT_A_BODY) ? [name] : [];
   });
 }

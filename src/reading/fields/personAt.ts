@@ -1,8 +1,9 @@
 import type { Reading } from '../layout/findings';
 import { cellOf, isInParagraph, type Paper, plainOf } from '../layout/paper';
-import { hasCommonName } from '../lexicon/english';
+import { englishShare, hasCommonName } from '../lexicon/english';
 import { isFormWord, JOINING_WORDS, ORGANISATION_WORDS } from '../lexicon/formWords';
 import { LEGAL_FORM } from '../lexicon/labels';
+import { asLetter } from '../lookalikes';
 import { tidyName, TITLES } from '../personNames';
 import { mentions, type Run } from '../wording';
 
@@ -16,17 +17,19 @@ interface NameWord extends Run {
 }
 
 const MOST_WORDS = 7;
-const FIELD_NUMBER = '\\d[.)] ?|\\d ?(?:[lf]n)? |\\(?[a-z][)\\]] |\\(name\\) ';
+const FIELD_NUMBER = '\\d[.)] ?|[1-9] ?(?:[lf]n)? |\\(?[a-z][)\\]] |\\(name\\) ';
 const LEAD_IN = new RegExp(
   `^(?:${FIELD_NUMBER})?((?:(?:${TITLES}|m/s)(?:\\.? ?[/:] ?|\\.\\s?|\\s)){0,4})`,
 );
 const WORD = /^\p{Lu}[\p{L}01]*(?:['’-]\p{L}+)*(?![\p{L}\d@])\.?/u;
 const PARTICLE =
   /^(?:de|del|della|da|di|dos|du|la|le|van|von|der|den|ter|bin|binti|bint|al|el)[ -](?=\p{L})|^d['’](?=\p{Lu})/u;
+/** Letters whose capital has the same shape, and the initial O as a nought. */
+const MISREAD_CAPITAL = /^(?:[cosuvwz][a-z]+|0\.?)(?= \p{Lu})/u;
 const KIN = /^[sdwc] ?\/ ?[odw]\b/;
 /** What may follow a name on its line with no comma between. */
 const NEXT_FIELD =
-  /^(?:(?:son|daughter|wife|aged?|dob|sex|gender|male|female|date|pan|has|have|having|is|was|who|and|of|for|on|in|with|bearing|resid[a-z]+)\b|[a-z .'/]{2,28}:|[a-z ]{2,20} (?:no|id|number)\b)/;
+  /^(?:(?:son|daughter|wife|father|mother|aged?|dob|sex|gender|male|female|date|pan|has|have|having|is|was|who|and|of|for|on|in|with|bearing|resid[a-z]+)\b|[a-z .'/]{2,28}:|[a-z ]{2,20} (?:no|id|number)\b)/;
 /** Form words that are also common names. */
 const ALSO_GIVEN_NAMES = /^(?:will|mark|bill|do|he|an)$/;
 const ALSO_SURNAMES = /^(?:ward|price|page|bond|long|banks|waters|marks|key|do|he|an|son)$/;
@@ -49,7 +52,11 @@ function wordAt(
   isFirm: boolean,
 ): NameWord | null {
   const text = paper.text.slice(start, Math.min(limit, start + 40));
-  const [word] = PARTICLE.exec(text) ?? WORD.exec(text) ?? [];
+  const misread = before || cellOf(paper, { start })?.isProse ? null : MISREAD_CAPITAL.exec(text);
+  const [word] =
+    PARTICLE.exec(text) ??
+    WORD.exec(text) ??
+    (misread && englishShare(misread[0]) === 0 ? misread : []);
   if (!word || /\d.*\d|^.\d$/.test(word) || KIN.test(paper.plain.slice(start, start + 6)))
     return null;
   const end = start + word.length;
@@ -79,6 +86,7 @@ function nextStart(paper: Paper, word: Run, isFirst: boolean): number | null {
 /** OCR mixes up O, 0, I, l and 1, and runs initials together. */
 const mendLetters = (name: string) =>
   name
+    .replace(/^[cosuwz0]|^v(?![ao]n )/, (letter) => asLetter(letter).toUpperCase())
     .replace(
       /(?<!\p{L})(?!MD|KR|JR|SR|CH|SK|NG|MC)([B-DF-HJ-NP-TV-X])([B-DF-HJ-NP-TV-X])(?!\p{L})/gu,
       '$1 $2',
@@ -100,7 +108,9 @@ function runsOn(paper: Paper, name: Run, count: number, limit: number): boolean 
     /[a-z]{3}\.$/.test(plainOf(paper, name))
   )
     return false;
-  return count > 1 ? !NEXT_FIELD.test(rest) : !rest.includes(':');
+  return count > 1
+    ? !NEXT_FIELD.test(rest) && !hasCommonName(plainOf(paper, name))
+    : !rest.includes(':');
 }
 
 /** The name that a run starts with, if it starts with one. */

@@ -25,7 +25,7 @@ function paperOrder({ plain }: Paper): DateOrder | null {
 
 function formsRange(paper: Paper, start: PrintedDate, end: PrintedDate): boolean {
   if (end.start - start.end > 70 || start.role === 'other') return false;
-  const between = withoutTimes(paper.plain.slice(start.end, end.start));
+  const between = withoutTimes(paper.plain.slice(start.end, end.start).replace(/\//g, ' '));
   return (
     says(between, `^(?:[-~]|(?:- )?(?:and )?(?:${CLOSES})(?: -| and (?:including|inclusive))?)$`) ||
     (between === 'and' && says(start.label, 'between'))

@@ -22,7 +22,7 @@ const PLACES = [...NAME_LISTS.states, ...NAME_LISTS.countries]
   .map(({ wording }) => wording)
   .join('|');
 /** What may follow a name on a line that is otherwise its own. */
-const AFTER_LONE_NAME = /^[ ,.]*(?:\(.*|[sdw]\/o.*|(?:&|and) .*)?$/;
+const AFTER_LONE_NAME = /^[ ,.]*(?:\(.*|[sdw]\/o.*|(?:&|and) .*|(?<=, )[bm][a-z. ]{1,6})?$/;
 
 const isFamiliar = (paper: Paper, name: Run) => hasCommonName(plainOf(paper, name));
 

@@ -3,10 +3,10 @@ import type { ExpiryRule, Kind } from '../kinds/kind';
 import { confidenceOf, doubted, type Reading } from '../layout/findings';
 import type { Paper } from '../layout/paper';
 import { withoutTimes } from './dateRoles';
-import { CLOSES, ITSELF, OFFERS, OTHER_ENDS, OWN_SUBJECTS, PERIOD } from '../lexicon/dateLabels';
-import { EARLIER } from '../lexicon/labels';
+import { CLOSES, ITSELF, OFFERS, PERIOD } from '../lexicon/dateLabels';
 import type { MachineZone } from '../machineZone';
 import { says } from '../wording';
+import { isOwn } from './ownDates';
 import type { PrintedDate } from './printedDates';
 
 export interface Validity {
@@ -23,34 +23,6 @@ const STRENGTH = { none: 0, inSentence: 1, bareRange: 2, labelled: 3 };
 const LEAST_CONFIDENCE = 0.3;
 const PAYMENT_CARD =
   '(?:debit|credit|prepaid) card|master card|rupay|^\\d{4}[ ]\\d{4}[ ]\\d{4}[ ]\\d{4}$';
-const SUBJECT = /^[^:\n/]*?([a-z]{3,}) +(?:period|expiry|expires|end date|ends|valid|validity)\b/m;
-
-/** "Conversion period ends" and "Payout period" have a subject, and it is not the paper. */
-function hasOtherSubject(context: string, kind: Kind): boolean {
-  const [, subject] = SUBJECT.exec(context) ?? [];
-  // On a card, the word before is most often the label in another language.
-  if (!subject || !kind.expiry || kind.paperSize !== 'sheet') return false;
-  const ownNames = [kind.label, ...kind.aliases].join(' ').toLowerCase();
-  return !says(subject, `${ITSELF}|${OWN_SUBJECTS}`) && !ownNames.includes(subject);
-}
-
-/** False for a date of the previous policy, an offer, a waiting period and the like. */
-export function isOwn(
-  { context, section, opener, isInSentence }: PrintedDate,
-  kind: Kind,
-): boolean {
-  const all = `${context}\n${opener?.label ?? ''}`;
-  const sentence = isInSentence ? context.replace(/.*[a-z]{4}\. /, '') : all;
-  const isQuoted = isInSentence
-    ? says(sentence.slice(-45), kind.expiry?.not)
-    : says(all, kind.expiry?.not) || hasOtherSubject(context, kind);
-  return (
-    !isQuoted &&
-    !says(all, OFFERS) &&
-    !says(sentence, OTHER_ENDS) &&
-    !says(`${sentence}\n${section}`, EARLIER)
-  );
-}
 
 function strengthOf(date: PrintedDate, rule: ExpiryRule): number {
   const { role, label, context, section, opener, isInSentence, cell } = date;
@@ -73,8 +45,12 @@ function strengthOf(date: PrintedDate, rule: ExpiryRule): number {
     : STRENGTH.bareRange;
 }
 
-/** A period that began before another one did belongs to an earlier policy, whatever its label. */
-function current(ends: PrintedDate[], firstStart: PrintedDate | undefined): FullDate[] {
+/** A period that ended before another began is an earlier one, whatever its label. */
+function current(
+  ends: PrintedDate[],
+  firstStart: PrintedDate | undefined,
+  rule: ExpiryRule,
+): FullDate[] {
   const began =
     ends
       .flatMap(({ opener }) => opener?.date ?? [])
@@ -82,12 +58,18 @@ function current(ends: PrintedDate[], firstStart: PrintedDate | undefined): Full
       .at(-1) ??
     firstStart?.date ??
     '';
-  const live = ends
-    .filter((end): end is FullDate => end.date !== null && end.date > began)
-    .filter(({ opener }) => !opener?.date || opener.date.slice(0, 7) === began.slice(0, 7));
+  const live = ends.filter((end): end is FullDate => end.date !== null && end.date > began);
+  const [first] = live;
+  if (!first) return [];
   // Later pages hold riders and endorsements, with ends of their own.
-  return live
-    .filter(({ cell }) => cell.page === live[0]?.cell.page)
+  const rivals = live.filter(({ cell }) => cell.page === first.cell.page);
+  if (!rule.hasParts)
+    return [{ ...first, isGuess: first.isGuess || rivals.some(({ date }) => date !== first.date) }];
+  // A part that began in another month, such as running third-party cover, is another policy's.
+  const isOwnPart = ({ opener }: PrintedDate) =>
+    !opener?.date || opener.date.slice(0, 7) === began.slice(0, 7);
+  return (rivals.some(isOwnPart) ? rivals : live)
+    .filter(isOwnPart)
     .sort((a, b) => a.date.localeCompare(b.date));
 }
 
@@ -108,6 +90,7 @@ function printedValidity(paper: Paper, dates: PrintedDate[], kind: Kind): Validi
   const found = current(
     own.filter((date) => strengthOf(date, rule) === strongest),
     start,
+    rule,
   );
   const ends = found
     .filter(({ date }, index) => date !== found[index - 1]?.date)

@@ -99,7 +99,7 @@ export const EDUCATION_KINDS = family('education', [
         attendance, promoted`,
     },
     issuer: [UNIVERSITY, ...BOARD, SCHOOL, LETTERHEAD],
-    holder: [...STUDENT, CHILD_OF, OWN_LINE],
+    holder: [...STUDENT, { after: '(?:obtained|secured) by' }, CHILD_OF, OWN_LINE],
     detail: [
       {
         printed:
@@ -159,6 +159,7 @@ export const EDUCATION_KINDS = family('education', [
       ...STUDENT,
       { after: 'on (?:behalf|account) of|fees? (?:of|for)|ward|(?=master|kumari)' },
       RECEIVED_FROM,
+      OWN_LINE,
     ],
     dated: [PAID_ON, 'issue'],
     numberLabels: [RECEIPT_NUMBER],
@@ -199,19 +200,23 @@ export const EDUCATION_KINDS = family('education', [
     ],
     detail: [
       { label: '(?:course|programme|program)(?: name| title)?' },
-      { after: 'achieved (?:their|the)|earned the|recogni[sz]ed as(?: an?)?' },
       {
         after:
-          '(?:course|programme|program|training|workshop) (?:on|in|titled|entitled)|(?:the|hour|week|day|online|following) (?:course|programme|program|workshop)',
+          'achieved (?:their|the)|earned the|the (?:designation|title|credential)(?: of)?|recogni[sz]ed as(?: an?)?',
+      },
+      {
+        after:
+          '(?:course|programme|program|training|workshop) (?:on|in|titled|entitled)|(?:the|hour|week|day|online|following) (?:course|programme|program|workshop)(?! (?:on|in|titled|entitled))',
       },
       {
         after:
           '(?:completed|completing|completion of|attended|participated in|certified as|competent in|proficiency in|passed|recogni[sz]ed as|requirements (?:of|for))(?: the| an?)?',
       },
-      { place: 'headings' },
     ],
     dated: ['issue', 'latest'],
-    expiry: { not: 'course (?:period|duration|dates|end)|held|conducted|duration|training period' },
+    expiry: {
+      not: '^period(?! of valid)|^dates|course (?:period|duration|dates|end)|held|conducted|duration|training period',
+    },
     numberLabels: [CERTIFICATE_NUMBER, '(?:credential|validation) (?:#|id)'],
   },
 ]);

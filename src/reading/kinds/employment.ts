@@ -12,8 +12,8 @@ export const EMPLOYMENT_KINDS = family('employment', [
     aliases: ['payslip', 'pay slip', 'salary slip', 'salary', 'pay stub'],
     evidence: {
       titles:
-        '(?:pay|salary|wages?) (?:slip|advice|stub|statement)|earnings statement|statement of earnings',
-      proofs: ['net (?:pay|salary|wages)|take home'],
+        '(?:pay|payroll|salary|wages?) (?:slip|advice|stub|statement)|earnings statement|statement of earnings',
+      proofs: ['net (?:pay|payable|salary|wages)|take home'],
       topic: 'salary|payroll|wages?',
       signs: `
         earnings, gross, deduction, basic, hra, allowance, overtime, provident fund, pf, esi, uan,
@@ -72,7 +72,7 @@ export const EMPLOYMENT_KINDS = family('employment', [
       signs: `
         it may concern, wish (?:him|her|you|them), conduct, character, sincere, hard working,
         diligent, tenure, during (?:his|her|your), future, endeavou?r, employed, employment,
-        served, service, worked, duties, performance, designation, organi[sz]ation,
+        served, working, service, worked, duties, performance, designation, organi[sz]ation,
         full and final, human resources, hr`,
       isProse: true,
     },
@@ -115,6 +115,6 @@ export const EMPLOYMENT_KINDS = family('employment', [
     holder: [...EMPLOYEE, OWN_LINE],
     dated: ['issue', 'start'],
     expiry: {},
-    numberLabels: [EMPLOYEE_NUMBER, '(?:id|card) #|id|e code'],
+    numberLabels: [EMPLOYEE_NUMBER, '(?:id|card) #|id|e (?:code|id)|code #'],
   },
 ]);

@@ -45,6 +45,7 @@ export const FINANCE_KINDS = family('finance', [
         statement, cif`,
       against: [
         'minimum (?:amount|payment)|credit limit',
+        '(?:basic|net) pay',
         'loan (?:account|a/c|amount|#)|amount financed',
       ],
     },

@@ -100,7 +100,7 @@ export const IDENTITY_KINDS = family('identity', [
     paperSize: 'card',
     evidence: {
       titles:
-        'electors? photo identity card|voter (?:id|identity|identification|registration) card|e epic',
+        '^election commission of india$|electors? photo identity card|voter (?:id|identity|identification|registration) card|e epic',
       proofs: [
         '(?:election|electoral) commission|निर्वाचन आयोग|निवडणूक आयोग',
         'electoral registration officer',
@@ -139,7 +139,7 @@ export const IDENTITY_KINDS = family('identity', [
         country of stay`,
       proofs: [NAMES_A_STATE],
       against: [
-        'employee|emp|designation|desig|staff|student|member|membership|customer|elector|election',
+        'employee|emp|designation|desig|staff|limited|ltd|student|member|membership|customer|elector|election',
         'policy #',
       ],
       machineCodes: 'IAC',
@@ -168,7 +168,8 @@ export const IDENTITY_KINDS = family('identity', [
         'permesso di soggiorno|(?:permiso|titulo|tarjeta) de residencia|karta pobytu|uppehallstillstand|' +
         'oleskelulupa|opholds(?:kort|tilladelse)|oppholdskort|povoleni k pobytu|elamisluba',
       proofs: [
-        'type of permit|permit type|leave to (?:remain|enter)|resident since',
+        NAMES_A_STATE,
+        'type of permit|permit type|leave to (?:remain|enter)|resident since|iqama',
         '^(?:[iac][rt]|c[12])[a-z<]{3}[a-z\\d]{8,}<',
         'residence permit',
       ],
@@ -200,7 +201,8 @@ export const IDENTITY_KINDS = family('identity', [
       titles:
         '(?:e |tourist |visitor |visit |business |student |schengen )?visa(?: grant notice)?|visum|visado|entry (?:permit|clearance)|electronic travel authori[sz]ation',
       proofs: [
-        'visa (?:grant )?(?:#|type|class|category|conditions)|type of visa',
+        NAMES_A_STATE,
+        '(?:visa|eta) (?:grant )?(?:#|type|class|category|conditions)|type of visa',
         '(?:#|multiple|single) (?:of )?(?:entries|entry)|^entries',
         '(?:duration|length|period) of stay',
       ],
@@ -217,7 +219,7 @@ export const IDENTITY_KINDS = family('identity', [
     dated: [{ label: 'date of grant|grant date' }, 'issue', 'start'],
     expiry: {
       labels:
-        'must not arrive after|(?:enter|entry) (?:before|by)|last date (?:to|of) (?:arrive|entry)|^until',
+        'must not arrive after|must (?:be used|leave [a-z]+) by|(?:enter|entry) (?:before|by)|last date (?:to|of) (?:arrive|entry)|^until',
       not: 'passport',
     },
     numberLabels: [

@@ -31,6 +31,7 @@ const RECEIPT = '^(?:(?:renewal |first )?(?:premium|payment) )?(?:receipt|acknow
 const A_VEHICLE = `vehicles?|veh|motor|car|auto|automobile|vin|chassis|${TWO_WHEELERS}`;
 const A_CONTRACT =
   'policy|premium|insured|assured|cover|coverage|insurance (?:card|certificate|period|#)|excess|deductible|member id|copays?';
+const INSURES = `${A_CONTRACT}|insurance|assurance|mediclaim`;
 const COVER = '(?:insurance|assurance|policy|plan|cover|schedule|certificate)';
 
 const INSURER: readonly Source[] = [
@@ -46,7 +47,7 @@ const INSURER: readonly Source[] = [
 ];
 const POLICYHOLDER: readonly Source[] = [
   ...nameOf(
-    'policy holder(?: (?:and|&) (?:life )?(?:assured|insured))?|proposer|(?:policy|plan|contract) owner',
+    '(?<!master )policy holder(?: (?:and|&) (?:life )?(?:assured|insured))?|proposer|(?:policy|plan|contract) owner',
   ),
   ...nameOf(
     '(?:named |primary |main |the |life )?(?:insured|assured|insurant)(?: person| member)?|(?:registered |vehicle )?owner(?: driver)?|customer',
@@ -65,6 +66,7 @@ const POLICY_NUMBER = [
   'policy(?:, #)?',
   '(?:membership|agreement|cover|document) (?:#|ref|reference)|(?:our |your )?(?:reference|ref)(?: #)?',
   '(?:member|subscriber) (?:#|id)',
+  'master policy #',
 ];
 const PLAN: readonly Source[] = [
   {
@@ -105,6 +107,7 @@ export const INSURANCE_KINDS = family('insurance', [
       'auto insurance',
       'vehicle insurance',
     ],
+    expiry: { ...POLICY.expiry, hasParts: true },
     vehicleSlot: 'policy',
     detail: 'vehicle',
     evidence: {
@@ -133,6 +136,7 @@ export const INSURANCE_KINDS = family('insurance', [
       'motor insurance',
       'vehicle insurance',
     ],
+    expiry: { ...POLICY.expiry, hasParts: true },
     vehicleSlot: 'policy',
     detail: 'vehicle',
     evidence: {
@@ -162,7 +166,7 @@ export const INSURANCE_KINDS = family('insurance', [
         SCHEDULE,
         'floater|mediclaim|room rent|cumulative bonus|ayush|tpa|rx bin|copays?|network hospitals?',
       ],
-      needs: [A_CONTRACT],
+      needs: [INSURES],
       topic: 'health',
       signs: `
         ${POLICY_WORDS}, sum insured, pre existing, hospital, hospitali[sz]ation, in patient,
@@ -186,7 +190,7 @@ export const INSURANCE_KINDS = family('insurance', [
         SCHEDULE,
         'endowment|(?:whole|universal) life|money back|unit linked|ulip|with profits?|savings (?:insurance )?plan|survival benefit|guaranteed (?:additions|maturity|income)|reversionary bonus|sum assured on maturity',
       ],
-      needs: [A_CONTRACT],
+      needs: [INSURES],
       topic: 'life',
       signs: `
         ${LIFE_WORDS}, bonus, surrender, paid up, cash value, fund, vesting, annuity, guaranteed,
@@ -209,7 +213,7 @@ export const INSURANCE_KINDS = family('insurance', [
         'pure (?:risk|term|protection)|(?<!long |short |policy |and |& )term (?:life|insurance|assurance|plan)|level term|i protect|click 2 protect|e shield|jeevan amar|saral jeevan bima|sampoorna raksha|(?<=\\()term(?=\\))|(?:e|tech|smart|digi) term',
         'no (?:maturity|survival) benefit|no benefit is payable on (?:maturity|survival)|no cash (?:in )?value|maturity benefit\\W+(?:nil|none|not)',
       ],
-      needs: [A_CONTRACT],
+      needs: [INSURES],
       topic: 'life',
       signs: `
         ${LIFE_WORDS}, terminal illness, life cover, smoker, tobacco, convertible, protect,
@@ -225,7 +229,7 @@ export const INSURANCE_KINDS = family('insurance', [
     evidence: {
       titles: `(?:home|house|householders?|household|home owners?|renters?|contents|buildings?|dwelling|property|landlords?|flood)(?: [a-z]+)?? (?:insurance|policy|declarations)|griha raksha|fire (?:and|&) special perils`,
       proofs: [SCHEDULE, 'dwelling|home (?:building|contents)|buildings? (?:and|&) contents|griha'],
-      needs: [A_CONTRACT],
+      needs: [INSURES],
       topic: 'home|house|buildings',
       signs: `
         ${POLICY_WORDS}, contents, personal property, building, structure, burglary, earthquake,
@@ -248,7 +252,7 @@ export const INSURANCE_KINDS = family('insurance', [
         'baggage|luggage',
         'loss of passport|trip (?:delay|cancellation|interruption|duration|type|start|end)|(?:single|multi) trip',
       ],
-      needs: [A_CONTRACT],
+      needs: [INSURES],
       topic: 'travel|overseas',
       signs: `
         ${POLICY_WORDS}, passport, destination, worldwide, schengen, repatriation, evacuation,
@@ -266,7 +270,7 @@ export const INSURANCE_KINDS = family('insurance', [
     hasPlate: true,
     evidence: {
       titles:
-        'premium (?:paid |payment |collection |deposit )?(?:receipt|certificate|acknowledgement|statement|slip|confirmation)|(?:renewal|payment|official|collection|money) (?:receipt|acknowledgement|confirmation)|(?:80 d|tax benefit|tax) certificate|^(?:e |tax invoice (?:/|cum|and) )?receipt$|(?:receipt|certificate|acknowledgement) (?:for|of) (?:[a-z]+ )?(?:premium|payment)|payment received',
+        'premium (?:paid |payment |collection |deposit )?(?:receipt|certificate|acknowledgement|statement|slip|confirmation)|(?:renewal|official|collection|money) receipt|payment (?:receipt|acknowledgement|confirmation)|(?:80 d|tax benefit|tax) certificate|^(?:e |tax invoice (?:/|cum|and) )?receipt$|(?:receipt|certificate|acknowledgement) (?:for|of) (?:[a-z]+ )?(?:premium|payment)|payment received',
       proofs: [
         'received (?:with thanks|from|your|a sum|the sum)|(?:amount|premium) received|^premium paid$|^(?:receipt|rcpt) #|has paid|thank you for (?:your payment|paying)|acknowledge (?:the )?receipt',
         'receipt of (?:[a-z]+ )?(?:payment|premium)|towards (?:the )?(?:renewal )?premium',

@@ -68,6 +68,8 @@ export interface Evidence {
 export interface ExpiryRule {
   /** Labels that mean the end of validity on this kind alone. */
   labels?: Wording;
+  /** Its parts may end on different days, as own-damage and third-party cover do. */
+  hasParts?: boolean;
   /** A sentence that gives an end is not enough. */
   needsLabel?: boolean;
   /** Other things whose end this kind of paper quotes. */

@@ -52,7 +52,10 @@ export const OTHER_KINDS = family('other', [
       'start',
       { label: 'invoice|installation' },
     ],
-    expiry: { labels: '(?:warranty|guarantee|guaranteed|warranted) (?:up to|till|until)' },
+    expiry: {
+      hasParts: true,
+      labels: '(?:warranty|guarantee|guaranteed|warranted) (?:up to|till|until)',
+    },
   },
 ]);
 

@@ -35,7 +35,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
       titles:
         'certificate of registration|registration (?:certificate|card|document|receipt)|vehicle (?:registration|particulars|licence|license)|certificate of title|registration of vehicles?|form 23 ?a?|v5c|zulassungsbescheinigung|certificat d immatriculation|kentekenbewijs',
       needs: [
-        'vehicle|chassis|vin|fuel|engine|plate|zulassungsbescheinigung|immatriculation|kentekenbewijs',
+        'vehicle|chassis|vin|maker?|model|fuel|engine|plate|zulassungsbescheinigung|immatriculation|kentekenbewijs',
       ],
       topic: 'vehicles?',
       signs: `

@@ -62,14 +62,18 @@ export const REGISTRATION_KINDS = family('registration', [
     issuer: [...GOVERNMENT, LETTERHEAD],
     // Licences the world over number their fields: 1 and 2 are the name, and 5 the number.
     holder: [
-      { surname: '^1(?!\\d)|ln', given: '^2(?!\\d)|fn' },
+      { surname: '^1(?!\\d)(?: ln)?|ln', given: '^2(?!\\d)(?: fn)?|fn' },
       NAME,
       ...nameOf('(?:licence |license )?holder|driver'),
       { label: '^1(?:[ ,.]+2)?(?!\\d)' },
       { place: 'twoLines' },
       OWN_LINE,
     ],
-    expiry: { labels: '^(?:nt|tr|non transport|transport)', not: 'hazardous|hill|badge' },
+    expiry: {
+      hasParts: true,
+      labels: '^(?:nt|tr|non transport|transport)',
+      not: 'hazardous|hill|badge',
+    },
     numberLabels: [
       `d l #|dln|${LICENCE_NUMBER}|driver #|customer (?:identifier|#)`,
       '^5(?=[. ]|$)(?! dd)',
@@ -194,7 +198,7 @@ export const REGISTRATION_KINDS = family('registration', [
     ],
     dated: ['issue', { label: 'registration|registered|enrolment|enrolled' }, 'start', 'latest'],
     numberLabels: [
-      `${REGISTRATION_NUMBER}|(?:enrolment|enrollment|membership|roll) #|# (?:on|in) the (?:roll|register)|${LICENCE_NUMBER}`,
+      `${REGISTRATION_NUMBER}|(?:enrolment|enrollment|membership|roll|reference) #|# (?:on|in) the (?:roll|register)|${LICENCE_NUMBER}`,
       CERTIFICATE_NUMBER,
       'pin|(?:under|at|bearing) #|#',
     ],

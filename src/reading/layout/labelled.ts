@@ -1,6 +1,7 @@
 import type { Source, Wording } from '../kinds/kind';
 import { englishShare } from '../lexicon/english';
 import { isFormWord } from '../lexicon/formWords';
+import { TITLES } from '../personNames';
 import { mentions, type Run, says } from '../wording';
 import { above, hasValueBeside, isLabelOnly, leftOf, lineAbove, lineBelow } from './neighbours';
 import { isNoise } from './noise';
@@ -23,6 +24,9 @@ const TRANSLATION = "(?:[/&]|and |or )(?:[ .'°/]*[a-z]+(?![a-z]*[\\d-]))*[ .°]
 const LABEL_TAIL = new RegExp(
   `^(?: in (?:full|english|block letters))?[ .*]*(?:${UP_TO_COLON}|(?:${REMARK}|${TRANSLATION})*)[ .:;=#>|-]*(?:is:? )?`,
 );
+
+/** A printed form leaves a gap after "certify that Mr./Ms." for the name. */
+const BEFORE_BLANK = new RegExp(`^(?:\\s(?:(?:${TITLES})[ ./]{0,3})+(?=[\\r\\n]))?[\\s:,."'-]*`);
 
 function labelsIn(paper: Paper, first: Cell, wording: Wording): Label[] {
   const whole = mentions(first.plain, wording, first.start).map((run) => ({
@@ -92,7 +96,7 @@ export function labelled(paper: Paper, wording: Wording): Slot[] {
 /** Where a sentence goes on after these words, which may be on its next line. */
 export function following(paper: Paper, wording: Wording): Slot[] {
   return mentions(paper.plain, wording).map(({ end }) => {
-    const start = end + paper.plain.slice(end, end + 8).search(/[^\s:,."'-]|$/);
+    const start = end + (BEFORE_BLANK.exec(paper.plain.slice(end, end + 30))?.[0].length ?? 0);
     const cell = cellOf(paper, { start });
     return { start, end: cell ? reachOf(cell) : start };
   });

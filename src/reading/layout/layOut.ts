@@ -19,7 +19,7 @@ const UNFINISHED = new RegExp(
   `(?:\\b(?:to|till|until|from|of|on|at|and|the)|[&/-]|\\d(?:st|nd|rd|th)|\\d[ -](?:${MONTH}),?|` +
     `(?:to|from|of|on|-) (?:midnight|\\d\\d?|[\\d:]+ ?(?:hrs|hours|[ap]m)?,?|(?:${MONTH})(?: \\d\\d?,?)?))$`,
 );
-const UNSTARTED = /^(?:of|and|&) /;
+const UNSTARTED = /^(?:of|and|&) \w/;
 
 function readsAsProse(text: string): boolean {
   const lowerCase = wordsIn(

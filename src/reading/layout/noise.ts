@@ -15,6 +15,8 @@ export function latinPart(word: Word): Word[] {
     .slice(0, MAX_WORD_LENGTH)
     .replace(OTHER_SCRIPT, '')
     .replace(/\.{3,}|_+|^[|[]|\|$|®|^\*(?=\p{L})|\s+/gu, ' ')
+    // A licence's field number is set tight against its label.
+    .replace(/^(4[abd])(?=[A-Z]{2})/, '$1 ')
     .trim();
   const { x, y, width, height } = word.box;
   const isPlaced = Number.isFinite(x + y + width + height) && width >= 0 && height > 0;

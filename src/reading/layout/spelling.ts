@@ -39,11 +39,22 @@ const KEY_WORDS = (
   'aadhaar account address certificate commencement department election expiration expiry ' +
   'government identity insurance invoice licence license nominee number passport period ' +
   'permanent policy policyholder premium previous receipt registration schedule statement ' +
-  'surname university validity vehicle driving expires nationality republic residence resident ' +
+  'surname university validity valid vehicle driving expires midnight through until nationality republic residence resident ' +
   'aufenthaltstitel conduire fuhrerschein immatriculation personalausweis rijbewijs verblijfstitel'
 ).split(' ');
 const NEAR_MISSES = new Set([
   'police',
+  'walid',
+  'khalid',
+  'halid',
+  'vahid',
+  'vajid',
+  'valide',
+  'valido',
+  'valida',
+  'though',
+  'thorough',
+  'antil',
   'expired',
   'republica',
   'republik',

@@ -1,5 +1,6 @@
 import { englishShare } from '../lexicon/english';
-import type { Run } from '../wording';
+import { EARLIER } from '../lexicon/labels';
+import { type Run, says } from '../wording';
 import {
   above,
   below,
@@ -30,6 +31,15 @@ export const valueIn = (cell: Cell): Run => ({
 /** A few characters that OCR was sure of, left over from another script. */
 const isScrap = ({ text, plain }: Cell) =>
   plain.length < 5 && !/[a-z]{3}|\d{3}/.test(plain) && /[^A-Z]/.test(text.slice(1));
+
+/** Passes over a column headed "Last year", where the two years are set side by side. */
+function valueBeside(paper: Paper, label: Cell): Run[] {
+  const [cell] = halfBeside(paper, label, 'right');
+  const next = cell && rightOf(paper, cell);
+  const head = cell && above(paper, cell);
+  const isLastYears = next && head && !leftOf(paper, head) && says(head.plain, EARLIER);
+  return cell ? [valueIn(isLastYears ? next : cell)] : [];
+}
 
 function valueUnder(paper: Paper, label: Label): Run[] {
   const { first, last } = label;
@@ -89,9 +99,7 @@ function isBlockHeading(paper: Paper, { first, last }: Label): boolean {
 export function valuesAround(paper: Paper, label: Label): Run[] {
   const { first, last } = label;
   if (first.isProse && last.runsInto) return [valueIn(last.runsInto)];
-  const beside = [...new Set([first, last])].flatMap((cell) =>
-    halfBeside(paper, cell, 'right').slice(0, 1).map(valueIn),
-  );
+  const beside = [...new Set([first, last])].flatMap((cell) => valueBeside(paper, cell));
   const under = valueUnder(paper, label);
   const isHeading = isColumnHeading(paper, first) || isBlockHeading(paper, label);
   return [

@@ -34,31 +34,34 @@ export const PERIOD: Wording =
 
 /** Dates that are neither a paper's issue nor its end, however the rest of the label reads. */
 export const OTHER_DATES: Wording =
-  'birth|born|d o b|yob|age(?! \\d)|naissance|geburtsdatum|geburtstag|nacimiento|due|payable|pay by|' +
+  'birth|born|bom|d o b|yob|age(?! \\d)|naissance|geburtsdatum|geburtstag|nacimiento|due|payable|pay by|' +
   'maturity|matures|vesting|next|follow up|review|founded|established|estd|mfg|manufactur[a-z]+|since';
 
 /** Things that end while the paper itself goes on, or never was in force. */
 export const OTHER_ENDS: Wording =
-  'lock in|free look|cooling off|grace|waiting|revival|moratorium|conversion|payout|(?:premium|payment) (?:paying|payment|term|end|ceas[a-z]+|cessation)|' +
-  'paid (?:to|up to|till|until|through)|last premium|riders?|road side|rsa|break down|add on|accredit[a-z]+|nabl|nabh|iso|' +
+  'lock in|free look|cooling off|grace|waiting|revival|moratorium|conversion|payout|life certificate|(?:premium|payment) (?:paying|payment|term|end|ceas[a-z]+|cessation)|' +
+  'paid (?:to|up to|till|until|through)(?! ?/ valid)|last premium|riders?|road side|rsa|break down|add on|accredit[a-z]+|nabl|nabh|iso|' +
   '(?:credit|debit|payment) card|card ending|mandate|(?:agent|broker|agency|intermediary|irdai?|posp) (?:licence|license|registration|regn)|' +
   'stamp (?:duty|paper)|quote|quotation|idv|year \\d(?!\\d)|first (?:policy|inception|enrol[a-z]+)|original inception';
 
 export const OFFERS: Wording =
   'offers?|vouchers?|coupons?|discounts?|promo[a-z]*|cash back|complimentary|\\d+%? off|scheme valid|' +
-  'refer a|rewards?|gift|use code|save up to|(?:get|enjoy|your|a|^) free(?! look| zone)|campaign|redeem';
+  'refer a|friend|earn|rewards?|gift|use code|save up to|(?:get|enjoy|your|a|^) free(?! look| zone)|campaign|redeem';
 
 /** How a sentence speaks of the paper that it is on. */
 export const ITSELF: Wording =
   'policy|cover|covered|coverage|insurance|insure[ds]|protection|indemnify|certificate|certification|licence|license|' +
   'licensed|registration|permit|permission|visa|passport|agreement|lease|tenancy|term|period|months|' +
-  'warranty|warranted|guarantee|membership|card|plan|credential|contract|^valid|valid from|in force|(?:is|be|remains?) valid';
+  'warranty|warranted|guarantee|membership|card|plan|credential|contract|^valid|(?:valid|effective) from|in force|(?:is|be|remains?) valid';
 
-/** Other words that may come before "period" or "expiry" in the label of a paper's own end. */
+/** All that the label of any paper's own period may say about whose period it is. */
 export const OWN_SUBJECTS: Wording =
-  'the|and|for|your|this|date|time|risk|damage|party|liability|trip|travel|journey|effective|validity|' +
-  'original|current|new|renewed|renewal|operative|protection|assurance|rental|rent|document|schedule|benefit|final|' +
-  'fixed|test|authori[sz]ation|enlistment|service|support|member|package|comprehensive|start|issue|from';
+  'policy|cover|coverage|certificate|certification|licence|license|registration|regn|reg|permit|term|' +
+  'plan|membership|member|card|contract|credential|document|schedule|note|id|insured|assurance|' +
+  'protection|risk|own|damage|od|third|party|tp|liability|act|pa|cpa|package|comprehensive|section|' +
+  'non|transport|nt|tr|trip|travel|journey|rental|rent|test|authori[sz]ation|enlistment|standard|' +
+  'extended|product|base|basic|main|benefit|current|new|renewed|renewal|original|final|fixed|total|' +
+  'date|dt|time|hrs|period|effective|operative|validity|valid|start|issue|inception|end|expiry|exp';
 
 /** Signs of a country that writes the day first. The last is an Indian postcode. */
 export const DAY_FIRST_SIGNS: Wording =

@@ -5,7 +5,7 @@ export const OTHER_PEOPLE: Wording =
   '(?:father|mother|parent|guardian|spouse|husband|wife|nominee|appointee|beneficiary|agent|broker|' +
   'intermediary|advis[eo]r|doctor|physician|consultant|officer|signatory|dealer|producer|sponsor|' +
   'informant|representative|pcp|provider|attendant|dependant|dependent)s?|nomination|beneficiaries|witness(?:es)?|posp|' +
-  'emergency|next of kin|co (?:applicant|borrower)|^co-|joint|second|additional|[sdwc]/o|s/[dw]/[dw]';
+  'emergency|next of kin|co (?:applicant|borrower)|^co-|master policy|joint|second|additional|[sdwc]/o|s/[dw]/[dw]';
 
 /** What else a paper gives the name of. */
 export const NAMED_THINGS: Wording =
@@ -16,7 +16,7 @@ export const NAMED_THINGS: Wording =
 
 /** An earlier paper, or another that this one quotes. */
 export const EARLIER: Wording =
-  'previous|prev|prior|preceding|expiring (?!on)|old|earlier|existing|former|formerly|last (?:year|policy)|' +
+  'previous|prev|prior|preceding|expiring (?:policy|insurer|insurance|cover|year)|old|earlier|existing|former|formerly|last (?:year|policy|pucc?|certificate|licence|license|test)|' +
   'ported|porting|replaces|renewal of|renewed from|in lieu of';
 
 /** Organisations on a paper that did not issue it. */

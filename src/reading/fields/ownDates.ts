@@ -1,0 +1,54 @@
+import type { Kind } from '../kinds/kind';
+import { ENDS, OFFERS, OTHER_ENDS, OWN_SUBJECTS, STARTS } from '../lexicon/dateLabels';
+import { englishShare } from '../lexicon/english';
+import { JOINING_WORDS, wordsIn } from '../lexicon/formWords';
+import { EARLIER } from '../lexicon/labels';
+import { says } from '../wording';
+import type { PrintedDate } from './printedDates';
+
+const OF_TIME = '(?:period|expiry|expir(?:es|ation)|exp|end|ends|starts?|valid|validity)\\b';
+/** The words that a label starts with: "Fire NOC" in "Fire NOC expiry". */
+const LABEL_SUBJECT = new RegExp(`(?:^|[/.] ?)((?:[a-z]+[ .()-]+){1,5}?)${OF_TIME}`, 'gm');
+/** In a sentence, only the word that says which certificate or card it is. */
+const SENTENCE_SUBJECT = new RegExp(
+  `([a-z]+) (?:certificate|licen[cs]e|card|period|permit) (?:is |will )?${OF_TIME}`,
+  'g',
+);
+
+/** "Conversion period ends" and "DL expiry" have a subject, and it is not the paper. */
+function hasOtherSubject(plain: string, pattern: RegExp, kind: Kind): boolean {
+  const ownNames = [kind.label, kind.evidence.topic, kind.expiry?.labels, ...kind.aliases]
+    .join(' ')
+    .toLowerCase();
+  const isForeign = (word: string) =>
+    // Other words are a translation, a name or OCR noise. On a card, so are short ones.
+    (englishShare(word) === 1 ||
+      (kind.paperSize === 'sheet' && pattern === LABEL_SUBJECT && word.length <= 6)) &&
+    !JOINING_WORDS.has(word) &&
+    !says(word, `${OWN_SUBJECTS}|${STARTS}|${ENDS}`) &&
+    !says(ownNames, word);
+  return [...plain.matchAll(pattern)].some(([, subject = '']) => wordsIn(subject).some(isForeign));
+}
+
+/** False for a date of the previous policy, an offer, a waiting period and the like. */
+export function isOwn(
+  { context, section, opener, isInSentence }: PrintedDate,
+  kind: Kind,
+): boolean {
+  const all = `${context}\n${opener?.label ?? ''}`;
+  const clause = isInSentence ? context.replace(/.*[a-z]{4}\. /, '') : all;
+  const isQuoted =
+    kind.expiry !== null &&
+    (says(isInSentence ? clause.slice(-45) : clause, kind.expiry.not) ||
+      hasOtherSubject(
+        isInSentence ? clause : context,
+        isInSentence ? SENTENCE_SUBJECT : LABEL_SUBJECT,
+        kind,
+      ));
+  return (
+    !isQuoted &&
+    !says(all, OFFERS) &&
+    !says(clause, OTHER_ENDS) &&
+    !says(`${clause}\n${section}`, EARLIER)
+  );
+}
