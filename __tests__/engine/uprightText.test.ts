@@ -44,3 +44,11 @@ it('leaves a page with no words as it is', () => {
     skew: 0,
   });
 });
+
+it('follows a passport’s machine line over its sideways notes, and print over a watermark', () => {
+  const machineLine = { ...lying(0)[0], text: 'P<INDNAIR<<MEERA<<<<<<<<<<<<<<' };
+  expect(uprightText([machineLine, ...lying(90)], SIZE, 'ocr').turn).toBe(0);
+
+  const watermark = Array(50).fill({ ...lying(-30)[0], text: 'DUPLICATE' });
+  expect(uprightText([...watermark, ...lying(0)], SIZE, 'pdf')).toMatchObject({ turn: 0, skew: 0 });
+});

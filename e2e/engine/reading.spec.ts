@@ -83,3 +83,21 @@ test('a picture of text is read beside a header, and in place of a garbled layer
   );
   expect((await read(await scanWith('Ð®»³·«³ ®»½»·°¬ º±® Ó»»®¿', 0))).plain).toBe(SLIP_TEXT);
 });
+
+test('a watermark neither hides nor turns the scan under it', async ({ page }) => {
+  const { run, add } = await openWebEngine(page);
+  const marked = await onePagePdf(async (sheet, pdf) => {
+    const picture = await pdf.embedPng(await slipOnPaper().png().toBuffer());
+    sheet.drawImage(picture, { x: 50, y: 400, width: 450, height: 150 });
+    sheet.drawText('COPY', { x: 180, y: 300, size: 160, rotate: degrees(55) });
+  });
+  const sheet = { mediaId: await add(marked), index: 0 };
+  const before = await run('fingerprintPage', { page: sheet });
+
+  const { text, framing } = await run('readPage', { page: sheet, framing: null });
+  expect(text.words.map((word) => word.text).sort()).toEqual(
+    ['COPY', ...SLIP_TEXT.split(/\s/)].sort(),
+  );
+  expect(framing.rotation).toBe(0);
+  expect(await run('fingerprintPage', { page: sheet })).toBe(before);
+});

@@ -1,11 +1,10 @@
 import type { Point, Size } from '../../types/geometry';
 import { boundsOf, centreOf, rotateAbout } from '../../utils/boxes';
-import { range } from '../../utils/collections';
 import { quantile } from '../imaging/numbers';
-import { busyParts, pick, putBack } from './blankSpace';
 import { findLines } from './findLines';
-import { createGrey, resample, rowsOf, type Grey } from './grey';
-import { DETECTOR_STRIDE, type OcrModels } from './OcrModels';
+import { resample, type Grey } from './grey';
+import { mapText } from './mapText';
+import type { OcrModels } from './OcrModels';
 import { cutOut } from './strip';
 import { byDirection, mainAxis, placeOn, pointOn, type TextLine } from './TextLine';
 
@@ -20,9 +19,6 @@ const FEWEST_CROSSWISE_LINES = 5;
 /** A small picture is enlarged, because the detector overlooks print under about 8 pixels. */
 const FEWEST_PIXELS = 600_000;
 const MOST_ENLARGEMENT = 2;
-/** The detector needs about 200 bytes for each pixel that it sees at once. */
-const BAND_PIXELS = 340_000;
-const BAND_OVERLAP = 2 * DETECTOR_STRIDE;
 /** A long receipt or screenshot counts as several sheets of this shape. */
 const LONGEST_SHEET = 2.2;
 
@@ -31,11 +27,13 @@ export async function detectLines(page: Grey, models: OcrModels): Promise<TextLi
   const view = resample(page, scaled(page, scale));
   const lines = findLines(await mapText(view, models), page.width / view.width);
 
+  // A passport's facing page, or a note up the margin, lies across the rest.
   const [main, crosswise] = byDirection(lines);
   const refine = async (group: TextLine[], others: TextLine[]) => {
     const closerScale = scaleForCloserLook(group, scale);
     if (!closerScale) return group;
     const closer = await lookCloser(page, frameAround(group), closerScale, models);
+    // Lines that run the other way show up here only as crumbs.
     return closer.filter(
       (line) =>
         !others.some((other) => holds(other, line.centre) && line.length < other.length * 1.5),
@@ -103,12 +101,6 @@ const scaled = ({ width, height }: Size, scale: number): Size => ({
   height: Math.ceil(height * scale),
 });
 
-async function mapText(view: Grey, models: OcrModels): Promise<Grey> {
-  const busy = busyParts(view);
-  const print = pick(view, busy);
-  return putBack(print.data.length > 0 ? await mapInBands(print, models) : print, busy, view);
-}
-
 function scaleFor({ width, height }: Grey): number {
   const sheets = Math.max(1, width / height / LONGEST_SHEET, height / width / LONGEST_SHEET);
   const toReach = (pixels: number) => Math.sqrt(pixels / (width * height));
@@ -117,26 +109,4 @@ function scaleFor({ width, height }: Grey): number {
     Math.max(1, toReach(FEWEST_PIXELS)),
     MOST_ENLARGEMENT,
   );
-}
-
-/** An even number of bands shares out between two threads, and bounds their memory. */
-async function mapInBands(view: Grey, models: OcrModels): Promise<Grey> {
-  const count = 2 * Math.ceil(view.data.length / (2 * BAND_PIXELS));
-  const strides = Math.ceil((view.height - BAND_OVERLAP) / count / DETECTOR_STRIDE);
-  const step = Math.max(2 * BAND_OVERLAP, strides * DETECTOR_STRIDE);
-  const tops = range(count)
-    .map((band) => band * step)
-    .filter((top) => top === 0 || top + BAND_OVERLAP < view.height);
-  const bands = await Promise.all(
-    tops.map(async (top) => {
-      const bottom = Math.min(view.height, top + step + BAND_OVERLAP);
-      return { top, bottom, band: await models.mapText(rowsOf(view, top, bottom)) };
-    }),
-  );
-  const map = createGrey(view.width, view.height);
-  for (const { top, bottom, band } of bands) {
-    const skipped = top === 0 ? 0 : BAND_OVERLAP / 2;
-    map.data.set(rowsOf(band, skipped, bottom - top).data, (top + skipped) * view.width);
-  }
-  return map;
 }

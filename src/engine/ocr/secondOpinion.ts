@@ -32,8 +32,8 @@ export function createSecondOpinion(models: OcrModels) {
   function affords({ words, from, to }: Stretch): boolean {
     const text = textOf(words);
     const allowance = /\d\d/.test(text) ? ALLOWANCE.numbers : ALLOWANCE.words;
-    if (/^\W+$/.test(text) || to - from < NARROWEST_STRETCH || spent + to - from > allowance)
-      return false;
+    const isScrap = /^\W+$/.test(text) || to - from < NARROWEST_STRETCH;
+    if (isScrap || spent + to - from > allowance) return false;
     spent += to - from;
     return true;
   }
@@ -81,8 +81,8 @@ function stretchesOf(words: Piece[], width: number): Stretch[] {
       continue;
     }
     // Tesseract can overstate where a word ends, but seldom where it starts.
-    if (last)
-      last.to = Math.round((Math.min(last.words.at(-1)!.right, word.left - 4) + word.left) / 2);
+    const gapStart = Math.min(last?.words.at(-1)?.right ?? 0, word.left - 4);
+    if (last) last.to = Math.round((gapStart + word.left) / 2);
     stretches.push({ words: [word], doubtful, from: last?.to ?? 0, to: width });
   }
   return stretches;
@@ -91,9 +91,17 @@ function stretchesOf(words: Piece[], width: number): Stretch[] {
 function settle(first: Piece[], characters: Piece[], strip: Grey): Piece[] {
   if (confidenceOf(characters) < SURE_SECOND_READING) return first;
   const second = splitWords(characters, first, strip).map((word) => {
-    // Two readers that agree are surer than either, and only Tesseract knows accents.
-    const same = first.find(({ text }) => foldAccents(text) === word.text);
+    // Two readers that agree are surer than either.
+    const same = first.find(({ text }) => agree(text, word.text));
     return same ? { ...same, confidence: 1 - (1 - same.confidence) * (1 - word.confidence) } : word;
   });
   return confidenceOf(second) >= confidenceOf(first) ? second : first;
+}
+
+/** PP-OCR knows no accents, and misses capitals that look like their small letters. */
+function agree(tesseract: string, paddle: string): boolean {
+  const plain = foldAccents(tesseract);
+  return (
+    paddle === plain || paddle === plain.replace(/^[COSUVWXZ]/, (first) => first.toLowerCase())
+  );
 }

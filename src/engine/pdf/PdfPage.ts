@@ -1,11 +1,11 @@
 import type { Point, Quad, Size } from '../../types/geometry';
+import { WHOLE_PAGE } from '../../utils/boxes';
 import { createPixels, type Pixels } from '../imaging/pixels';
 import { readFloats, withMemory, type Pdfium } from './pdfium';
 
 const FPDFBitmap_BGRA = 4;
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
-const RGBA_WITH_ANNOTATIONS = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
 /** PDFium maps points only to whole pixels, so it is asked about a very large screen. */
 const FINE_GRID = 1_000_000;
 const PROBE_POINTS = 100;
@@ -66,15 +66,22 @@ export class PdfPage {
     };
   }
 
-  render({ width, height }: Size): Pixels {
+  /** The page at this size, or only an `area` of it, given in fractions. */
+  render(size: Size, { area = WHOLE_PAGE, annotations = true } = {}): Pixels {
     const { lib, handle, form } = this;
+    const width = Math.ceil(area.width * size.width);
+    const height = Math.ceil(area.height * size.height);
+    const [left, top] = [Math.round(area.x * size.width), Math.round(area.y * size.height)];
+    const flags = FPDF_REVERSE_BYTE_ORDER | (annotations ? FPDF_ANNOT : 0);
+    const placement = [-left, -top, size.width, size.height, 0, flags] as const;
+
     const pixels = createPixels({ width, height });
     const byteCount = pixels.data.length;
     withMemory(lib, byteCount, (address) => {
       lib.pdfium.HEAPU8.fill(255, address, address + byteCount);
       const bitmap = lib.FPDFBitmap_CreateEx(width, height, FPDFBitmap_BGRA, address, width * 4);
-      lib.FPDF_RenderPageBitmap(bitmap, handle, 0, 0, width, height, 0, RGBA_WITH_ANNOTATIONS);
-      lib.FPDF_FFLDraw(form, bitmap, handle, 0, 0, width, height, 0, RGBA_WITH_ANNOTATIONS);
+      lib.FPDF_RenderPageBitmap(bitmap, handle, ...placement);
+      if (annotations) lib.FPDF_FFLDraw(form, bitmap, handle, ...placement);
       lib.FPDFBitmap_Destroy(bitmap);
       pixels.data.set(lib.pdfium.HEAPU8.subarray(address, address + byteCount));
     });

@@ -2,6 +2,7 @@ import type { Point, QuarterTurn, Size } from '../../types/geometry';
 import type { PageText } from '../../types/page';
 import { rotateAbout } from '../../utils/boxes';
 import { framedSize, toFramed } from '../imaging/framing';
+import { median } from '../imaging/numbers';
 import { distance, inPixels } from '../imaging/quad';
 import { moveWords, type PlacedWord } from './placedWords';
 import { weightedMedian } from './weightedMedian';
@@ -18,14 +19,26 @@ function slopeOf({ quad }: PlacedWord, size: Size): number {
 
 const weightOf = ({ text, confidence }: PlacedWord) => text.length * confidence;
 
-/** Large print counts for more than the small print that runs up a margin or a facing page. */
-const areaOf = ({ quad: [a, b, , d] }: PlacedWord) => distance(a, b) * distance(a, d);
+/** A watermark repeats a few words all over the page, and must not outvote the print. */
+const distinct = (words: PlacedWord[]) => [
+  ...new Map(words.map((word) => [word.text, word])).values(),
+];
 
 /** The turn that sets most of the text upright. */
 export function uprightTurn(words: PlacedWord[], size: Size): QuarterTurn {
+  // An open passport shows a page of sideways notes, but is upright when its machine lines are.
+  const machineLines = words.filter(({ text }) => /[A-Z]{3}<<[A-Z]/.test(text));
+  const voters = machineLines.length > 0 ? machineLines : distinct(words);
+  const heights = voters
+    .map(({ quad }) => inPixels(quad, size))
+    .map(([a, , , d]) => distance(a, d));
+  // Large print counts for more than notes up the margin, but one huge word does not decide.
+  const tallest = 2 * median(heights);
   const votes = TURNS.map(() => 0);
-  for (const word of words)
-    votes[(4 - Math.round(slopeOf(word, size) / 90)) % 4]! += areaOf(word) * word.confidence;
+  voters.forEach((word, at) => {
+    const turn = (4 - Math.round(slopeOf(word, size) / 90)) % 4;
+    votes[turn]! += weightOf(word) * Math.min(heights[at]!, tallest) ** 2;
+  });
   return TURNS[votes.indexOf(Math.max(...votes))] ?? 0;
 }
 
@@ -41,7 +54,7 @@ export function uprightText(
   const size = { width, height };
   const turned = moveWords(placed, toFramed(framing));
 
-  const level = turned.filter((word) => Math.abs(slopeOf(word, size)) <= 45);
+  const level = distinct(turned).filter((word) => Math.abs(slopeOf(word, size)) <= 45);
   const slope = weightedMedian(level, (word) => slopeOf(word, size), weightOf) ?? 0;
   const skew = Math.abs(slope) < SMALLEST_SKEW ? 0 : rounded(slope);
   const deskew = (point: Point) => rotateAbout({ x: width / 2, y: height / 2 }, point, -skew);
