@@ -39,6 +39,6 @@ test('with no room for a photo, the app says so, and takes it once there is', as
   await expect(page.getByText(FULL)).toBeVisible();
 
   await makeRoom();
-  await dropFiles(page, photo);
+  await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page).toHaveURL(/\/drafts\//);
 });
