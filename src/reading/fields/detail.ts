@@ -77,7 +77,7 @@ function distinctiveTitle(paper: Paper, run: Run, taken: Taken): Reading | null 
     title &&
     !says(
       plainOf(paper, title),
-      'linked|participating|act|rules|regulations|section|your?|our|we|please|this',
+      'linked|participating|act|rules|regulations|section|your?|our|we|please|this|mr|mrs|ms|shri|smt',
     ) &&
     !isGeneric(plainOf(paper, title).replace(/\./g, '')) &&
     !repeats(taken.issuer) &&
@@ -89,7 +89,7 @@ function distinctiveTitle(paper: Paper, run: Run, taken: Taken): Reading | null 
 function partsOf(cell: Cell): Run[] {
   return [...cell.plain.matchAll(/(?:(?! - |: |[|(]).)+/g)].map(({ 0: part, index }) => {
     const end = cell.start + index + part.length;
-    return { start: end - part.replace(/^[ -]+/, '').replace(LEADING_PAPERWORK, '').length, end };
+    return { start: end - part.replace(/^[ /-]+/, '').replace(LEADING_PAPERWORK, '').length, end };
   });
 }
 

@@ -5,7 +5,8 @@ import { singleSpaced } from '../letters';
 import type { Run } from '../wording';
 
 const LONGEST_NUMBER = 48;
-const FIRST_GROUP = '(?:[A-Z]{1,5}[ .-]{1,2}){0,2}[A-Za-z\\d][A-Za-z\\d/.,-]*';
+const FIRST_GROUP =
+  '(?:[A-Z]{1,5}[ .-]{1,2}){0,2}[A-Za-z\\d](?:[A-Za-z\\d/.,-]|(?<=\\d{3}):(?=\\d))*';
 const NEXT_GROUPS = [
   // After a stroke or dash, unless it is a word or a date.
   '(?: ?[/-]\\s?|(?<=[/-])\\s)(?![A-Z]{4}|\\d{4}20\\d\\d\\b)[A-Z\\d][A-Z\\d/-]*',

@@ -1,6 +1,6 @@
 import type { Wording } from '../kinds/kind';
 import type { Reading } from '../layout/findings';
-import { lineAbove, lineBelow } from '../layout/neighbours';
+import { below, lineAbove, lineBelow } from '../layout/neighbours';
 import { type Cell, cellOf, type Paper, type PlacedWord, plainOf, textOf } from '../layout/paper';
 import { calmCapitals, capitalised } from '../letters';
 import { englishShare } from '../lexicon/english';
@@ -64,7 +64,10 @@ function wordsAround(paper: Paper, cell: Cell): PlacedWord[] {
         upper.words.length < 5 &&
         lower === cell &&
         !says(lower.plain, 'policy|schedule|certificate|statement')));
-  const [upper, lower] = [lineAbove(paper, cell), lineBelow(paper, cell)];
+  const [upper, lower] = [
+    lineAbove(paper, cell),
+    / of$/.test(cell.plain) ? below(paper, cell) : lineBelow(paper, cell),
+  ];
   return [
     ...(upper && joins(upper, cell) ? upper.words : []),
     ...cell.words,

@@ -64,7 +64,7 @@ export const EDUCATION_KINDS = family('education', [
     ],
     detail: [
       { phrase: DEGREE },
-      { phrase: SHORT_DEGREE },
+      { after: `(?=(?:${SHORT_DEGREE})(?![a-z]))` },
       { after: 'degree of' },
       { label: 'degree|programme|program|course' },
     ],

@@ -101,7 +101,14 @@ function continuationOf(grid: Grid, cell: Cell, pageWidth: number): Cell | undef
   const mayWrap = isParagraph
     ? !(startsField && /\.$|^[^:]{0,40}:/.test(cell.text))
     : nextRow.length < row.length && !startsField;
-  return mayWrap && isFull(grid, cell, next, pageWidth) ? next : undefined;
+  const isMidSentence =
+    isParagraph &&
+    cell.words.length > 9 &&
+    cell.right >= next.right - 8 * heightOf(cell) &&
+    !cell.text.endsWith('.');
+  return mayWrap && ((isMidSentence && next.isProse) || isFull(grid, cell, next, pageWidth))
+    ? next
+    : undefined;
 }
 
 function inReadingOrder(grid: Grid, pages: PageText[]): Cell[] {

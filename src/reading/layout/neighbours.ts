@@ -51,7 +51,7 @@ export function isWrapped(upper: Cell, lower: Cell): boolean {
     Math.abs(upper.right - lower.right) < slack ||
     Math.abs(upper.left + upper.right - lower.left - lower.right) < 2 * slack;
   const isSameType = Math.max(upper.size, lower.size) < 1.45 * Math.min(upper.size, lower.size);
-  return isAligned && isSameType && lineGap(upper, lower) < 0.85;
+  return isAligned && isSameType && lineGap(upper, lower) < (upper.isProse ? 1.4 : 0.95);
 }
 
 export function lineAbove(grid: Grid, cell: Cell): Cell | undefined {

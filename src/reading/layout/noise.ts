@@ -7,7 +7,7 @@ export const OTHER_SCRIPT = /[\u0370-\u1dff\u200b-\u200f\u2e80-\uffff]+/g;
 const MAX_WORD_LENGTH = 60;
 const LEGIBLE = 0.6;
 
-/** The Latin part of a word, if it has one and a place on the page. */
+/** The Latin part of a word. One wholly in another script stays as a blank, to give its cell its width. */
 export function latinPart(word: Word): Word[] {
   const text = word.text
     .replace('™', '')
@@ -20,7 +20,8 @@ export function latinPart(word: Word): Word[] {
     .trim();
   const { x, y, width, height } = word.box;
   const isPlaced = Number.isFinite(x + y + width + height) && width >= 0 && height > 0;
-  return isPlaced && text ? [{ ...word, text }] : [];
+  const isKept = text !== '' || word.text.search(OTHER_SCRIPT) >= 0;
+  return isPlaced && isKept ? [{ ...word, text }] : [];
 }
 
 /** What OCR makes of a logo, a signature or a script that it does not know. */
@@ -56,6 +57,7 @@ function withoutNoisyEdges(group: WordGroup): WordGroup {
 /** Drops cells of noise, and restores the colon before a value, which OCR reads as 1, + or ©. */
 export function withoutNoise(row: WordGroup[]): WordGroup[] {
   return row
+    .map((group) => ({ ...group, words: group.words.filter(({ text }) => text) }))
     .filter(({ words }) => !words.every(isNoise))
     .map(withoutNoisyEdges)
     .map((group, index) => {

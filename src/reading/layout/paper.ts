@@ -1,8 +1,8 @@
 import type { PageText } from '../../types/page';
 import type { Run } from '../wording';
-import type { Bounds, LevelWord } from './rows';
+import type { Bounds, BoundedWord } from './rows';
 
-export type PlacedWord = LevelWord & Run;
+export type PlacedWord = BoundedWord & Run;
 
 /** Words that run on with no wide gap: a label, a value, a heading or one line of a paragraph. */
 export interface Cell extends Bounds, Run {

@@ -1,6 +1,5 @@
 import type { Word } from '../../types/page';
 
-/** Edges on a page whose slant has been taken out. */
 export interface Bounds {
   left: number;
   right: number;
@@ -8,11 +7,11 @@ export interface Bounds {
   bottom: number;
 }
 
-export type LevelWord = Word & Bounds;
+export type BoundedWord = Word & Bounds;
 
 /** Words that run on with no wide gap: a label, a value, a heading or a line of prose. */
 export interface WordGroup extends Bounds {
-  words: LevelWord[];
+  words: BoundedWord[];
 }
 
 /** A gap of this many text heights parts two cells. A space is about a third of one. */
@@ -37,32 +36,12 @@ function levelness(a: Bounds, b: Bounds): number {
   return shared / Math.max(short, tall / 2.5);
 }
 
-/** The slope of a crooked scan, from the lines that the source gave in order. */
-function slantOf(words: Word[]): number {
-  const slopes = words.flatMap(({ box: first }, index) => {
-    const boxes = words.slice(index, index + 4).map(({ box }) => box);
-    const last = boxes[3];
-    const isLine = boxes.every((box, at) => {
-      const previous = boxes[at - 1];
-      return !previous || (box.x > previous.x && Math.abs(box.y - previous.y) < box.height / 2);
-    });
-    if (!last || !isLine) return [];
-    const rise = last.y + last.height / 2 - first.y - first.height / 2;
-    return [rise / (last.x + last.width / 2 - first.x - first.width / 2)];
-  });
-  return slopes.length < 8 ? 0 : median(slopes) || 0;
+function withBounds(word: Word): BoundedWord {
+  const { x, y, width, height } = word.box;
+  return { ...word, left: x, right: x + width, top: y, bottom: y + height };
 }
 
-function level(words: Word[]): LevelWord[] {
-  const slant = slantOf(words);
-  return words.map((word) => {
-    const { x, y, width, height } = word.box;
-    const top = y - slant * (x + width / 2);
-    return { ...word, left: x, right: x + width, top, bottom: top + height };
-  });
-}
-
-function fit(group: WordGroup, word: LevelWord): number {
+function fit(group: WordGroup, word: BoundedWord): number {
   const height = Math.max(heightOf(group), heightOf(word));
   const gap = word.left - group.right;
   const isOneDate = SPACED_DATE.test(`${group.words.at(-1)?.text} ${word.text}`);
@@ -72,12 +51,12 @@ function fit(group: WordGroup, word: LevelWord): number {
   return isMark && isWithin ? 1 : levelness(group, word);
 }
 
-function groupOf(word: LevelWord): WordGroup {
+function groupOf(word: BoundedWord): WordGroup {
   const { left, right, top, bottom } = word;
   return { left, right, top, bottom, words: [word] };
 }
 
-function extend(group: WordGroup, word: LevelWord) {
+function extend(group: WordGroup, word: BoundedWord) {
   group.words.push(word);
   const recent = group.words.slice(-5).filter(({ text }) => /[\p{L}\d]/u.test(text));
   const [tallest = word] = recent
@@ -86,7 +65,7 @@ function extend(group: WordGroup, word: LevelWord) {
   Object.assign(group, { right: word.right, top: tallest.top, bottom: tallest.bottom });
 }
 
-function groupWords(words: LevelWord[]): WordGroup[] {
+function groupWords(words: BoundedWord[]): WordGroup[] {
   const groups: WordGroup[] = [];
   let open: WordGroup[] = [];
   for (const word of [...words].sort((a, b) => a.left - b.left)) {
@@ -113,7 +92,7 @@ function splitAtColumns(groups: WordGroup[]): WordGroup[] {
     const gaps = group.words.map(
       (word, at) => word.left - (group.words[at - 1]?.right ?? word.left),
     );
-    const startsColumn = (word: LevelWord, at: number) =>
+    const startsColumn = (word: BoundedWord, at: number) =>
       (gaps[at] ?? 0) > Math.max(0.55 * height, 1.5 * median(gaps)) &&
       near.filter(({ left }) => Math.abs(left - word.left) < 0.3 * height).length >= 2;
     const parts: WordGroup[] = [];
@@ -134,7 +113,10 @@ const isSideways = ({ text, box }: Word) =>
 /** Text that runs up the edge of a card. Each line is one cell, placed where it starts. */
 function sidewaysLines(words: Word[]): WordGroup[] {
   const lines: WordGroup[] = [];
-  for (const word of level(words.filter(isSideways)).sort((a, b) => b.top - a.top)) {
+  for (const word of words
+    .filter(isSideways)
+    .map(withBounds)
+    .sort((a, b) => b.top - a.top)) {
     const line = lines.slice(-8).find((other) => sharedWidth(other, word) > word.box.width / 2);
     if (line) line.words.push(word);
     else lines.push({ ...groupOf(word), top: word.bottom - word.box.width - 1 });
@@ -146,7 +128,9 @@ function sidewaysLines(words: Word[]): WordGroup[] {
 export function rowsOf(words: Word[]): WordGroup[][] {
   const rows: WordGroup[][] = [];
   const byHeight = (a: Bounds, b: Bounds) => middleOf(a) - middleOf(b);
-  const upright = groupWords(level(words.filter((word) => !isSideways(word)))).sort(byHeight);
+  const upright = groupWords(words.filter((word) => !isSideways(word)).map(withBounds)).sort(
+    byHeight,
+  );
   for (const group of [...splitAtColumns(upright), ...sidewaysLines(words)].sort(byHeight)) {
     const isBeside = (other: WordGroup) =>
       levelness(other, group) > 0.4 && sharedWidth(other, group) < heightOf(group);

@@ -14,7 +14,7 @@ const PLAIN_FORMS: Record<string, string> = {
   '—': '-',
   '‐': '-',
   '−': '-',
-  _: ' ',
+  '\\': 'l',
   ø: 'o',
   ł: 'l',
   đ: 'd',

@@ -13,7 +13,7 @@ import {
   rightOf,
   rowOf,
 } from './neighbours';
-import { type Cell, type Paper, reachOf } from './paper';
+import { type Cell, isInParagraph, type Paper, reachOf } from './paper';
 import { heightOf } from './rows';
 
 export interface Label extends Run {
@@ -98,7 +98,10 @@ function isBlockHeading(paper: Paper, { first, last }: Label): boolean {
 /** Where the value of a label that ends its cell may be, the likeliest first. */
 export function valuesAround(paper: Paper, label: Label): Run[] {
   const { first, last } = label;
-  if (first.isProse && last.runsInto) return [valueIn(last.runsInto)];
+  const nextLine = isInParagraph(first)
+    ? (last.runsInto ?? (rightOf(paper, last) ? undefined : lineBelow(paper, last)))
+    : undefined;
+  if (nextLine) return [valueIn(nextLine)];
   const beside = [...new Set([first, last])].flatMap((cell) => valueBeside(paper, cell));
   const under = valueUnder(paper, label);
   const isHeading = isColumnHeading(paper, first) || isBlockHeading(paper, label);

@@ -36,7 +36,7 @@ export const ADVERTISES: Wording =
   '(?:apply|buy|call|renew|book|enrol) (?:now|today)|save up to|\\d+% off|hurry|get a (?:free )?quote';
 
 export const LEGAL_FORM: Wording =
-  '(?:company|co|private|pvt|pty|pte|public|\\(p\\)) (?:limited|ltd)|limited|ltd|company|llp|l l c|' +
+  '(?:company|co|private|pvt|pty|pte|public|\\(p\\)) (?:limited|ltd)|limited|ltd|company|co(?=\\.)|llp|l l c|' +
   'inc|corp|incorporated|plc|gmbh|p j s c|p s c|n\\.a|s\\.a|b\\.v|fze|fzco|berhad';
 
 export const SURNAME: Wording =
