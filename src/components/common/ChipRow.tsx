@@ -47,7 +47,7 @@ export function ChipRow<T>({
   );
 
   return (
-    <View>
+    <View style={styles.row}>
       {showLabel && <AppText variant="label">{label}</AppText>}
       {wraps ? (
         chips
@@ -65,6 +65,7 @@ export function ChipRow<T>({
 }
 
 const styles = StyleSheet.create({
+  row: { maxWidth: '100%' },
   chips: { flexDirection: 'row', columnGap: spacing.sm },
   wrapped: { flexWrap: 'wrap' },
 });

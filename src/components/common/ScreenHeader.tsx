@@ -45,11 +45,13 @@ export function ScreenHeader({ title, caption, actions, onBack }: Props) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: 64,
     paddingVertical: spacing.sm,
   },
   back: { marginStart: -spacing.md },
-  words: { flex: 1 },
+  // Under large text the actions drop to a second line, and leave the title its room.
+  words: { flexGrow: 1, flexBasis: 120 },
 });

@@ -58,6 +58,6 @@ export function ListBar({ count, onSelect }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.xs },
-  count: { flex: 1, paddingStart: spacing.xs },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: spacing.xs },
+  count: { flexGrow: 1, paddingStart: spacing.xs },
 });
