@@ -29,16 +29,27 @@ const MONTH_NUMBERS = new Map(
 );
 
 const GAP = "[\\s.,/'-]{0,5}";
-const CENTURY = 'two\\sthousand|nineteen\\shundred';
-const SPELT_YEAR = `(?:${CENTURY})(?:\\sand)?(?:[\\s-]{1,2}(?:${[...TENS, ...CARDINALS].join('|')})\\b){0,2}`;
+const MARK = ' ?[./,-]\\s?';
+
 const SPELT_DAY = `(?:(?:twenty|thirty)[\\s-]{0,2})?(?:${ORDINALS.join('|')}|thirtieth)`;
 const DAY = `(\\d{1,2}|${SPELT_DAY})(?: ?(?:st|nd|rd|th|er|"))?`;
-const MONTH_ENDS = MONTHS.map((names) => names.slice(1, 3)).join('|');
-// Passports print the month twice, and OCR may misread the stroke: "16 AUG /AOÛT 29", "14 JAN 7JAN 23".
-const MONTH = `(?:[a-z]{3,5} ?/ ?|(?<= )\\d\\d?[a-z]? ?/(?=[a-z]{3} \\d{4}))??(${MONTHS.join('|')})(?: ?/ ?[a-z]{1,9}| (?:${MONTHS.join('|')})| [a-z\\d]{1,2}(?:${MONTH_ENDS})(?= \\d))?(?![a-z])`;
-const YEAR = `((?:19|2[01])\\d\\d|\\d\\d(?![a-z]|[:,./]\\d|-\\d\\d?-\\d|,? (?:19|20)\\d\\d\\b(?! ?h)|[ -](?:${MONTHS.join('|')})\\b)|${SPELT_YEAR})`;
+const DAY_OF = '(?:day\\s)?(?:of\\s|de\\s)?';
+
+// Passports print the month twice, and OCR may misread the stroke: "AUG /AOÛT", "JAN 7JAN".
+const MONTH_NAME = MONTHS.join('|');
+const MONTH_ENDING = MONTHS.map((names) => names.slice(1, 3)).join('|');
+const MONTH_BEFORE = '[a-z]{3,5} ?/ ?|(?<= )\\d\\d?[a-z]? ?/(?=[a-z]{3} \\d{4})';
+const MONTH_AFTER = ` ?/ ?[a-z]{1,9}| (?:${MONTH_NAME})| [a-z\\d]{1,2}(?:${MONTH_ENDING})(?= \\d)`;
+const MONTH = `(?:${MONTH_BEFORE})??(${MONTH_NAME})(?:${MONTH_AFTER})?(?![a-z])`;
+
+const CENTURY = 'two\\sthousand|nineteen\\shundred';
+const UNDER_A_HUNDRED = `(?:[\\s-]{1,2}(?:${[...TENS, ...CARDINALS].join('|')})\\b){0,2}`;
+const SPELT_YEAR = `(?:${CENTURY})(?:\\sand)?${UNDER_A_HUNDRED}`;
+/** Two digits are no year where they start a time, an amount or the next date. */
+const NOT_AFTER_YEAR = `[a-z]|[:,./]\\d|-\\d\\d?-\\d|,? (?:19|20)\\d\\d\\b(?! ?h)|[ -](?:${MONTH_NAME})\\b`;
+const YEAR = `((?:19|2[01])\\d\\d|\\d\\d(?!${NOT_AFTER_YEAR})|${SPELT_YEAR})`;
 const FULL_YEAR = '((?:19|2[01])\\d\\d)';
-const MARK = ' ?[./,-]\\s?';
+const IN_THE_YEAR = '(?:de\\s|a\\.?d\\.?,?\\s|(?:in\\sthe\\s)?year\\s(?:of\\sour\\slord,?\\s)?)?';
 
 /** Each spelling, and what its groups hold. `a` and `b` are day and month in an unknown order. */
 const SPELLINGS = [
@@ -47,10 +58,7 @@ const SPELLINGS = [
   ['aby', `(\\d\\d)[ ./-]{1,2}(\\d\\d)[ ./-]{1,2}${FULL_YEAR}`],
   ['aby', '(\\d{1,2})[./-](\\d{1,2})[./-](\\d\\d)(?![./]\\d)'],
   ['ymd', `${FULL_YEAR}[./-]${MONTH}[./-](\\d{1,2})`],
-  [
-    'dmy',
-    `${DAY}${GAP}(?:day\\s)?(?:of\\s|de\\s)?${MONTH}${GAP}(?:de\\s|a\\.?d\\.?,?\\s|(?:in\\sthe\\s)?year\\s(?:of\\sour\\slord,?\\s)?)?${YEAR}`,
-  ],
+  ['dmy', `${DAY}${GAP}${DAY_OF}${MONTH}${GAP}${IN_THE_YEAR}${YEAR}`],
   ['mdy', `${MONTH}${GAP}${DAY}[\\s.,/-]{1,3}${YEAR}`],
   ['ymd', `${FULL_YEAR} ([01]\\d) ([0-3]\\d)`],
   // Small print loses its dots to OCR.
@@ -59,8 +67,9 @@ const SPELLINGS = [
   ['my', `(0[1-9]|1[0-2])[/-]${FULL_YEAR}(?![/-]\\d)`],
 ] as const;
 
+const DATE_STARTS = '(?<![a-z\\d]|[a-z\\d]/(?=\\d))|(?<=dob|exp|iss|4[ab])';
 const ANY_DATE = new RegExp(
-  `(?:(?<![a-z\\d]|[a-z\\d]/(?=\\d))|(?<=dob|exp|iss|4[ab]))(?:${SPELLINGS.map(([, source]) => source).join('|')})(?!\\d)`,
+  `(?:${DATE_STARTS})(?:${SPELLINGS.map(([, source]) => source).join('|')})(?!\\d)`,
   'g',
 );
 const GROUP_PARTS = SPELLINGS.flatMap(([parts]) => [...parts]);

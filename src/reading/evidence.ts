@@ -25,7 +25,9 @@ function isHeading(cell: Cell): boolean {
 function titleWeight(paper: Paper, run: Run): number {
   const cell = cellOf(paper, run);
   if (!cell || isAdvert(cell)) return 0;
-  if (!isHeading(cell)) return 1;
+  // "Sale deed executed on ..." has its title in its opening words.
+  if (!isHeading(cell))
+    return cell.row < 3 && run.start - cell.start < 6 && !cell.runsFrom ? WEIGHTS.heading : 1;
   const after = paper.plain.slice(run.end, cell.end);
   const isLarge = cell.size >= 1.2;
   const isInTable = !isLarge && rowOf(paper, cell).length > 1 && cell.rowOnPage > 2;

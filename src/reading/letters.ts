@@ -1,7 +1,12 @@
-const SMALL_WORDS = /^(?:of|and|the|for|in|at|on|to|with|de|du|des|der|van|von|da|di|del)$/;
-const SHORT_WORDS = /^(?:st|dr|mt|pvt|ltd|shri|smt)$/;
-const SPOKEN_INITIALS =
-  /^(?:icici|ergo|aig|sbi|lic|idfc|idbi|uco|iit|iiit|iim|nit|aiims|rto|rta|uk|usa|uae|ibm|aws|itr|mba|bba|mca|bca|ev|xuv|tuv|kuv|axa|ii|iii|iv|vi|vii|viii|ix|xi|xii|cbse|icse|dav|bses|cesc|covid|nptel|niit|iffco|it|ai|ho|ies|ctc)$/;
+export const wordSet = (words: string) => new Set(words.trim().split(/\s+/));
+
+const SMALL_WORDS = wordSet('of and the for in at on to with de du des der van von da di del');
+const SHORT_WORDS = wordSet('st dr mt pvt ltd shri smt');
+const SPOKEN_INITIALS = wordSet(`
+  icici ergo aig sbi lic idfc idbi uco iit iiit iim nit aiims rto rta uk usa uae ibm aws itr mba
+  bba mca bca ev xuv tuv kuv axa ii iii iv vi vii viii ix xi xii cbse icse dav bses cesc covid
+  nptel niit iffco it ai ho ies ctc
+`);
 
 export const foldAccents = (text: string) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 
@@ -18,16 +23,16 @@ export const capitalised = (word: string) =>
 
 function calmWord(word: string, index: number): string {
   const letters = foldAccents(word).toLowerCase();
-  if (index > 0 && SMALL_WORDS.test(letters)) return letters;
-  const isInitials = !/[aeiouy]/.test(letters) && !SHORT_WORDS.test(letters);
-  return isInitials || /\d/.test(word) || SPOKEN_INITIALS.test(letters) ? word : capitalised(word);
+  if (index > 0 && SMALL_WORDS.has(letters)) return letters;
+  const isInitials = !/[aeiouy]/.test(letters) && !SHORT_WORDS.has(letters);
+  return isInitials || /\d/.test(word) || SPOKEN_INITIALS.has(letters) ? word : capitalised(word);
 }
 
 /** Lowers a heading printed in capitals, and keeps initials such as HDFC. */
 export function calmCapitals(text: string): string {
   const isAllCapitals = isShouted(text);
   return singleSpaced(text).replace(/[A-Za-zÀ-ž\d'’]+/g, (word, index: number) =>
-    isShouted(word) && (isAllCapitals || word.length > 5 || SMALL_WORDS.test(word.toLowerCase()))
+    isShouted(word) && (isAllCapitals || word.length > 5 || SMALL_WORDS.has(word.toLowerCase()))
       ? calmWord(word, index)
       : word,
   );

@@ -22,7 +22,7 @@ function expand(token: string, index: number, wording: Wording): string {
 function pattern(wording: Wording): RegExp {
   let compiled = patterns.get(wording);
   if (!compiled) {
-    const source = wording.replace(/\[[^\]]*\]|[ #]/g, expand);
+    const source = wording.replace(/\n */g, '').replace(/\[[^\]]*\]|[ #]/g, expand);
     compiled = new RegExp(`${WORD_EDGE}(?:${source})${WORD_EDGE}`, 'gm');
     patterns.set(wording, compiled);
   }

@@ -13,7 +13,7 @@ import {
 } from '../layout/neighbours';
 import type { Cell, Paper } from '../layout/paper';
 import { heightOf, sharedWidth } from '../layout/rows';
-import { CLOSES } from '../lexicon/dateLabels';
+import { CLOSES, PERIOD } from '../lexicon/dateLabels';
 import { isGeneric, wordsIn } from '../lexicon/formWords';
 import { type Run, says } from '../wording';
 import { type DateRole, roleOf, withoutTimes } from './dateRoles';
@@ -149,7 +149,9 @@ function captionFromAround(paper: Paper, first: Cell, date: DatePlace, lead: str
   // Last year's date and this year's, side by side, share the label of their row.
   const inSecondColumn = !side && rowOf(paper, first).length === 3 ? [rowHead] : [];
   const labels = [...outranking, lead, ...around, ...inSecondColumn, trailingLabel(paper, date)];
-  const label = labels.find((text) => roleOf(text) !== 'none') ?? `${top}\n${side}`.trim();
+  const label =
+    labels.find((text) => roleOf(text) !== 'none') ??
+    (says(side, PERIOD) ? side : `${top}\n${side}`.trim());
 
   if (label === side && !isFromOrTo(side)) return { label, heads: [side] };
   // A table of riders says so only in its first heading.

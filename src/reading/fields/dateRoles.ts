@@ -14,8 +14,10 @@ const ROLES = [
 ] as const;
 
 const CLOCK_TIME = /\d{1,2}[:.]\d\d(?::\d\d)?|\b\d{1,4} ?(?=[ap]\.?m|h(?:ou)?rs)/g;
-const TIME_WORDS =
-  /(?<![a-z])(?:[ap]\.? ?m|hrs?|hours|mid ?-?night|noon|ist|gmt|(?:(?:local|standard|and|&|\/) ?)?time|of|on|at|the|(?:mon|tues?|wed|wednes|thu|thurs|fri|sat|satur|sun)(?:day)?)(?![a-z])/g;
+const WEEKDAY = '(?:mon|tues?|wed|wednes|thu|thurs|fri|sat|satur|sun)(?:day)?';
+const HOUR =
+  '[ap]\\.? ?m|hrs?|hours|mid ?-?night|noon|ist|gmt|(?:(?:local|standard|and|&|/) ?)?time';
+const TIME_WORDS = new RegExp(`(?<![a-z])(?:${HOUR}|${WEEKDAY}|of|on|at|the)(?![a-z])`, 'g');
 
 /** "to 23:59 hrs on" becomes "to". */
 export const withoutTimes = (plain: string) =>

@@ -76,7 +76,11 @@ function listedName(clues: IssuerClues, list: NameList): Reading | null {
     if (!isPlace) return 1;
     // A card's heading is often a logo, and its holder lives in the state that issued it.
     const inAddress = list === 'states' && clues.kind.paperSize === 'card' ? STANDING.sure : -3;
-    return says(line, ADDRESS) ? inAddress : 3 * Number(says(line, OFFICIAL));
+    if (says(line, ADDRESS)) return inAddress;
+    // "Gujarat Police" and "Haj Committee of India" are bodies, not the state itself.
+    return says(line, OFFICIAL)
+      ? 3
+      : -3 * Number(says(line, 'police|committee|society|association|bank|university|club'));
   });
 }
 

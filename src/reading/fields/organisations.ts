@@ -2,7 +2,7 @@ import type { Wording } from '../kinds/kind';
 import type { Reading } from '../layout/findings';
 import { below, lineAbove, lineBelow } from '../layout/neighbours';
 import { type Cell, cellOf, type Paper, type PlacedWord, plainOf, textOf } from '../layout/paper';
-import { calmCapitals, capitalised } from '../letters';
+import { calmCapitals, capitalised, wordSet } from '../letters';
 import { englishShare } from '../lexicon/english';
 import { isFormWord, isGeneric, JOINING_WORDS, ORGANISATION_WORDS } from '../lexicon/formWords';
 import { LEGAL_FORM } from '../lexicon/labels';
@@ -14,10 +14,14 @@ export interface Organisation extends Reading {
 
 const LONGEST_NAME = 68;
 const LINKS = /^(?:of|and|&|for|de|the)$/;
-const TRADES = /^(?:general|life|health|supply|medical|agency)$/;
+const TRADES = wordSet('general life health supply medical agency');
 /** Words that name a paper or a field, so no organisation's name runs through them. */
-const PAPER_WORDS =
-  /^(?:policy|schedule|certificate|statement|receipt|invoice|bill|report|summary|slip|payslip|plan|form|name|no|number|date|details|page|welcome|dear|issued|branch|office|trustees|regents|senate|chancellor|members|registrar|licen[cs]e|period|cum|account|code|id|address|gstin|cin|tel|phone|email|regd|registered|warranty)$/;
+const PAPER_WORDS = wordSet(`
+  policy schedule certificate statement receipt invoice bill report summary slip payslip plan form
+  name no number date details page welcome dear issued branch office trustees regents senate
+  chancellor members registrar licence license period cum account code id address gstin cin tel
+  phone email regd registered warranty
+`);
 
 /** Laws and officials borrow an organisation's words: "Insurance Act", "Municipal Commissioner". */
 const NOT_A_BODY =
@@ -83,7 +87,7 @@ function fitsName(paper: Paper, word: PlacedWord): boolean {
   const letters = bare(paper, word);
   return (
     isLink(paper, word) ||
-    (isCapitalised && !PAPER_WORDS.test(letters) && !JOINING_WORDS.has(letters))
+    (isCapitalised && !PAPER_WORDS.has(letters) && !JOINING_WORDS.has(letters))
   );
 }
 
@@ -116,7 +120,7 @@ function nameAround(paper: Paper, cell: Cell, keyword: Run): Run | null {
       isUnfinished || following.slice(0, index + 1).some((other) => isLink(paper, other));
     const letters = bare(paper, word);
     const belongs =
-      isOpen || !isFormWord(letters) || ORGANISATION_WORDS.has(letters) || TRADES.test(letters);
+      isOpen || !isFormWord(letters) || ORGANISATION_WORDS.has(letters) || TRADES.has(letters);
     return belongs && fitsName(paper, word) && !endsClause(following[index - 1] ?? last);
   });
 

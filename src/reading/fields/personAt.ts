@@ -1,11 +1,12 @@
 import type { Reading } from '../layout/findings';
 import { cellOf, isInParagraph, type Paper, plainOf } from '../layout/paper';
+import { wordSet } from '../letters';
 import { englishShare, hasCommonName } from '../lexicon/english';
 import { isFormWord, JOINING_WORDS, ORGANISATION_WORDS } from '../lexicon/formWords';
 import { LEGAL_FORM } from '../lexicon/labels';
 import { asLetter } from '../lookalikes';
 import { tidyName, TITLES } from '../personNames';
-import { mentions, type Run } from '../wording';
+import { mentions, type Run, says } from '../wording';
 
 export interface PrintedName extends Reading {
   hasTitle: boolean;
@@ -28,20 +29,21 @@ const PARTICLE =
 const MISREAD_CAPITAL = /^(?:[cosuvwz][a-z]+|0\.?)(?= \p{Lu})/u;
 const KIN = /^[sdwc] ?\/ ?[odw]\b/;
 /** What may follow a name on its line with no comma between. */
-const NEXT_FIELD =
-  /^(?:(?:son|daughter|wife|father|mother|aged?|dob|sex|gender|male|female|date|pan|has|have|having|is|was|who|and|of|for|on|in|with|bearing|resid[a-z]+)\b|[a-z .'/]{2,28}:|[a-z ]{2,20} (?:no|id|number)\b)/;
+const NEXT_FIELD = `
+  ^(?:son|daughter|wife|father|mother|aged?|dob|sex|gender|male|female|date|pan|has|have|having|is|
+  was|who|and|of|for|on|in|with|bearing|resid[a-z]+|[a-z .'/]{2,28}:|[a-z ]{2,20}[ ](?:#|id))`;
 /** Form words that are also common names. */
-const ALSO_GIVEN_NAMES = /^(?:will|mark|bill|do|he|an)$/;
-const ALSO_SURNAMES = /^(?:ward|price|page|bond|long|banks|waters|marks|key|do|he|an|son)$/;
+const ALSO_GIVEN_NAMES = wordSet('will mark bill do he an');
+const ALSO_SURNAMES = wordSet('ward price page bond long banks waters marks key do he an son');
 
 /** "Mark Ward" and "Mary Street" are names. "Ward No" and "Smart Wealth Plan" are not. */
 function isNameHere(formWord: string, before: string, after: string): boolean {
   const endsLine = /^ *(?:[\r\n,]|$)/.test(after);
-  if (!before) return ALSO_GIVEN_NAMES.test(formWord) && !endsLine;
+  if (!before) return ALSO_GIVEN_NAMES.has(formWord) && !endsLine;
   const followsGivenName =
     /^[a-z]+ $/.test(before) && (hasCommonName(before) || /^s(?:ample|pecimen)/.test(before));
   return (
-    endsLine && (ALSO_SURNAMES.test(formWord) || (followsGivenName && !JOINING_WORDS.has(formWord)))
+    endsLine && (ALSO_SURNAMES.has(formWord) || (followsGivenName && !JOINING_WORDS.has(formWord)))
   );
 }
 
@@ -109,7 +111,7 @@ function runsOn(paper: Paper, name: Run, count: number, limit: number): boolean 
   )
     return false;
   return count > 1
-    ? !NEXT_FIELD.test(rest) && !hasCommonName(plainOf(paper, name))
+    ? !says(rest, NEXT_FIELD) && !hasCommonName(plainOf(paper, name))
     : !rest.includes(':');
 }
 

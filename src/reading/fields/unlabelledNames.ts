@@ -61,7 +61,7 @@ function loneName(paper: Paper, cell: Cell): PrintedName | null {
     return null;
   const isOthers = says(
     captionOf(paper, cell, cell),
-    `${OTHER_PEOPLE}|${SIGNS_OFF}|nationality|place|authority`,
+    `${OTHER_PEOPLE}|${SIGNS_OFF}|nationality|place|authority(?! of| vested)`,
   );
   const isInAddress =
     !name.hasTitle &&

@@ -44,7 +44,7 @@ function modelAt(paper: Paper, run: Run): Run | null {
 /** "CRETA" from "HYUNDAI MOTOR INDIA LTD / CRETA-SX 1.5 PETROL", even where that wraps. */
 function modelAfterMake(paper: Paper, run: Run): Run | null {
   const skipMaker = ({ start, end }: Run) => ({
-    start: start + (MAKER_WORDS.exec(paper.plain.slice(start, end))?.[0].length ?? 0),
+    start: start + (mentions(paper.plain.slice(start, end), MAKER_WORDS)[0]?.end ?? 0),
     end,
   });
   const make = mentions(plainOf(paper, run).slice(0, 50), MAKES, run.start).at(-1);

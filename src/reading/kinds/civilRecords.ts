@@ -41,8 +41,9 @@ export const CIVIL_RECORD_KINDS = family('identity', [
     aliases: ['birth certificate', 'birth'],
     numberLabel: 'Registration number',
     evidence: {
-      titles:
-        'birth certificate|(?:certificate|certification|record|extract) of (?:live )?birth|entry of birth',
+      titles: `
+        birth certificate|(?:certificate|certification|record|extract) of (?:live )?birth|
+        entry of birth`,
       proofs: [
         'births? (?:and|&) deaths?|vital (?:records|statistics)',
         'record of birth|register of births',
@@ -71,11 +72,16 @@ export const CIVIL_RECORD_KINDS = family('identity', [
     aliases: ['marriage certificate', 'marriage', 'wedding', 'nikahnama'],
     numberLabel: 'Registration number',
     evidence: {
-      titles:
-        'marriage (?:registration )?certificate|certificate of (?:registration of )?marriage|entry of marriage|nikah nama',
+      titles: `
+        marriage (?:registration )?certificate|certificate of (?:registration of )?marriage|
+        entry of marriage|nikah nama`,
       proofs: [
-        'marriages? (?:registration )?(?:act|officer|registrar)|(?:registrar|register|registration) of marriages?',
-        'solemni[sz]ed|the marriage (?:of|between) (?!their)|(?:date|place) of marriage|(?:joined|united) in (?:marriage|matrimony)',
+        `
+          marriages? (?:registration )?(?:act|officer|registrar)|
+          (?:registrar|register|registration) of marriages?`,
+        `
+          solemni[sz]ed|the marriage (?:of|between) (?!their)|(?:date|place) of marriage|
+          (?:joined|united) in (?:marriage|matrimony)`,
       ],
       topic: 'marriages?',
       signs: `

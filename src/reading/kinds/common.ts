@@ -31,9 +31,9 @@ export const COMPANY: Source = {
 };
 export const BANK: readonly Source[] = [
   {
-    named:
-      'bank|finance|financial|finserv|credit union|building society|capital|mortgages?|' +
-      'patsanstha|nidhi|credit society',
+    named: `
+      bank|finance|financial|finserv|credit union|building society|capital|mortgages?|patsanstha|
+      nidhi|credit society`,
   },
   { listed: 'banks' },
   LETTERHEAD,
@@ -43,14 +43,14 @@ export const SCHOOL: Source = {
     'school|vidyalaya|vidyalayam|vidya mandir|academy|college|convent|niketan|gurukul|institute',
 };
 export const UNIVERSITY: Source = {
-  named:
-    'university|universitat|universite|universidad|vishwavidyalaya|vishwavidyalay|vidyapeeth|' +
-    'vidyapith|vidyapeetham',
+  named: `
+    university|universitat|universite|universidad|vishwavidyalaya|vishwavidyalay|vidyapeeth|
+    vidyapith|vidyapeetham`,
 };
 export const COUNCIL: Source = {
-  named:
-    'municipal|municipality|corporation|nagar nigam|mahanagara? palik[ae]|nagar palika|' +
-    'nagar parishad|panchayath?|council|cantonment board|county(?! of)|city of|borough',
+  named: `
+    municipal|municipality|corporation|nagar nigam|mahanagara? palik[ae]|nagar palika|
+    nagar parishad|panchayath?|council|cantonment board|county(?! of)|city of|borough`,
 };
 export const GOVERNMENT: readonly Source[] = [
   { listed: 'agencies' },
@@ -68,9 +68,9 @@ export const RECEIPT_NUMBER = '(?:receipt|rcpt) #';
 export const ACCOUNT_NUMBER = '(?:account|acct|a/c) (?:#|id)';
 
 export const PAID_ON = {
-  label:
-    '(?:receipt|payment|collection|transaction) date|date of (?:receipt|payment|collection)|' +
-    '(?:paid|received) on|date paid',
+  label: `
+    (?:receipt|payment|collection|transaction) date|date of (?:receipt|payment|collection)|
+    (?:paid|received) on|date paid`,
 };
 export const STATEMENT_DATE = {
   label: '(?:statement|closing) date|date of statement|as (?:on|of|at)|statement for',

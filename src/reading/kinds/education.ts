@@ -25,8 +25,9 @@ const STUDENT = [
 const ROLL_NUMBER = '(?:roll|seat|register|hall ticket|enrolment|enrollment) #|usn|prn';
 const DEGREE =
   '(?:bachelor|master|doctor|associate)s? (?:of|in)|(?:post graduate |advanced )?diploma in';
-const SHORT_DEGREE =
-  '[bm] (?:tech|sc|com|arch|pharm|phil)|[bm]\\.(?:ed|e|a)|mbbs|bds|mba|bba|mca|bca|ll [bm]|ph d|pgdm';
+const SHORT_DEGREE = `
+  [bm] (?:tech|sc|com|arch|pharm|phil)|[bm]\\.(?:ed|e|a)|mbbs|bds|mba|bba|mca|bca|ll [bm]|ph d|
+  pgdm`;
 const BOARD: readonly Source[] = [
   { printed: '^central board of secondary education', means: 'CBSE' },
   { printed: '^council for the indian school', means: 'CISCE' },
@@ -58,7 +59,7 @@ export const EDUCATION_KINDS = family('education', [
       ...STUDENT,
       AWARDED,
       { after: 'whereas|admits?|admitted|upon|^(?:to|on)$' },
-      { before: '(?:has|having) (?:been|completed|passed|fulfilled)|was awarded' },
+      { before: '(?:has|having) (?:this day|been|completed|passed|fulfilled)|was awarded' },
       CHILD_OF,
       OWN_LINE,
     ],
@@ -85,8 +86,10 @@ export const EDUCATION_KINDS = family('education', [
     ],
     numberLabel: 'Roll number',
     evidence: {
-      titles:
-        'marks? (?:sheet|statement|card|list|memo|certificate)|(?:statement|memorandum) of (?:marks|grades|results)|grade (?:card|sheet|report)|transcript|(?:report|score) card|progress report|academic record',
+      titles: `
+        marks? (?:sheet|statement|card|list|memo|certificate)|
+        (?:statement|memorandum) of (?:marks|grades|results)|grade (?:card|sheet|report)|
+        transcript|(?:report|score) card|progress report|academic record`,
       proofs: [
         'marks obtained|max(?:imum)? marks|total marks',
         'sgpa|grade points?|positional grade|gpa',
@@ -143,16 +146,17 @@ export const EDUCATION_KINDS = family('education', [
     aliases: ['fee receipt', 'school fees', 'fees', 'tuition'],
     numberLabel: 'Receipt number',
     evidence: {
-      titles:
-        '(?:fees?|tuition) (?:payment )?(?:receipt|challan|voucher|acknowledgement|confirmation|invoice|bill)',
+      titles: `
+        (?:fees?|tuition) (?:payment )?(?:receipt|challan|voucher|acknowledgement|confirmation|
+        invoice|bill)`,
       proofs: ['tuition|term fees?'],
       needs: ['fees?|tuition'],
       topic: '(?<!late |licence |license )fees?',
       signs: `
         receipt, fee, student, pupil, class, std, section, (?:admission|adm|roll) #, school,
         college, vidyalaya, academy, university, library, hostel, transport, semester,
-        academic year, session, quarter, instalment, late fine, refundable, parent,
-        institute, programme, campus, mess, tuition`,
+        academic year, session, quarter, instalment, late fine, refundable, parent, institute,
+        programme, campus, mess, tuition`,
     },
     issuer: [SCHOOL, UNIVERSITY, LETTERHEAD],
     holder: [
@@ -170,10 +174,14 @@ export const EDUCATION_KINDS = family('education', [
     aliases: ['course certificate', 'course', 'training', 'certification'],
     numberLabel: 'Certificate number',
     evidence: {
-      titles:
-        'certificate of (?:course )?(?:completion|achievement|participation|training|attendance|proficiency|accomplishment)|(?:course|training|completion|professional) certificate|online certification',
+      titles: `
+        certificate of (?:course )?(?:completion|achievement|participation|training|attendance|
+        proficiency|accomplishment)|(?:course|training|completion|professional) certificate|
+        online certification`,
       proofs: [
-        '(?:successfully|has|for|satisfactorily) (?:completed|completing|attended|participated)|successful completion',
+        `
+          (?:successfully|has|for|satisfactorily) (?:completed|completing|attended|participated)|
+          successful completion`,
         'credential id|validation number',
       ],
       topic: 'course|training',
@@ -201,21 +209,27 @@ export const EDUCATION_KINDS = family('education', [
     detail: [
       { label: '(?:course|programme|program)(?: name| title)?' },
       {
-        after:
-          'achieved (?:their|the)|earned the|the (?:designation|title|credential)(?: of)?|recogni[sz]ed as(?: an?)?',
+        after: `
+          achieved (?:their|the)|earned the|the (?:designation|title|credential)(?: of)?|
+          recogni[sz]ed as(?: an?)?`,
       },
       {
-        after:
-          '(?:course|programme|program|training|workshop) (?:on|in|titled|entitled)|(?:the|hour|week|day|online|following) (?:course|programme|program|workshop)(?! (?:on|in|titled|entitled))',
+        after: `
+          (?:course|programme|program|training|workshop) (?:on|in|titled|entitled)|(?:the|hour|
+          week|day|online|following) (?:course|programme|program|workshop)(?! (?:on|in|titled|
+          entitled))`,
       },
       {
-        after:
-          '(?:completed|completing|completion of|attended|participated in|certified as|competent in|proficiency in|passed|recogni[sz]ed as|requirements (?:of|for))(?: the| an?)?',
+        after: `
+          (?:completed|completing|completion of|attended|participated in|certified as|
+          competent in|proficiency in|passed|recogni[sz]ed as|requirements (?:of|for))(?: the| an?)?`,
       },
     ],
     dated: ['issue', 'latest'],
     expiry: {
-      not: '^period(?! of valid)|^dates|course (?:period|duration|dates|end)|held|conducted|duration|training period',
+      not: `
+        ^period(?! of valid)|^dates|course (?:period|duration|dates|end)|held|conducted|duration|
+        training period`,
     },
     numberLabels: [CERTIFICATE_NUMBER, '(?:credential|validation) (?:#|id)'],
   },

@@ -3,7 +3,8 @@ import { family } from './kind';
 
 const EMPLOYER = [{ label: '(?:employer|company|organi[sz]ation)(?: name)?' }, LETTERHEAD, COMPANY];
 const EMPLOYEE = [...nameOf('employee|emp|staff|candidate|associate'), NAME];
-const EMPLOYEE_NUMBER = '(?:employee|emp|staff|badge|personnel|pers|token|p f) (?:#|id|code)';
+const EMPLOYEE_NUMBER =
+  '(?:employee|emp|staff|badge|personnel|pers|token|buckle|belt|force|p f) (?:#|id|code)';
 
 export const EMPLOYMENT_KINDS = family('employment', [
   {
@@ -11,8 +12,9 @@ export const EMPLOYMENT_KINDS = family('employment', [
     label: 'Payslip',
     aliases: ['payslip', 'pay slip', 'salary slip', 'salary', 'pay stub'],
     evidence: {
-      titles:
-        '(?:pay|payroll|salary|wages?) (?:slip|advice|stub|statement)|earnings statement|statement of earnings',
+      titles: `
+        (?:pay|payroll|salary|wages?) (?:slip|advice|stub|statement)|earnings statement|
+        statement of earnings`,
       proofs: ['net (?:pay|payable|salary|wages)|take home'],
       topic: 'salary|payroll|wages?',
       signs: `
@@ -39,10 +41,14 @@ export const EMPLOYMENT_KINDS = family('employment', [
     label: 'Offer Letter',
     aliases: ['offer letter', 'appointment letter', 'job offer', 'employment contract'],
     evidence: {
-      titles:
-        '(?:offer|appointment) (?:letter|order)|letter of (?:offer|appointment|intent)|(?:offer|contract) of (?:employment|appointment)|(?:employment|job|internship) (?:offer|contract|agreement)',
+      titles: `
+        (?:offer|appointment) (?:letter|order)|letter of (?:offer|appointment|intent)|
+        (?:offer|contract) of (?:employment|appointment)|
+        (?:employment|job|internship) (?:offer|contract|agreement)`,
       proofs: [
-        '(?:pleased|delighted|happy|pleasure|excited|glad|thrilled) (?:to|in) (?:offer|offering|appoint|appointing|extend|confirm)|offer you',
+        `
+          (?:pleased|delighted|happy|pleasure|excited|glad|thrilled) (?:to|in) (?:offer|offering|
+          appoint|appointing|extend|confirm)|offer you`,
         'probation|probationary|(?:accept|acceptance of) (?:this|the|our) offer',
       ],
       topic: 'offer|appointment',
@@ -62,10 +68,14 @@ export const EMPLOYMENT_KINDS = family('employment', [
     label: 'Experience Letter',
     aliases: ['experience letter', 'relieving letter', 'service certificate', 'experience'],
     evidence: {
-      titles:
-        '(?:experience|relieving|service|employment|internship) (?:letter|certificate)|certificate of (?:service|employment|experience)',
+      titles: `
+        (?:experience|relieving|service|employment|internship) (?:letter|certificate)|
+        certificate of (?:service|employment|experience)`,
       proofs: [
-        '(?:was|been) (?:employed|working|associated)|(?:worked|served) (?:with|in|at|as|for|this|our|us|here)|(?:was|been) on (?:the|our) (?:rolls|payroll)|was an employee',
+        `
+          (?:was|been) (?:employed|working|associated)|
+          (?:worked|served) (?:with|in|at|as|for|this|our|us|here)|
+          (?:was|been) on (?:the|our) (?:rolls|payroll)|was an employee`,
         'relieved|resignation|last working day',
       ],
       topic: 'experience|relieving',
@@ -94,19 +104,22 @@ export const EMPLOYMENT_KINDS = family('employment', [
     paperSize: 'card',
     renewable: true,
     evidence: {
-      titles:
-        '(?:employee|staff|faculty|corporate|contractor) (?:(?:id|identity|identification|gate|entry|access) )?(?:card|badge|pass)|^(?:identity|id) card$|^(?:staff|employee)$',
+      titles: `
+        (?:employee|staff|faculty|corporate|contractor) (?:(?:id|identity|identification|gate|
+        entry|access) )?(?:card|badge|pass)|^(?:identity|id) card$|^(?:staff|employee)$`,
       proofs: [EMPLOYEE_NUMBER, 'if found|card is (?:the )?property of'],
       needs: [
-        'employee|emp|staff|faculty|e #|designation|desig|dept|ltd|limited|llp|inc|contractor|blood',
+        `
+          employee|emp|staff|faculty|rank|e #|designation|desig|dept|ltd|limited|llp|inc|
+          contractor|blood`,
       ],
-      topic: 'employee|staff',
+      topic: 'staff',
       signs: `
         blood, designation, department, dept, emergency, ltd, limited, pvt, employee, staff,
         valid, expires, joining, doj, issuing authority, engineer, manager, executive, officer,
         e #, doi, doe, holder, assistant, technician, supervisor`,
       against: [
-        'net pay|deductions|salary',
+        'net pay|deductions|salary|\\d,\\d{3}\\.\\d\\d',
         'dear|certify',
         'student|nationality|driving|membership',
       ],

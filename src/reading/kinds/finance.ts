@@ -32,9 +32,9 @@ export const FINANCE_KINDS = family('finance', [
     aliases: ['bank statement', 'statement', 'passbook', 'bank account'],
     numberLabel: 'Account number',
     evidence: {
-      titles:
-        '(?:bank|checking|savings|transaction) statement|statement of transactions|pass book|' +
-        STATEMENT,
+      titles: `
+        (?:bank|checking|savings|transaction) statement|statement of transactions|pass book|
+        ${STATEMENT}`,
       proofs: ['withdrawals?|(?:paid|money) out'],
       topic: 'statement',
       signs: `
@@ -60,7 +60,8 @@ export const FINANCE_KINDS = family('finance', [
     label: 'Credit Card Statement',
     aliases: ['credit card statement', 'credit card', 'card statement', 'card bill'],
     evidence: {
-      titles: 'card (?:account |monthly )?statement|' + STATEMENT,
+      titles: `
+        card (?:account |monthly )?statement|${STATEMENT}`,
       needs: ['card|credit (?:limit|line)|minimum (?:amount|payment) due'],
       proofs: ['min(?:imum)? (?:amount|payment|amt|due)', 'credit (?:limit|line)'],
       topic: 'credit card',
@@ -81,16 +82,17 @@ export const FINANCE_KINDS = family('finance', [
     aliases: ['fixed deposit', 'fd', 'fdr', 'term deposit', 'deposit'],
     numberLabel: 'Deposit number',
     evidence: {
-      titles:
-        '(?:fixed|term|time|recurring) deposit(?: receipt| advice| certificate)?|(?:deposit|fd) (?:receipt|advice|confirmation)|(?:certificate|confirmation) of deposit|national savings certificate',
+      titles: `
+        (?:fixed|term|time|recurring) deposit(?: receipt| advice| certificate)?|
+        (?:deposit|fd) (?:receipt|advice|confirmation)|(?:certificate|confirmation) of deposit|
+        national savings certificate|kisan vikas patra|fixed (?:rate|term) (?:bond|saver)`,
       proofs: ['maturity (?:value|amount|instructions?|proceeds)|amount (?:on|at) maturity'],
       topic: '(?<!security )deposit|fd',
       signs: `
         rate of interest, interest rate, interest pay[a-z]+, principal, deposit amount, maturity,
         matures, tenure, tenor, depositor, auto renewal, cumulative, deposit, fd, fdr,
         reinvestment, premature, senior citizen, not transferable, 15 [gh], compounded, apy,
-        nominee, bank,
-        mature, booked, interest`,
+        nominee, bank, mature, booked, interest`,
       against: ['sum assured'],
     },
     issuer: BANK,
@@ -101,8 +103,9 @@ export const FINANCE_KINDS = family('finance', [
     ],
     dated: [
       {
-        label:
-          '(?:deposit|value|opening|booking) date|date of (?:deposit|opening)|(?:opened|booked|placed) on',
+        label: `
+          (?:deposit|value|opening|booking) date|date of (?:deposit|opening)|
+          (?:opened|booked|placed) on`,
       },
       'issue',
       'start',
@@ -119,9 +122,10 @@ export const FINANCE_KINDS = family('finance', [
     aliases: ['loan statement', 'loan', 'emi', 'mortgage', 'interest certificate'],
     numberLabel: 'Loan account number',
     evidence: {
-      titles:
-        '(?:loan|mortgage) (?:account )?(?:statement|summary)|statement of loan|(?:repayment|amorti[sz]ation) schedule|interest certificate|statement for claiming deductions?|' +
-        STATEMENT,
+      titles: `
+        (?:loan|mortgage) (?:account )?(?:statement|summary)|statement of loan|
+        (?:repayment|amorti[sz]ation) schedule|interest certificate|
+        statement for claiming deductions?|${STATEMENT}`,
       needs: ['loan|mortgage|principal balance|borrower|amount financed'],
       proofs: [
         'loan (?:account|a/c|amount|#)',
@@ -151,8 +155,9 @@ export const FINANCE_KINDS = family('finance', [
     aliases: ['tax return', 'itr', 'income tax return', 'itr-v'],
     numberLabel: 'Acknowledgement number',
     evidence: {
-      titles:
-        '(?:income )?tax return(?: acknowledgement| verification form)?|itr (?:v|\\d)|return of income|form 1040|notice of assessment',
+      titles: `
+        (?:income )?tax return(?: acknowledgement| verification form)?|itr (?:v|\\d)|
+        return of income|form 1040|notice of assessment`,
       proofs: [
         '(?:e filing )?acknowledgement #|date of (?:e )?filing|filing status',
         'filed u/s|adjusted gross income',
@@ -199,16 +204,16 @@ export const FINANCE_KINDS = family('finance', [
     aliases: ['invoice', 'bill', 'purchase', 'cash memo'],
     numberLabel: 'Invoice number',
     evidence: {
-      titles:
-        '(?:tax |retail |sales |commercial |gst )?invoice|cash (?:memo|bill)|bill of (?:supply|sale)|sales receipt|rechnung|facture|factura',
+      titles: `
+        (?:tax |retail |sales |commercial |gst )?invoice|cash (?:memo|bill)|
+        bill of (?:supply|sale)|sales receipt|rechnung|facture|factura`,
       topic: 'invoice|bill|receipt',
       signs: `
         invoice, (?:inv|bill) (?:#|date), (?:bill|billed|ship|sold) to,
         (?:billing|shipping|delivery) address, buyer, seller, sold by, qty, quantity, hsn, sac,
         sku, unit price, price, rate, mrp, sub total, grand total, order, item, description,
         discount, vat, sales tax, cgst, gstin, amount due, balance due, payment terms, goods,
-        shipping, purchase order,
-        total, cashier, thank you`,
+        shipping, purchase order, total, cashier, thank you, please pay, customer, labou?r`,
       against: [
         'premium(?= (?:receipt|paid|amount))|policy #',
         'meter|consumption|units consumed|(?:bill|billing) period',

@@ -72,8 +72,9 @@ export const IDENTITY_KINDS = family('identity', [
     paperSize: 'passport',
     renewable: true,
     evidence: {
-      titles:
-        'passport(?: card)?|passeport|pasaporte|reisepass|paspoort|passaporto|passaporte|paszport|pasaport|cestovni pas|utlevel|putovnica',
+      titles: `
+        passport(?: card)?|passeport|pasaporte|reisepass|paspoort|passaporto|passaporte|paszport|
+        pasaport|cestovni pas|utlevel|putovnica`,
       signs: `
         ${PERSONAL_DETAILS}, passport, passeport, type, code, issuing state, authority,
         place of issue, republic of india, old passport, legal guardian, name of spouse, file #,
@@ -99,8 +100,9 @@ export const IDENTITY_KINDS = family('identity', [
     numberLabel: 'EPIC number',
     paperSize: 'card',
     evidence: {
-      titles:
-        '^election commission of india$|electors? photo identity card|voter (?:id|identity|identification|registration) card|e epic',
+      titles: `
+        ^election commission of india$|electors? photo identity card|
+        voter (?:id|identity|identification|registration) card|e epic`,
       proofs: [
         '(?:election|electoral) commission|निर्वाचन आयोग|निवडणूक आयोग',
         'electoral registration officer',
@@ -127,11 +129,13 @@ export const IDENTITY_KINDS = family('identity', [
     paperSize: 'card',
     renewable: true,
     evidence: {
-      titles:
-        '(?:national |resident )?(?:identity|identification|id) card|national (?:id|identity)|citizen(?:ship)? card|' +
-        'personalausweis|identitatskarte|carte (?:nationale )?d identite|identiteitskaart|carta d[i ] identita|' +
-        'documento nacional de identidad|cedula de (?:identidad|ciudadania)|cartao de cidadao|dowod osobisty|' +
-        'obcansky prukaz|carte de identitate|osobna iskaznica|kad pengenalan|overseas citizen of india|social security',
+      titles: `
+        (?:national |resident )?(?:identity|identification|id) card|national (?:id|identity)|
+        citizen(?:ship)? card|personalausweis|identitatskarte|carte (?:nationale )?d identite|
+        identiteitskaart|carta d[i ] identita|documento nacional de identidad|
+        cedula de (?:identidad|ciudadania)|cartao de cidadao|dowod osobisty|obcansky prukaz|
+        carte de identitate|osobna iskaznica|kad pengenalan|overseas citizen of india|
+        social security`,
       topic: 'identity|identification',
       signs: `
         ${PERSONAL_DETAILS}, identity, identification, id #, personal #, document #, citizen,
@@ -139,7 +143,9 @@ export const IDENTITY_KINDS = family('identity', [
         country of stay`,
       proofs: [NAMES_A_STATE],
       against: [
-        'employee|emp|designation|desig|staff|limited|ltd|student|member|membership|customer|elector|election',
+        `
+          employee|emp|designation|desig|rank|staff|limited|ltd|student|member|membership|
+          customer|elector|election`,
         'policy #',
       ],
       machineCodes: 'IAC',
@@ -162,11 +168,13 @@ export const IDENTITY_KINDS = family('identity', [
     paperSize: 'card',
     renewable: true,
     evidence: {
-      titles:
-        '(?:residence|residency|resident|work|study|stay) (?:permit|card|document)|^residence$|permanent resident(?: card)?|employment (?:authorization|pass)|' +
-        'aufenthalts(?:titel|karte|erlaubnis)|(?:titre|carte) de sejour|verblijfs(?:titel|document|vergunning)|' +
-        'permesso di soggiorno|(?:permiso|titulo|tarjeta) de residencia|karta pobytu|uppehallstillstand|' +
-        'oleskelulupa|opholds(?:kort|tilladelse)|oppholdskort|povoleni k pobytu|elamisluba',
+      titles: `
+        (?:residence|residency|resident|work|study|stay) (?:permit|card|document)|^residence$|
+        permanent resident(?: card)?|employment (?:authorization|pass)|
+        aufenthalts(?:titel|karte|erlaubnis)|(?:titre|carte) de sejour|
+        verblijfs(?:titel|document|vergunning)|permesso di soggiorno|
+        (?:permiso|titulo|tarjeta) de residencia|karta pobytu|uppehallstillstand|oleskelulupa|
+        opholds(?:kort|tilladelse)|oppholdskort|povoleni k pobytu|elamisluba`,
       proofs: [
         NAMES_A_STATE,
         'type of permit|permit type|leave to (?:remain|enter)|resident since|iqama',
@@ -198,8 +206,9 @@ export const IDENTITY_KINDS = family('identity', [
     paperSize: 'passport',
     renewable: true,
     evidence: {
-      titles:
-        '(?:e |tourist |visitor |visit |business |student |schengen )?visa(?: grant notice)?|visum|visado|entry (?:permit|clearance)|electronic travel authori[sz]ation',
+      titles: `
+        (?:e |tourist |visitor |visit |business |student |schengen )?visa(?: grant notice)?|visum|
+        visado|entry (?:permit|clearance)|electronic travel authori[sz]ation`,
       proofs: [
         NAMES_A_STATE,
         '(?:visa|eta) (?:grant )?(?:#|type|class|category|conditions)|type of visa',
@@ -218,8 +227,9 @@ export const IDENTITY_KINDS = family('identity', [
     holder: [...HOLDER, ...nameOf('visa holder|traveller|visitor'), ...ADDRESSED],
     dated: [{ label: 'date of grant|grant date' }, 'issue', 'start'],
     expiry: {
-      labels:
-        'must not arrive after|must (?:be used|leave [a-z]+) by|(?:enter|entry) (?:before|by)|last date (?:to|of) (?:arrive|entry)|^until',
+      labels: `
+        must not arrive after|must (?:be used|leave [a-z]+) by|(?:enter|entry) (?:before|by)|
+        last date (?:to|of) (?:arrive|entry)|^until`,
       not: 'passport',
     },
     numberLabels: [

@@ -3,6 +3,7 @@ import type { BuiltInFolderKind, KindFacts } from '../../types/kind';
 /**
  * Printed words, as the source of a regular expression over lower-case text with no accents.
  * It matches whole words. A space stands for any small gap or none, and `#` for "No." or "Number".
+ * Line breaks, and the indents after them, are ignored.
  */
 export type Wording = string;
 

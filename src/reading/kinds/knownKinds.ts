@@ -6,6 +6,7 @@ import { IDENTITY_KINDS } from './identity';
 import { INSURANCE_KINDS } from './insurance';
 import type { Kind } from './kind';
 import { MEDICAL_KINDS } from './medical';
+import { MOTOR_INSURANCE_KINDS } from './motorInsurance';
 import { OTHER_KINDS } from './other';
 import { PROPERTY_AND_VEHICLE_KINDS } from './propertyAndVehicle';
 import { REGISTRATION_KINDS } from './registration';
@@ -16,6 +17,7 @@ export const KNOWN_KINDS: readonly Kind[] = [
   ...CIVIL_RECORD_KINDS,
   ...EDUCATION_KINDS,
   ...FINANCE_KINDS,
+  ...MOTOR_INSURANCE_KINDS,
   ...INSURANCE_KINDS,
   ...PROPERTY_AND_VEHICLE_KINDS,
   ...MEDICAL_KINDS,

@@ -17,8 +17,10 @@ const PATIENT = [
   ...ADDRESSED,
 ];
 const HOSPITAL = {
-  named:
-    'hospitals?|clinics?|polyclinic|nursing home|(?:medical|health|care) (?:centre|center|college|group|practice|organi[sz]ation|system)|dental|health care|institute|infirmary|dispensary',
+  named: `
+    hospitals?|clinics?|polyclinic|nursing home|
+    (?:medical|health|care) (?:centre|center|college|group|practice|organi[sz]ation|system)|
+    dental|health care|institute|infirmary|dispensary`,
 };
 
 export const MEDICAL_KINDS = family('medical', [
@@ -30,7 +32,9 @@ export const MEDICAL_KINDS = family('medical', [
       titles: '(?:e |medical )?prescription|^rx',
       proofs: [
         '(?:tab|cap|syp|syr|inj)\\.? [a-z]{4,}|tablets?|capsules?',
-        '[01]-[01]-[01]|(?:once|twice|thrice|times) (?:a day|daily)|(?:after|before) (?:food|meals?)|tds|bd|bid|tid|qid|x \\d+ days',
+        `
+          [01]-[01]-[01]|(?:once|twice|thrice|times) (?:a day|daily)|
+          (?:after|before) (?:food|meals?)|tds|bd|bid|tid|qid|x \\d+ days`,
       ],
       topic: 'clinic|medicines?',
       signs: `
@@ -48,8 +52,9 @@ export const MEDICAL_KINDS = family('medical', [
     label: 'Lab Report',
     aliases: ['lab report', 'blood test', 'test report', 'pathology', 'lab'],
     evidence: {
-      titles:
-        '(?:lab|laboratory|pathology|test|diagnostic|investigation|radiology|patient) (?:test )?(?:report|results?)|complete blood count|ha?ematology|biochemistry',
+      titles: `
+        (?:lab|laboratory|pathology|test|diagnostic|investigation|radiology|
+        patient) (?:test )?(?:report|results?)|complete blood count|ha?ematology|biochemistry`,
       proofs: [
         '(?:reference|ref|normal) (?:range|interval|values?)',
         'pathologist|radiologist|end of report',
@@ -59,10 +64,9 @@ export const MEDICAL_KINDS = family('medical', [
         sample, specimen (?:type|id|information), collected, collection, reported,
         (?:referred|ref) by, ordering physician, ha?emoglobin, cholesterol, glucose, creatinine,
         tsh, platelet, bilirubin, vitamin, m?g/dl, mmol/l, ng/ml, serum, plasma, urine, test,
-        result, unit, lab, laboratory, diagnostic, radiology, ultrasound, x ray, mri, ct scan, ecg, finding,
-        investigation, interpretation, impression,
-        patient,
-        examination, albumin, cells, count, culture, blood, profile, negative`,
+        result, unit, lab, laboratory, diagnostic, radiology, ultrasound, x ray, mri, ct scan,
+        ecg, finding, investigation, interpretation, impression, patient, examination, albumin,
+        cells, count, culture, blood, profile, negative`,
       against: ['discharge summary', 'vehicle'],
     },
     issuer: [
@@ -76,8 +80,9 @@ export const MEDICAL_KINDS = family('medical', [
     holder: PATIENT,
     detail: [
       {
-        phrase:
-          'complete blood count|(?:lipid|thyroid|liver|kidney|renal) (?:profile|panel|function test)|hba1c',
+        phrase: `
+          complete blood count|
+          (?:lipid|thyroid|liver|kidney|renal) (?:profile|panel|function test)|hba1c`,
       },
     ],
     dated: [
@@ -113,8 +118,9 @@ export const MEDICAL_KINDS = family('medical', [
     aliases: ['vaccination certificate', 'vaccination', 'vaccine', 'immunisation', 'cowin'],
     numberLabel: 'Certificate number',
     evidence: {
-      titles:
-        '(?:vaccination|immuni[sz]ation|vaccine|covid) (?:certificate|record|card|history)|(?:certificate|record) (?:of|for) (?:covid 19 )?(?:vaccination|immuni[sz]ation)',
+      titles: `
+        (?:vaccination|immuni[sz]ation|vaccine|covid) (?:certificate|record|card|history)|
+        (?:certificate|record) (?:of|for) (?:covid 19 )?(?:vaccination|immuni[sz]ation)`,
       proofs: ['vaccinated|vaccine'],
       topic: 'vaccinations?|immuni[sz]ations?',
       signs: `
@@ -132,7 +138,7 @@ export const MEDICAL_KINDS = family('medical', [
     detail: [
       { printed: 'covid', means: 'COVID-19' },
       { printed: 'yellow fever', means: 'Yellow Fever' },
-      { label: 'vaccine name|name of (?:the )?vaccine' },
+      { label: 'vaccine(?: name|(?=:))|name of (?:the )?vaccine' },
     ],
     dated: [{ label: 'issued?' }, 'latest'],
     expiry: { not: 'batch|lot|vial|expiry|exp' },

@@ -17,17 +17,19 @@ export const OTHER_KINDS = family('other', [
     numberLabel: 'Warranty number',
     renewable: true,
     evidence: {
-      titles:
-        '(?:warranty|guarantee) (?:card|certificate|registration|plan|details)|(?:extended|limited|product) (?:warranty|guarantee)|certificate of (?:warranty|guarantee)|proof of coverage|^(?:warranty|guarantee)$|annual maintenance contract',
+      titles: `
+        (?:warranty|guarantee) (?:card|certificate|registration|plan|details)|
+        (?:extended|limited|product) (?:warranty|guarantee)|certificate of (?:warranty|guarantee)|
+        proof of coverage|^(?:warranty|guarantee)$|annual maintenance contract`,
       proofs: [
         'manufacturing defects?|defects in materials?|workmanship',
         '(?:warranty|guarantee) (?:period|valid|ends?|expires|expiry|start|is void)',
       ],
       topic: 'warranty|guarantee',
       signs: `
-        warranty, warranted, guarantee, guaranteed, bought, registered, serial, imei, purchase, purchased, dealer, retailer,
-        model, product, appliance, device, repair, replacement, service cent(?:re|er), defect,
-        void, parts, compressor, installation, manufacturer,
+        warranty, warranted, guarantee, guaranteed, bought, registered, serial, imei, purchase,
+        purchased, dealer, retailer, model, product, appliance, device, repair, replacement,
+        service cent(?:re|er), defect, void, parts, compressor, installation, manufacturer,
         installed, unit, coverage`,
     },
     issuer: [{ label: 'brand|manufacturer' }, LETTERHEAD, COMPANY],
@@ -40,8 +42,8 @@ export const OTHER_KINDS = family('other', [
     ],
     detail: [
       {
-        label:
-          '(?:product|item|appliance|unit|machine|goods|device|equipment)(?: name| description| covered)?',
+        label: `
+          (?:product|item|appliance|unit|machine|goods|device|equipment)(?: name| description| covered)?`,
       },
       { label: 'model(?: name| #)?' },
       { after: 'that (?:the|your)|purchasing(?: the| an?)?|covers (?:the|your)|your' },
@@ -66,8 +68,9 @@ export const UNKNOWN_KIND = defineKind('other', {
   aliases: [],
   renewable: true,
   evidence: {
-    titles:
-      'certificate|card|licence|license|permit|pass|agreement|receipt|ticket|report|statement|affidavit|notice|policy|deed|letter',
+    titles: `
+      certificate|card|licence|license|permit|pass|agreement|receipt|ticket|report|statement|
+      affidavit|notice|policy|deed|letter`,
     signs: '',
   },
   issuer: [LETTERHEAD],

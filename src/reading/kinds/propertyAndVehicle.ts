@@ -18,8 +18,9 @@ import { family, type Source, type Wording } from './kind';
 /** A party to a deed: named in a table, or in a sentence that ends by giving their role. */
 const party = (roles: Wording): Source[] => [...nameOf(roles), { party: roles }];
 const EXECUTED = {
-  label:
-    'made|executed|entered into|date of (?:execution|agreement|registration)|(?:agreement|execution|registration) date|registered on',
+  label: `
+    made|executed|entered into|date of (?:execution|agreement|registration)|
+    (?:agreement|execution|registration) date|registered on`,
 };
 
 export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
@@ -32,10 +33,15 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     paperSize: 'card',
     renewable: true,
     evidence: {
-      titles:
-        'certificate of registration|registration (?:certificate|card|document|receipt)|vehicle (?:registration|particulars|licence|license)|certificate of title|registration of vehicles?|form 23 ?a?|v5c|zulassungsbescheinigung|certificat d immatriculation|kentekenbewijs',
+      titles: `
+        certificate of registration|registration (?:certificate|card|document|receipt)|
+        vehicle (?:registration|particulars|licence|license)|certificate of title|
+        registration of vehicles?|form 23 ?a?|v5c|zulassungsbescheinigung|
+        certificat d immatriculation|kentekenbewijs`,
       needs: [
-        'vehicle|chassis|vin|maker?|model|fuel|engine|plate|zulassungsbescheinigung|immatriculation|kentekenbewijs',
+        `
+          vehicle|chassis|vin|maker?|model|fuel|engine|plate|zulassungsbescheinigung|
+          immatriculation|kentekenbewijs`,
       ],
       topic: 'vehicles?',
       signs: `
@@ -47,7 +53,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     },
     issuer: GOVERNMENT,
     holder: [
-      ...nameOf('(?:registered |regd )?(?:owner|keeper)|registrant'),
+      ...nameOf('(?:registered |regd )?(?:owner|keeper|operator)|registrant'),
       NAME,
       { surname: 'c 1 1', given: 'c 1 2' },
       { label: 'c\\.1' },
@@ -56,8 +62,9 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     detail: 'vehicle',
     dated: [
       {
-        label:
-          '(?:registration|regn|regd|reg) (?:date|dt)|date of (?:registration|regn|reg)|registered on',
+        label: `
+          (?:registration|regn|regd|reg) (?:date|dt)|date of (?:registration|regn|reg)|
+          registered on`,
       },
       'issue',
       'start',
@@ -76,8 +83,11 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     vehicleSlot: 'emission',
     renewable: true,
     evidence: {
-      titles:
-        'pollution under control|(?:p u c|pucc|pollution)(?: check| test| control)? (?:certificate|report)|emissions? (?:test|testing|inspection|certificate|check|compliance)|smog check|form 59|mot test certificate',
+      titles: `
+        pollution under control|
+        (?:p u c|pucc|pollution)(?: check| test| control)? (?:certificate|report)|
+        emissions? (?:test|testing|inspection|certificate|check|compliance)|smog check|form 59|
+        mot test certificate`,
       proofs: [
         'carbon monoxide|hydro carbons?|smoke density|ppm|opacity',
         'pucc? (?:code|centre|center|operator)|idling|idle',
@@ -85,8 +95,8 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
       topic: 'pollution|emissions?|p u c',
       signs: `
         emission, pollution, measured, lambda, rpm, fuel, petrol, diesel, test, tested, hc, co2,
-        smoke, exhaust, norms, bharat stage, odometer, obd, inspection, vehicle, analy[sz]er, pass,
-        ppm`,
+        smoke, exhaust, norms, bharat stage, odometer, obd, inspection, vehicle, analy[sz]er,
+        pass, ppm`,
     },
     issuer: [...GOVERNMENT, LETTERHEAD],
     holder: nameOf('(?:vehicle )?owner|customer'),
@@ -108,8 +118,9 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     aliases: ['sale deed', 'deed', 'conveyance', 'property papers', 'registry'],
     numberLabel: 'Document number',
     evidence: {
-      titles:
-        '(?:sale|conveyance|warranty|grant|transfer) deed|deed of (?:absolute )?(?:sale|conveyance|transfer)|agreement (?:for|of|to) (?:sale|sell)',
+      titles: `
+        (?:sale|conveyance|warranty|grant|transfer) deed|
+        deed of (?:absolute )?(?:sale|conveyance|transfer)|agreement (?:for|of|to) (?:sale|sell)`,
       proofs: [
         'vendee|grantee|sale consideration',
         'this (?:sale deed|deed of (?:absolute )?(?:sale|conveyance)|indenture)',
@@ -135,8 +146,10 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     aliases: ['rent agreement', 'rental agreement', 'lease', 'tenancy', 'leave and licence'],
     renewable: true,
     evidence: {
-      titles:
-        '(?:rent|rental|lease|tenancy) (?:agreement|deed|contract)|leave (?:and|&) (?:licence|license)|(?:agreement|deed) of (?:lease|tenancy|rent)|residential lease',
+      titles: `
+        (?:rent|rental|lease|tenancy) (?:agreement|deed|contract)|
+        leave (?:and|&) (?:licence|license)|(?:agreement|deed) of (?:lease|tenancy|rent)|
+        residential lease`,
       proofs: ['landlord|lessor|licensor'],
       topic: 'rent|rental|lease|tenancy',
       signs: `
@@ -157,8 +170,9 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     aliases: ['property tax', 'house tax', 'council tax', 'municipal tax'],
     numberLabel: 'Receipt number',
     evidence: {
-      titles:
-        '(?:property|house|council|municipal|holding|building|real estate) tax(?: payment)?(?: receipt| bill| statement)?',
+      titles: `
+        (?:property|house|council|municipal|holding|building|
+        real estate) tax(?: payment)?(?: receipt| bill| statement)?`,
       proofs: ['(?:property|house|council|general|holding) tax'],
       topic: 'property',
       signs: `
@@ -192,11 +206,17 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     ],
     numberLabel: 'Consumer number',
     evidence: {
-      titles:
-        '(?:electricity|electric|energy|power|water|gas|png|utility|telephone|phone|mobile|broadband|postpaid|internet|sewerage)(?: [a-z&]+){0,2}? (?:bill|statement|invoice)',
+      titles: `
+        (?:electricity|electric|energy|power|water|gas|png|utility|telephone|phone|mobile|
+        broadband|postpaid|internet|sewerage)(?: [a-z&]+){0,2}? (?:bill|statement|invoice)`,
       proofs: [
-        'meter (?:#|reading|read)|(?:previous|current|present|prev|initial|final|opening|closing) (?:reading|read|rdg)|(?:consumer|service connection) #',
-        'kwh|units consumed|therms|scm|energy charges?|(?:monthly|plan) rentals?|data usage|^(?:internet|broadband)',
+        `
+          meter (?:#|reading|read)|
+          (?:previous|current|present|prev|initial|final|opening|closing) (?:reading|read|rdg)|
+          (?:consumer|service connection) #`,
+        `
+          kwh|units consumed|therms|scm|energy charges?|(?:monthly|plan) rentals?|data usage|
+          ^(?:internet|broadband)`,
       ],
       topic: 'electricity|electric|power|energy|water|gas|lpg|broadband|telecom',
       signs: `
@@ -209,8 +229,9 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     issuer: [
       { listed: 'utilities' },
       {
-        named:
-          'electricity|electric|power|energy|gas|water|jal|vidyut|vitran|telecom|broadband|utilities|fibre|fiber|city of',
+        named: `
+          electricity|electric|power|energy|gas|water|jal|vidyut|vitran|telecom|broadband|
+          utilities|fibre|fiber|city of`,
       },
       LETTERHEAD,
       COMPANY,

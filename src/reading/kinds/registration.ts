@@ -16,7 +16,9 @@ import { family, type KindEntry } from './kind';
 
 const LICENSEE = [
   ...nameOf(
-    'licensee|licencee|(?:licence|license) holder|proprietor|(?:trade |business |shop )?owner|applicant|trader|holder',
+    `
+      licensee|licencee|(?:licence|license) holder|proprietor|(?:trade |business |shop )?owner|
+      applicant|trader|holder`,
   ),
   { label: '(?:issued|granted) to' },
   NAME,
@@ -42,10 +44,12 @@ export const REGISTRATION_KINDS = family('registration', [
     aliases: ['driving licence', 'driving license', 'dl', 'licence', 'license', "driver's license"],
     paperSize: 'card',
     evidence: {
-      titles:
-        '(?:driving|drivers?|learners?|operator) (?:licence|license|permit)|fuhrerschein|fuhrerausweis|permis de (?:conduire|conducere)|' +
-        'rijbewijs|patente di guida|(?:permiso|licencia) de (?:conduccion|conducir)|carta de conducao|prawo jazdy|korkort|' +
-        'korekort|forerkort|ajokortti|ridicsky prukaz|vodicsky preukaz|vezetoi engedely|vozacka dozvola|juhiluba',
+      titles: `
+        (?:driving|drivers?|learners?|operator) (?:licence|license|permit)|fuhrerschein|
+        fuhrerausweis|permis de (?:conduire|conducere)|rijbewijs|patente di guida|
+        (?:permiso|licencia) de (?:conduccion|conducir)|carta de conducao|prawo jazdy|korkort|
+        korekort|forerkort|ajokortti|ridicsky prukaz|vodicsky preukaz|vezetoi engedely|
+        vozacka dozvola|juhiluba`,
       proofs: [
         'd l #|dln',
         'mcwg|mcwog|(?:authori[sz]ation|authori[sz]ed|licen[cs]ed) to drive',
@@ -91,8 +95,9 @@ export const REGISTRATION_KINDS = family('registration', [
     numberLabel: 'GSTIN',
     renewable: false,
     evidence: {
-      titles:
-        'gst reg 06|(?:gst|vat) (?:registration )?certificate|registration certificate|certificate of registration',
+      titles: `
+        gst reg 06|(?:gst|vat) (?:registration )?certificate|registration certificate|
+        certificate of registration`,
       needs: ['gst|gstin|vat|goods and services tax'],
       proofs: ['constitution of business', 'principal place of business', 'reg 06'],
       signs: `
@@ -116,10 +121,15 @@ export const REGISTRATION_KINDS = family('registration', [
     label: 'Trade Licence',
     aliases: ['trade licence', 'trade license', 'shop act', 'business licence', 'gumasta'],
     evidence: {
-      titles:
-        '(?:trade|business|commercial|shop|trading) (?:licence|license|permit)|certificate of enlistment|udyam registration|udyog aadhaar|business (?:registration|tax receipt)|shops? (?:and|&) (?:commercial )?establishments?',
+      titles: `
+        (?:trade|business|commercial|shop|trading) (?:licence|license|permit)|
+        certificate of enlistment|udyam registration|udyog aadhaar|
+        business (?:registration|tax receipt)|shops? (?:and|&) (?:commercial )?establishments?`,
       proofs: [
-        '(?:nature|type|name|description) of (?:the )?(?:trade|establishment)|carry on the (?:trade|business)|establishments? act',
+        `
+          (?:nature|type|name|description) of (?:the )?(?:trade|establishment)|
+          carry(?:ing)? on the (?:trade|business)|(?:permitted|licensed) to (?:run|operate|trade)|
+          establishments? act`,
       ],
       topic: 'trade',
       signs: `
@@ -144,8 +154,9 @@ export const REGISTRATION_KINDS = family('registration', [
     label: 'Food Licence',
     aliases: ['food licence', 'food license', 'fssai'],
     evidence: {
-      titles:
-        'food safety and standards|(?:fssai|food(?: business| establishment| service)?) (?:licence|license|registration|permit)|under fss act|food (?:service )?establishment',
+      titles: `
+        food safety and standards|(?:fssai|food(?: business| establishment| service)?) (?:licence|
+        license|registration|permit)|under fss act|food (?:service )?establishment`,
       proofs: ['food business', 'fss act|food safety and standards act'],
       topic: 'food|fssai',
       signs: `
@@ -160,8 +171,8 @@ export const REGISTRATION_KINDS = family('registration', [
     ],
     holder: [
       {
-        label:
-          'name (?:and|&) [a-z ]{0,24}address(?: of)?(?: the)?(?: licensee| food(?: business)?(?: operator)?)?',
+        label: `
+          name (?:and|&) [a-z ]{0,24}address(?: of)?(?: the)?(?: licensee| food(?: business)?(?: operator)?)?`,
       },
       ...nameOf('(?:food business )?operator|fbo'),
       ...LICENSEE,
@@ -177,11 +188,17 @@ export const REGISTRATION_KINDS = family('registration', [
     aliases: ['professional registration', 'council registration', 'certificate of practice'],
     numberLabel: 'Registration number',
     evidence: {
-      titles:
-        'certificate of (?:[a-z]+ )?(?:registration|practice|enrolment|enrollment|membership)|(?:registration|practising|enrolment|membership) certificate|(?:licence|license)d? to practi[cs]e|(?:professional|nursing|medical) (?:licence|license)|registered (?:nurse|pharmacist)|professional engineer',
+      titles: `
+        certificate of (?:[a-z]+ )?(?:registration|practice|enrolment|enrollment|membership)|
+        (?:registration|practising|enrolment|membership) certificate|
+        (?:licence|license)d? to practi[cs]e|(?:professional|nursing|medical) (?:licence|license)|
+        registered (?:nurse|pharmacist)|professional engineer`,
       needs: ['council|institute|institution|board|college'],
       proofs: [
-        '(?:medical|bar|nursing|pharmacy|dental|veterinary|midwives|midwifery|engineering|teaching) council|council of|institute of (?:chartered|company|cost)|board of (?:nursing|pharmacy|accountancy|medicine)',
+        `
+          (?:medical|bar|nursing|pharmacy|dental|veterinary|midwives|midwifery|engineering|
+          teaching) council|council of|institute of (?:chartered|company|cost)|
+          institution of engineers|board of (?:nursing|pharmacy|accountancy|medicine)`,
       ],
       topic: 'council',
       signs: `
@@ -198,7 +215,9 @@ export const REGISTRATION_KINDS = family('registration', [
     ],
     dated: ['issue', { label: 'registration|registered|enrolment|enrolled' }, 'start', 'latest'],
     numberLabels: [
-      `${REGISTRATION_NUMBER}|(?:enrolment|enrollment|membership|roll|reference) #|# (?:on|in) the (?:roll|register)|${LICENCE_NUMBER}`,
+      `
+        ${REGISTRATION_NUMBER}|(?:enrolment|enrollment|membership|roll|reference) #|
+        # (?:on|in) the (?:roll|register)|${LICENCE_NUMBER}`,
       CERTIFICATE_NUMBER,
       'pin|(?:under|at|bearing) #|#',
     ],

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { foldAccents } from '../letters';
+import { foldAccents, wordSet } from '../letters';
 import { MONTHS } from '../lexicon/calendarWords';
 import { FORM_WORDS, isFormWord, JOINING_WORDS, ORGANISATION_WORDS } from '../lexicon/formWords';
 
@@ -34,49 +34,21 @@ const VOCABULARY = [
   ]),
 ];
 
-/** Labels that decide a value, and that no common word or name is one letter away from. */
-const KEY_WORDS = (
-  'aadhaar account address certificate commencement department election expiration expiry ' +
-  'government identity insurance invoice licence license nominee number passport period ' +
-  'permanent policy policyholder premium previous receipt registration schedule statement ' +
-  'surname university validity valid vehicle driving expires midnight through until nationality republic residence resident ' +
-  'aufenthaltstitel conduire fuhrerschein immatriculation personalausweis rijbewijs verblijfstitel'
-).split(' ');
-const NEAR_MISSES = new Set([
-  'police',
-  'walid',
-  'khalid',
-  'halid',
-  'vahid',
-  'vajid',
-  'valide',
-  'valido',
-  'valida',
-  'though',
-  'thorough',
-  'antil',
-  'expired',
-  'republica',
-  'republik',
-  'president',
-  'drawing',
-  'nationalite',
-  'polity',
-  'expire',
-  'precious',
-  'selection',
-  'electron',
-  'licensed',
-  'licenced',
-  'licencee',
-  'licencia',
-  'nummer',
-  'passeport',
-  'certificat',
-  'validite',
-  'universite',
-  'lumber',
-]);
+/** Words that decide a kind or a value, so they are worth finding with a letter wrong. */
+const KEY_WORDS = wordSet(`
+  aadhaar account address aufenthaltstitel certificate commencement conduire department driving
+  election expiration expires expiry fuhrerschein government identity immatriculation insurance
+  invoice licence license midnight nationality nominee number passport period permanent
+  personalausweis policy policyholder premium previous receipt registration republic residence
+  resident rijbewijs schedule statement surname through university until valid validity vehicle
+  verblijfstitel
+`);
+/** Real words and names that are one letter from a key word. */
+const NEAR_MISSES = wordSet(`
+  antil certificat drawing electron expire expired halid khalid licenced licencee licencia
+  licensed lumber nationalite nummer passeport police polity precious president republica republik
+  selection thorough though universite vahid vajid valida valide validite valido walid
+`);
 
 /** The same for letters that OCR takes for each other. */
 const shapeOf = (word: string) =>
@@ -97,7 +69,7 @@ function mendWord(word: string): string {
   if (word.length < 5 || NEAR_MISSES.has(word) || /\d$/.test(word)) return word;
   const slips = word.length > 11 ? 2 : 1;
   return (
-    KEY_WORDS.find(
+    [...KEY_WORDS].find(
       (key) => Math.abs(key.length - word.length) <= slips && distance(key, word) <= slips,
     ) ?? word
   );

@@ -16,43 +16,49 @@ function list(entries: string): ListedName[] {
 }
 
 const INSURERS = list(`
-  HDFC ERGO; ICICI Lombard; Bajaj Allianz Life; Bajaj Allianz; Tata AIG; Tata AIA; New India Assurance;
-  Oriental Insurance; United India Insurance; National Insurance = national insurance (?:company|co);
-  Reliance General; SBI General; IFFCO Tokio; Royal Sundaram; Cholamandalam MS; Chola MS;
-  Future Generali; Go Digit = go digit|digit insurance; Acko; Zuno; Universal Sompo; Shriram General;
+  HDFC ERGO; ICICI Lombard; Bajaj Allianz Life; Bajaj Allianz; Tata AIG; Tata AIA;
+  New India Assurance; Oriental Insurance; United India Insurance;
+  National Insurance = national insurance (?:company|co); Reliance General; SBI General;
+  IFFCO Tokio; Royal Sundaram; Cholamandalam MS; Chola MS; Future Generali;
+  Go Digit = go digit|digit insurance; Acko; Zuno; Universal Sompo; Shriram General;
   Liberty General; Magma HDI; Zurich Kotak; Raheja QBE; Navi General; Bharti AXA; Star Health;
   Niva Bupa; Max Bupa; Care Health; Religare Health; ManipalCigna = manipal cigna; Apollo Munich;
-  Aditya Birla Health; Aditya Birla Sun Life; LIC = life insurance corporation(?: of india)?|lic of india|^lic(?! #);
-  HDFC Life = hdfc (?:standard )?life; ICICI Prudential = icici pru(?:dential)?; SBI Life; Axis Max Life;
-  Max Life; Kotak Life = kotak (?:mahindra )?life; PNB MetLife; Canara HSBC Life; Reliance Nippon Life;
-  IndiaFirst Life = india first life; Postal Life Insurance; GEICO; State Farm; Allstate; USAA; Aviva;
-  Admiral; Direct Line; Legal & General; Allianz; AXA; Bupa; Cigna; Aetna; United Healthcare;
-  Blue Cross Blue Shield; Liberty Mutual
+  Aditya Birla Health; Aditya Birla Sun Life;
+  LIC = life insurance corporation(?: of india)?|lic of india|^lic(?! #);
+  HDFC Life = hdfc (?:standard )?life; ICICI Prudential = icici pru(?:dential)?; SBI Life;
+  Axis Max Life; Max Life; Kotak Life = kotak (?:mahindra )?life; PNB MetLife; Canara HSBC Life;
+  Reliance Nippon Life; IndiaFirst Life = india first life; Postal Life Insurance; GEICO;
+  State Farm; Allstate; USAA; Aviva; Admiral; Direct Line; Legal & General; Allianz; AXA; Bupa;
+  Cigna; Aetna; United Healthcare; Blue Cross Blue Shield; Liberty Mutual
 `);
 
 const BANKS = list(`
-  State Bank of India = state bank of india|sbin0\\d+; SBI Card; SBI; HDFC Bank = hdfc bank|hdfc0\\d+;
-  ICICI Bank = icici bank|icic0\\d+; Axis Bank = axis bank|utib0\\d+; Kotak Mahindra Bank = kotak|kkbk0\\d+;
-  Punjab National Bank = punjab national bank|punb0\\d+; Bank of Baroda = bank of baroda|barb0[a-z]+;
-  Canara Bank = canara bank|cnrb0\\d+; India Post = india post|department of posts; American Express;
-  HSBC; Citibank; Standard Chartered; Barclays; NatWest; Lloyds; Santander; Monzo; Revolut; Chase;
-  Wells Fargo; Capital One
+  State Bank of India = state bank of india|sbin0\\d+; SBI Card; SBI;
+  HDFC Bank = hdfc bank|hdfc0\\d+; ICICI Bank = icici bank|icic0\\d+;
+  Axis Bank = axis bank|utib0\\d+; Kotak Mahindra Bank = kotak|kkbk0\\d+;
+  Punjab National Bank = punjab national bank|punb0\\d+;
+  Bank of Baroda = bank of baroda|barb0[a-z]+; Canara Bank = canara bank|cnrb0\\d+;
+  India Post = india post|department of posts; American Express; HSBC; Citibank;
+  Standard Chartered; Barclays; NatWest; Lloyds; Santander; Monzo; Revolut; Chase; Wells Fargo;
+  Capital One
 `);
 
 const UTILITIES = list(`
-  MSEDCL = msedcl|mahavitaran|maharashtra state electricity distribution; Tata Power; Adani Electricity;
-  BESCOM = bescom|bangalore electricity supply; BSES Rajdhani; BSES Yamuna; Torrent Power; CESC;
-  TANGEDCO = tangedco|tamil nadu generation and distribution; KSEB = kseb|kerala state electricity board;
-  TSSPDCL; TGSPDCL; APSPDCL; UPPCL; PSPCL; WBSEDCL; JVVNL; DHBVN; UHBVN; BWSSB; Delhi Jal Board;
-  Mahanagar Gas; Indraprastha Gas; Gujarat Gas; Airtel; Jio = jio(?: fiber)?; BSNL = bsnl|bharat sanchar nigam; MTNL;
-  Vodafone; ACT Fibernet; British Gas; Thames Water; Xfinity; Verizon; AT&T; PG&E; DEWA
+  MSEDCL = msedcl|mahavitaran|maharashtra state electricity distribution; Tata Power;
+  Adani Electricity; BESCOM = bescom|bangalore electricity supply; BSES Rajdhani; BSES Yamuna;
+  Torrent Power; CESC; TANGEDCO = tangedco|tamil nadu generation and distribution;
+  KSEB = kseb|kerala state electricity board; TSSPDCL; TGSPDCL; APSPDCL; UPPCL; PSPCL; WBSEDCL;
+  JVVNL; DHBVN; UHBVN; BWSSB; Delhi Jal Board; Mahanagar Gas; Indraprastha Gas; Gujarat Gas;
+  Airtel; Jio = jio(?: fiber)?; BSNL = bsnl|bharat sanchar nigam; MTNL; Vodafone; ACT Fibernet;
+  British Gas; Thames Water; Xfinity; Verizon; AT&T; PG&E; DEWA
 `);
 
 const AGENCIES = list(`
-  DVLA = dvla|driver (?:and|&) vehicle licensing agency; Home Office = home office|uk visas (?:and|&) immigration;
-  DVSA = dvsa|driver (?:and|&) vehicle standards agency;
-  CDC = cdc|centers for disease control; NHS;
-  HMRC = hmrc|hm revenue; IRS = internal revenue service|u s individual income tax|irs\\.gov; RTA Dubai = rta dubai|roads (?:and|&) transport authority
+  DVLA = dvla|driver (?:and|&) vehicle licensing agency;
+  Home Office = home office|uk visas (?:and|&) immigration;
+  DVSA = dvsa|driver (?:and|&) vehicle standards agency; CDC = cdc|centers for disease control;
+  NHS; HMRC = hmrc|hm revenue; IRS = internal revenue service|u s individual income tax|irs\\.gov;
+  RTA Dubai = rta dubai|roads (?:and|&) transport authority
 `);
 
 /** By name, or by code before a ZIP code. */
@@ -74,11 +80,11 @@ export const US_STATES = list(`
 const STATES = list(`
   Andhra Pradesh; Arunachal Pradesh; Assam; Bihar; Chhattisgarh; Goa; Gujarat; Haryana;
   Himachal Pradesh; Jharkhand; Karnataka; Kerala; Madhya Pradesh; Maharashtra; Manipur; Meghalaya;
-  Mizoram; Nagaland; Odisha = odisha|orissa; Punjab; Rajasthan; Sikkim; Tamil Nadu; Telangana; Tripura;
-  Uttar Pradesh; Uttarakhand; West Bengal; Delhi; Chandigarh; Puducherry; Ladakh;
-  Jammu and Kashmir = jammu (?:and|&) kashmir;
-  Ontario; Québec; British Columbia; Alberta; Manitoba; Saskatchewan; Nova Scotia; New Brunswick;
-  New South Wales; Victoria; Queensland; Western Australia; South Australia; Tasmania
+  Mizoram; Nagaland; Odisha = odisha|orissa; Punjab; Rajasthan; Sikkim; Tamil Nadu; Telangana;
+  Tripura; Uttar Pradesh; Uttarakhand; West Bengal; Delhi; Chandigarh; Puducherry; Ladakh;
+  Jammu and Kashmir = jammu (?:and|&) kashmir; Ontario; Québec; British Columbia; Alberta;
+  Manitoba; Saskatchewan; Nova Scotia; New Brunswick; New South Wales; Victoria; Queensland;
+  Western Australia; South Australia; Tasmania
 `);
 
 /** A list gives a name its usual short form. An issuer need not be on one to be found. */
