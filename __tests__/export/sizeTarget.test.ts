@@ -26,7 +26,9 @@ test('the search ends on the highest level that fits, however sizes grow', async
     fc.asyncProperty(steps, fc.nat(20_000), async (growth, limit) => {
       let total = 100;
       const sizes = growth.map((step) => (total += step));
-      const { level } = await findBestFit(sizes.length - 1, limit, async (at) => ({
+      const expected = { level: 50, length: 5000, growth: 0.02 };
+      const search = { topLevel: sizes.length - 1, maxLength: limit, expected };
+      const { level } = await findBestFit(search, async (at) => ({
         length: sizes[at],
       }));
       expect(level).toBe(

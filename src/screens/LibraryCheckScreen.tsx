@@ -69,7 +69,12 @@ export function LibraryCheckScreen({ navigation }: ScreenProps<'LibraryCheck'>) 
             <ButtonRow
               buttons={[
                 { label: 'Recover', icon: 'file-tray-outline', onPress: recoverStrays },
-                { label: 'Delete', icon: 'trash-outline', onPress: deleteStrays },
+                {
+                  label: 'Delete',
+                  icon: 'trash-outline',
+                  variant: 'dangerTint',
+                  onPress: deleteStrays,
+                },
               ]}
             />
           </StatusCard>

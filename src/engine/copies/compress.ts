@@ -2,11 +2,11 @@ import { PAGE_IMAGE, UNTOUCHED } from '../../constants/pages';
 import type { NamedPaper } from '../../types/copyJobs';
 import type { JpegImage } from '../../types/engine';
 import type { Page } from '../../types/records';
+import { sum } from '../../utils/collections';
 import { pageRefOf } from '../../utils/documents';
 import { addPaper } from '../../utils/pdf/addPaper';
 import { PdfWriter } from '../../utils/pdf/PdfWriter';
 import { encodeJpeg } from '../files/canvas';
-import { applyRecipe } from '../imaging/applyRecipe';
 import type { Pixels } from '../imaging/pixels';
 import type { Job } from '../JobContext';
 import type { EngineContext } from '../jobs/EngineContext';
@@ -20,12 +20,16 @@ const SCALE_LEVELS = 25;
 const WORST_QUALITY = 20;
 const BEST_QUALITY = 95;
 const TOP_LEVEL = SCALE_LEVELS + BEST_QUALITY - WORST_QUALITY;
+const STORED_LEVEL = SCALE_LEVELS + PAGE_IMAGE.quality * 100 - WORST_QUALITY;
+const USUAL_GROWTH_PER_LEVEL = 0.021;
 
 /** A card is photographed from close by, so it can lose more than half and still be read. */
 const SMALLEST_CARD_DPI = 150;
 /** Each takes 15 MB. Later pages are decoded again for every trial, from their stored pictures. */
 const PAGES_KEPT_IN_MEMORY = 6;
-const USUAL_TRIALS = 6;
+const USUAL_TRIALS = 5;
+/** Under this share of the stored pictures' size, a copy is too coarse to gain from the originals. */
+const SHARE_NEEDING_ORIGINALS = 0.6;
 
 const qualityAt = (level: number) => (WORST_QUALITY + Math.max(0, level - SCALE_LEVELS)) / 100;
 
@@ -38,14 +42,22 @@ function smallestSide({ paperSize }: NamedPaper, { rendering }: Page): number {
 }
 
 /** Gives the function that encodes one page at any level. */
-function pageEncoder(paper: NamedPaper, page: Page, keep: boolean, { pagePixels }: EngineContext) {
+function pageEncoder(
+  paper: NamedPaper,
+  page: Page,
+  { keep, fromOriginal }: { keep: boolean; fromOriginal: boolean },
+  { pagePixels }: EngineContext,
+) {
   const [smallest, full] = [smallestSide(paper, page), longSideOf(page.rendering)];
-  let kept: Pixels | undefined;
+  const stored = (side: number) =>
+    pagePixels({ mediaId: page.rendering.imageId, index: 0 }, UNTOUCHED, side);
+  const original = () => pagePixels(pageRefOf(paper, page), page.recipe, full);
+  let kept: Promise<Pixels> | undefined;
 
-  async function pixelsAt(side: number): Promise<Pixels> {
-    if (!keep) return pagePixels({ mediaId: page.rendering.imageId, index: 0 }, UNTOUCHED, side);
-    kept ??= await pagePixels(pageRefOf(paper, page), page.recipe, PAGE_IMAGE.maxSide);
-    return applyRecipe(kept, UNTOUCHED, side);
+  function pixelsAt(side: number): Promise<Pixels> {
+    if (side < full || !keep) return stored(side);
+    kept ??= fromOriginal ? original() : stored(full);
+    return kept;
   }
 
   return async (level: number) => {
@@ -78,17 +90,20 @@ export const compress: Job<'compress', EngineContext> = async (
       return { ...(await withPreviews(sharp, context)), reduction: null };
   }
 
-  const encoders = papers
-    .flatMap((paper) => paper.pages.map((page) => ({ paper, page })))
-    .map(({ paper, page }, index) =>
-      pageEncoder(paper, page, index < PAGES_KEPT_IN_MEMORY, context),
-    );
+  const pages = papers.flatMap((paper) => paper.pages.map((page) => ({ paper, page })));
+  const storedBytes = sum(pages.map(({ page }) => page.rendering.byteSize));
+  const fromOriginal = maxBytes > storedBytes * SHARE_NEEDING_ORIGINALS;
+  const encoders = pages.map(({ paper, page }, index) =>
+    pageEncoder(paper, page, { keep: index < PAGES_KEPT_IN_MEMORY, fromOriginal }, context),
+  );
   if (format === 'jpeg' && encoders.length !== 1)
     throw new Error('A JPEG holds one page. Choose which.');
   const total = encoders.length * USUAL_TRIALS;
   let encoded = 0;
 
-  const { level, result } = await findBestFit(TOP_LEVEL, maxBytes, async (trialLevel) => {
+  const expected = { level: STORED_LEVEL, length: storedBytes, growth: USUAL_GROWTH_PER_LEVEL };
+  const search = { topLevel: TOP_LEVEL, maxLength: maxBytes, expected };
+  const { level, result } = await findBestFit(search, async (trialLevel) => {
     const pictures = [];
     for (const encode of encoders) {
       await context.checkpoint();

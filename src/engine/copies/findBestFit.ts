@@ -1,3 +1,12 @@
+import { clamp } from '../imaging/numbers';
+
+interface Search {
+  topLevel: number;
+  maxLength: number;
+  /** A rough length at some level, and how its logarithm grows with each level. */
+  expected: { level: number; length: number; growth: number };
+}
+
 interface Trial<Result> {
   level: number;
   result: Result;
@@ -5,32 +14,26 @@ interface Trial<Result> {
 
 /**
  * The highest level from 0 to `topLevel` whose result is no longer than `maxLength`, or level 0 when
- * none is. A trial encodes every page, so each guess is aimed by the sizes seen so far.
+ * none is. A trial encodes every page, so each guess is aimed by the last two sizes.
  */
 export async function findBestFit<Result extends { length: number }>(
-  topLevel: number,
-  maxLength: number,
+  { topLevel, maxLength, expected }: Search,
   make: (level: number) => Promise<Result>,
 ): Promise<Trial<Result>> {
-  const tryLevel = async (level: number) => ({ level, result: await make(level) });
-  let best = await tryLevel(0);
-  if (best.result.length > maxLength) return best;
+  let [lowest, highest] = [0, topLevel];
+  let { level, length, growth } = expected;
+  let best: Trial<Result> | undefined;
+  let isFirst = true;
 
-  let tooHigh = topLevel + 1;
-  let latest = best;
-  let aim = topLevel / 2;
-  while (tooHigh - best.level > 1) {
-    const trial = await tryLevel(Math.min(tooHigh - 1, Math.max(best.level + 1, Math.floor(aim))));
-    if (trial.result.length <= maxLength) best = trial;
-    else tooHigh = trial.level;
+  for (;;) {
+    const aim = growth > 0 ? level + Math.log(maxLength / length) / growth : (lowest + highest) / 2;
+    const next = clamp(Math.floor(aim), lowest, highest);
+    const trial = { level: next, result: await make(next) };
+    if (trial.result.length <= maxLength) [best, lowest] = [trial, next + 1];
+    else highest = next - 1;
+    if (lowest > highest) return best ?? trial;
 
-    const growth =
-      Math.log(trial.result.length / latest.result.length) / (trial.level - latest.level);
-    aim =
-      growth > 0
-        ? trial.level + Math.log(maxLength / trial.result.length) / growth
-        : (best.level + tooHigh) / 2;
-    latest = trial;
+    if (!isFirst) growth = Math.log(trial.result.length / length) / (next - level);
+    [level, length, isFirst] = [next, trial.result.length, false];
   }
-  return best;
 }

@@ -27,6 +27,6 @@ export async function documentPdf(media: MediaStore, document: Paper): Promise<U
   if (!paper) throw new Error('This document has no pages.');
   const storedId = uneditedPdfId(paper);
   if (storedId) return media.get(storedId);
-  const { paperAsPdf } = await import('../../utils/pdf/addPaper');
+  const { paperAsPdf } = await import('../pdfMakers');
   return paperAsPdf(paper, (mediaId) => media.get(mediaId));
 }
