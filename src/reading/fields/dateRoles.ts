@@ -30,7 +30,9 @@ export const withoutTimes = (plain: string) =>
 /** Licences number their dates: 4a is the issue and 4b the expiry. */
 export function licenceField(label: string): '4a' | '4b' | null {
   const [, letter] =
-    /(?:^|\s)(?:4 ?|^[da](?=[ab]\W*$))([abh])\b\W*(?:[a-z]{1,4}\W*)?$/.exec(label) ?? [];
+    /(?:^|\s)(?:4 ?|^[da](?=[ab]\W*$))([abh])(?:\b\W*(?:[a-z]{1,4}\W*)?|[a-z]{1,2}[ps]\W*)$/.exec(
+      label,
+    ) ?? [];
   return letter ? (letter === 'a' ? '4a' : '4b') : null;
 }
 

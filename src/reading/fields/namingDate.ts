@@ -157,8 +157,13 @@ export function readNamingDate(
   kind: Kind,
   validity: Validity,
 ): NamingDate | null {
+  // A card was issued before it expires, whatever OCR made of its labels.
+  const lastDay = kind.paperSize === 'sheet' ? undefined : validity.ends[0]?.value;
   const dates = allDates.filter(
-    ({ label }) => !says(label, EARLIER) && !says(label, `(?:${OFFERS}) (?:valid|ends|expires)`),
+    ({ label, date }) =>
+      !(date && lastDay && date >= lastDay) &&
+      !says(label, EARLIER) &&
+      !says(label, `(?:${OFFERS}) (?:valid|ends|expires)`),
   );
   const dating = { paper, dates, kind, validity };
   const found = firstOf(kind.dated, (source) => readSource(dating, source));

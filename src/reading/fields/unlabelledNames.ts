@@ -187,7 +187,7 @@ function firstPersonNamed(paper: Paper): Reading | null {
     const isOthers =
       says(caption, `${OTHER_PEOPLE}|${KIN}|${SIGNS_OFF}|report(?:ing)? to|^i,`) ||
       (!cell.isProse && says(caption, NAMED_THINGS)) ||
-      says(paper.plain.slice(run.start, name.end + 8), `^(?:dr|rev|prof|adv)|${ADDRESS}`) ||
+      says(paper.plain.slice(run.start, name.end + 10), `^(?:dr|rev|prof|adv)|${ADDRESS}`) ||
       says(above(paper, cell)?.plain ?? '', SIGNS_OFF) ||
       holdsPost(paper, cell, `${POSTS}|manager|officer|director`);
     return isPerson && !isOthers ? name : null;

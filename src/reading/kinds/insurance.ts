@@ -40,7 +40,7 @@ export const INSURANCE_KINDS = family('insurance', [
         ${POLICY_WORDS}, sum insured, pre existing, hospital, hospitali[sz]ation, in patient,
         out patient, cashless, co pay, co payment, co insurance, day care, health, medical,
         waiting period, maternity, ambulance, dental, self, spouse, member, dependant, group #,
-        subscriber, portability, ppo, hmo`,
+        subscriber, portability, ppo, hmo, 80 d`,
       against: [RECEIPT],
     },
     holder: [...POLICY.holder, ...nameOf('beneficiary|employee')],
@@ -175,7 +175,8 @@ export const INSURANCE_KINDS = family('insurance', [
         (?:policy|pol) #, premium, receipt, rcpt, next (?:premium )?due, mode, paid, payment,
         received, 80 [cd], insurance, assurance, life assured, policy holder, instalment,
         late fee, cash, prem, renewal, transaction, cheque, reali[sz]ation, deduction, towards`,
-      against: [SCHEDULE],
+      // A policy kit opens with a welcome and a receipt, and is named for its schedule.
+      against: [SCHEDULE, 'policy (?:kit|pack)|pleased to (?:issue|enclose)|^welcome to'],
       needs: ['premium|policy|insurance'],
     },
     issuer: INSURER,
