@@ -12,7 +12,15 @@ const FILTERS: Record<Exclude<PageFilter, 'original'>, (page: Pixels) => void> =
 
 /** Draws the page that a recipe describes, at most `maxSide` long. The source is left as it is. */
 export function applyRecipe(source: Pixels, recipe: PageRecipe, maxSide: number): Pixels {
-  const page = warp(source, framedToSource(recipe), fitWithin(framedSize(source, recipe), maxSide));
+  const size = fitWithin(framedSize(source, recipe), maxSide);
+  const movesNothing =
+    !recipe.crop &&
+    !recipe.rotation &&
+    size.width === source.width &&
+    size.height === source.height;
+  const page = movesNothing
+    ? { ...size, data: source.data.slice() }
+    : warp(source, framedToSource(recipe), size);
   if (recipe.filter !== 'original') FILTERS[recipe.filter](page);
   return page;
 }

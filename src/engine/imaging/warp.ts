@@ -11,6 +11,8 @@ const WIDEST_STEP = 1.8;
 const HALVING_STEP = 2.4;
 /** Pixels are blended as 32-bit words, two channels at a time. */
 const ALTERNATE_BYTES = 0x00ff00ff;
+/** In 256ths: half a pixel back to its centre, less the half that turns cutting into rounding. */
+const TO_NEAREST_CENTRE = 127.5;
 
 /** Draws the part of `source` that `transform` takes the unit square to, both in fractions. */
 export function warp(source: Pixels, transform: Homography, size: Size): Pixels {
@@ -38,26 +40,32 @@ function sample(source: Pixels, [a, b, c, d, e, f, g, h, i]: Homography, size: S
   const from = wordsOf(source);
   const to = wordsOf(result);
   const { width, height } = source;
-  const columnWidth = 1 / size.width;
+  // Places are in 256ths of a pixel.
+  const lastX = (width - 1) << 8;
+  const lastY = (height - 1) << 8;
+  const stepX = (a * width * 256) / size.width;
+  const stepY = (d * height * 256) / size.width;
+  const stepDepth = g / size.width;
   for (let row = 0, index = 0; row < size.height; row++) {
     const v = (row + 0.5) / size.height;
-    const rowX = b * v + c;
-    const rowY = e * v + f;
-    const rowDepth = h * v + i;
-    for (let column = 0; column < size.width; column++, index++) {
-      const u = (column + 0.5) * columnWidth;
-      const scale = 1 / (g * u + rowDepth);
-      // In 256ths of a pixel.
-      const x = (clamp((a * u + rowX) * scale * width - 0.5, 0, width - 1) * 256 + 0.5) | 0;
-      const y = (clamp((d * u + rowY) * scale * height - 0.5, 0, height - 1) * 256 + 0.5) | 0;
+    let alongX = (b * v + c) * width * 256 + stepX / 2;
+    let alongY = (e * v + f) * height * 256 + stepY / 2;
+    let depth = h * v + i + stepDepth / 2;
+    for (const end = index + size.width; index < end; index++) {
+      const scale = 1 / depth;
+      const x = Math.min(Math.max((alongX * scale - TO_NEAREST_CENTRE) | 0, 0), lastX);
+      const y = Math.min(Math.max((alongY * scale - TO_NEAREST_CENTRE) | 0, 0), lastY);
       const above = (y >> 8) * width + (x >> 8);
-      const below = y >> 8 < height - 1 ? above + width : above;
-      const next = x >> 8 < width - 1 ? 1 : 0;
+      const below = y < lastY ? above + width : above;
+      const next = x < lastX ? 1 : 0;
       to[index] = blend(
         blend(from[above]!, from[above + next]!, x & 255),
         blend(from[below]!, from[below + next]!, x & 255),
         y & 255,
       );
+      alongX += stepX;
+      alongY += stepY;
+      depth += stepDepth;
     }
   }
   return result;
