@@ -1,6 +1,7 @@
 import { bytesToText, textToBytes } from '../../src/utils/bytes';
 import { addScan, documentOf, newPage } from '../export/papers';
 import { changeDocument } from '../support/records';
+import { settle } from '../support/testCore';
 import {
   addHousehold,
   copyOf,
@@ -70,6 +71,32 @@ test('a file that the user puts where a cut-off backup meant to write is left al
 
   expect(bytesToText(await folder.read(path))).toBe('mine');
   expect(treeOf(folder)).toContain('Household/Other/Letter (2).jpg');
+});
+
+test('a page edited while a backup runs is backed up as edited', async () => {
+  const added = [await addScan(core, { docType: 'One' }), await addScan(core, { docType: 'Two' })];
+  const last = [...core.records.getState().keys()].findLast((id) => added.includes(id));
+  device.folder.duringWrite = async () => {
+    device.folder.duringWrite = works;
+    await changeDocument(core, last, {
+      pages: [await newPage(core, documentOf(core, last).files[0].mediaId)],
+    });
+    await settle();
+  };
+
+  expect(await backup.backUpNow()).toBe(true);
+  expect(treeOf(device.folder)).toHaveLength(6);
+  expect(await restoredState(device.folder)).toEqual(await stateOf(core));
+});
+
+test('an old picture stays in the tree until its successor has arrived', async () => {
+  const tree = treeOf(device.folder);
+  const page = await newPage(core, documentOf(core, ids.photo).files[0].mediaId);
+  await core.media.delete(page.rendering.imageId);
+  await changeDocument(core, ids.photo, { pages: [page] });
+  await backup.backUpNow();
+
+  expect(treeOf(device.folder)).toEqual(tree);
 });
 
 test('a drive that garbles what it is given fails the backup and keeps the old one', async () => {

@@ -1,5 +1,5 @@
 import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { defineTask } from 'expo-task-manager';
 
 import { FakeBackupFolder } from '../../dev/FakeBackupFolders';
@@ -81,4 +81,13 @@ it('holds a background run until the library is open', async () => {
   expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 360 });
   await folders.runInBackground(null);
   expect(unregisterTaskAsync).toHaveBeenCalledWith(name);
+});
+
+it.each([
+  ['primary:Paperkin backup.zip', 'Paperkin backup.zip'],
+  ['msf:1042', 'Chosen ZIP'],
+])('calls the ZIP whose address ends in %s “%s”', async (name, shown) => {
+  jest.spyOn(File, 'pickFileAsync').mockResolvedValueOnce({ result: { name, size: 1 } });
+
+  expect((await createPhoneBackupFolders().chooseArchive()).name).toBe(shown);
 });

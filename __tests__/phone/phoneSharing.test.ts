@@ -28,6 +28,19 @@ it('shares a streamed file from the cache, under its own name', async () => {
   expect([...(await lastShared().bytes())]).toEqual([1, 2, 3]);
 });
 
+it('says that the phone is full when a copy cannot be written', async () => {
+  const close = jest.fn();
+  jest.spyOn(File.prototype, 'open').mockReturnValue({
+    writeBytes() {
+      throw new Error('There isn’t enough space.');
+    },
+    close,
+  });
+
+  await expect(createPhoneSharing().stage(PDF)).rejects.toThrow('out of storage space');
+  expect(close).toHaveBeenCalled();
+});
+
 it('sends a number together with its document', async () => {
   await (await createPhoneSharing().stage(PDF)).share('BQRPN4821K');
 

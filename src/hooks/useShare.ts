@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 
 import type { LibraryDocument } from '../types/library';
 import type { OutgoingFile, ShareOutcome, StagedFile } from '../types/sharing';
+import { needsPassword } from '../utils/documents';
 import { useFeedback } from './useFeedback';
 import { useServices } from './useServices';
 
 type Outcome = ShareOutcome | 'saved';
-type Named = Pick<LibraryDocument, 'id'>;
 
 /** A share sheet speaks for itself. */
 const NOTICES: Partial<Record<Outcome, string>> = {
@@ -16,23 +16,28 @@ const NOTICES: Partial<Record<Outcome, string>> = {
   downloadedAndCopied: 'PDF downloaded and the number copied, ready to paste',
 };
 
+const PART_LEFT_OUT = 'A PDF that still needs its password was left out';
+
 /** Every way out of the app. Each action reports its own success or failure. */
 export function useShare() {
   const { exports: service } = useServices();
   const { attempt, notify } = useFeedback();
 
   return useMemo(() => {
-    const report = (send: () => Promise<Outcome>) =>
+    const report = (send: () => Promise<Outcome>, caveat?: string) =>
       attempt(async () => {
-        const notice = NOTICES[await send()];
+        const notice = [NOTICES[await send()], caveat].filter(Boolean).join('. ');
         if (notice) notify(notice);
       });
 
     return {
-      shareDocument: ({ id }: Named, { text }: { text?: string } = {}) =>
-        report(() => service.shareDocument(id, text)),
+      shareDocument: ({ id, files }: LibraryDocument, { text }: { text?: string } = {}) =>
+        report(
+          () => service.shareDocument(id, text),
+          files.some(needsPassword) && files.length > 1 ? PART_LEFT_OUT : undefined,
+        ),
       /** The PDF as it came, with its password. */
-      shareOriginal: ({ id }: Named) => report(() => service.shareOriginal(id)),
+      shareOriginal: ({ id }: LibraryDocument) => report(() => service.shareOriginal(id)),
       shareFile: (file: OutgoingFile) => report(() => service.shareFile(file)),
       shareText: (text: string) => report(() => service.shareText(text)),
       shareStaged: (file: StagedFile) => report(() => file.share()),

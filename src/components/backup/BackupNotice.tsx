@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useBackup } from '../../hooks/useBackup';
 import { useSettings } from '../../hooks/useSettings';
+import { useFamily, useSyncStatus } from '../../hooks/useSync';
 import { Banner } from '../common/Banner';
 import { BackupProblemBanner } from './BackupProblemBanner';
 
@@ -9,11 +10,14 @@ import { BackupProblemBanner } from './BackupProblemBanner';
 export function BackupNotice() {
   const navigation = useNavigation();
   const { lastBackupAt, syncEnabled } = useSettings();
+  const family = useFamily();
+  const { phase } = useSyncStatus();
+  const isInCloud = syncEnabled && family !== null && phase !== 'shut-out';
   const { problem, running } = useBackup();
   const handleOpen = () => navigation.navigate('Backup');
 
   if (problem) return <BackupProblemBanner problem={problem} onChooseFolder={handleOpen} />;
-  if (running || syncEnabled || lastBackupAt !== null) return null;
+  if (running || isInCloud || lastBackupAt !== null) return null;
   return (
     <Banner
       tone="neutral"

@@ -49,8 +49,11 @@ export const createPhoneBackupFolders = (): BackupFolders => ({
   },
 
   async chooseArchive() {
-    const { result: file } = await File.pickFileAsync({ mimeTypes: 'application/zip' });
-    return file && { name: file.name, byteSize: file.size, read: () => file.bytes() };
+    const { result: file } = await File.pickFileAsync({ mimeTypes: ['application/zip'] });
+    if (!file) return null;
+    // On Android it is only the end of an address, such as `msf:1042`.
+    const name = /[^:]+\.zip$/i.exec(file.name)?.[0] ?? 'Chosen ZIP';
+    return { name, byteSize: file.size, read: () => file.bytes() };
   },
 
   runInBackground(work) {

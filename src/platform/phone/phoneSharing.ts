@@ -1,12 +1,14 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, type File, Paths } from 'expo-file-system';
+import { Directory, type File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share as TextShare } from 'react-native';
 import FileAndTextShare from 'react-native-share';
 
 import type { FileLabel, StagedFile } from '../../types/sharing';
 import { copyText } from '../shared/copyText';
+import { explainWriteFailure } from '../shared/writeFailure';
 import { type Sharing, STAGED_COPY_LIFETIME_MS } from '../Sharing';
+import { withHandle, writeInPieces } from './fileHandles';
 import { pickDirectory } from './pickDirectory';
 
 // In the cache, because Android's share provider serves no other folder of the app.
@@ -59,7 +61,10 @@ const stageStream: Sharing['stageStream'] = async (label, write) => {
   folder.create({ intermediates: true });
   try {
     const file = folder.createFile(label.name, label.mimeType);
-    await write((bytes) => Promise.resolve(file.write(bytes, { append: true })));
+    // Not `write` with `append`: on a full iPhone, that raises an exception which Swift cannot catch.
+    await withHandle(file.open(FileMode.WriteOnly), (handle) =>
+      write((bytes) => writeInPieces(handle, bytes).catch(explainWriteFailure)),
+    );
     return staged(label, file);
   } catch (error) {
     folder.delete();

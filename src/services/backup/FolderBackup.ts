@@ -4,9 +4,10 @@ import { unique } from '../../utils/collections';
 import { pathKey, splitPath } from '../../utils/fileNames';
 import type { Core } from '../core';
 import { isOnDevice, type PlainFile, plainFilesOf } from '../export/plainFiles';
+import { unlessMissing } from './fileFaults';
 import { type Copy, encodeManifest, type Entry, type Manifest } from './manifest';
 import { createPacer, type Pace } from './pacer';
-import { isComplete, isSame, packRecord, packSize, readPack } from './packs';
+import { isComplete, isSame, packLatest, packSize, readPack } from './packs';
 import { planTree, type TreePlan } from './planTree';
 import {
   listPacks,
@@ -57,9 +58,8 @@ export class FolderBackup {
     this.currentPath = newest?.file.path;
 
     const present = await listPacks(folder, pace);
-    const files = treeFilesOf(core);
     const entries = await this.packRecords(earlier.entries, present);
-    const plan = await planTree(core, folder, files, earlier.copies, pace);
+    const plan = await planTree(core, folder, treeFilesOf(core), earlier.copies, pace);
     const copies = await this.updateTree(entries, plan);
 
     const sameEntries =
@@ -93,7 +93,7 @@ export class FolderBackup {
     const entries: Entry[] = [];
     for (const record of records.values()) {
       await this.step(0, entries.length / records.size);
-      entries.push(await packRecord(core, record, usable.get(record.id), store));
+      entries.push(await packLatest(core, record, usable.get(record.id), store));
     }
 
     // A record that this device can no longer read has not been deleted.
@@ -109,10 +109,8 @@ export class FolderBackup {
     const sound = new Set(packs.map(({ sha256 }) => sha256));
     const start = this.core.clock.now() % Math.max(1, packs.length);
     let bytesRead = 0;
-    for (const pack of [...packs.slice(start), ...packs.slice(0, start)].slice(
-      0,
-      SPOT_CHECK.packs,
-    )) {
+    const rotated = [...packs.slice(start), ...packs.slice(0, start)];
+    for (const pack of rotated.slice(0, SPOT_CHECK.packs)) {
       if (!(await readPack(this.folder, this.core.crypto, pack.sha256))) sound.delete(pack.sha256);
       bytesRead += packSize(pack);
       if (bytesRead > SPOT_CHECK.bytes) break;
@@ -125,11 +123,11 @@ export class FolderBackup {
     { kept, toWrite, outdated }: TreePlan,
   ): Promise<Copy[]> {
     const ready: typeof toWrite = [];
-    const absentSources = new Set<string>();
+    const absent: typeof toWrite = [];
     for (const file of toWrite) {
       await this.pace();
       if (await isOnDevice(this.core.media, file.paper)) ready.push(file);
-      else absentSources.add(file.source);
+      else absent.push(file);
     }
 
     // Said in advance, so that a later run knows a half-written file from one of the user's.
@@ -138,9 +136,14 @@ export class FolderBackup {
 
     const copies = [...kept];
     const leftOver = new Map(outdated.map((copy) => [pathKey(copy.path), copy]));
-    for (const [index, { path, source, load }] of ready.entries()) {
+    for (const [index, file] of ready.entries()) {
       await this.step(1, index / ready.length);
-      const bytes = await load();
+      const { path, source, load } = file;
+      const bytes = await unlessMissing(load());
+      if (!bytes) {
+        absent.push(file);
+        continue;
+      }
       const replaced = leftOver.get(pathKey(path));
       leftOver.delete(pathKey(path));
       // Only its case differs, and some drives take the two names for one file.
@@ -149,7 +152,10 @@ export class FolderBackup {
     }
 
     for (const copy of leftOver.values()) {
-      if (absentSources.has(copy.source)) copies.push(copy);
+      const awaitsSuccessor = absent.some(
+        ({ path, source }) => path === copy.path || source === copy.source,
+      );
+      if (awaitsSuccessor) copies.push(copy);
       else await this.folder.remove(copy.path);
     }
     const folders = unique(outdated.map(({ path }) => splitPath(path)[0]));

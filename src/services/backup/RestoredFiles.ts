@@ -1,3 +1,4 @@
+import { documentBodyOf } from '../../database/repositories/recordRepository';
 import type { BackupSource } from '../../platform/BackupFolders';
 import type { Paper } from '../../types/copyJobs';
 import { bytesToText } from '../../utils/bytes';
@@ -11,8 +12,8 @@ export interface Brought {
   count: number;
   /** Every pack that was needed passed its checksum. */
   sound: boolean;
-  /** No file is still lacking. */
-  complete: boolean;
+  /** The imported files are all here, whatever became of the pictures made from them. */
+  hasOriginals: boolean;
 }
 
 /** What one restore takes out of a backup's packs, ahead of the records that will name it. */
@@ -55,7 +56,8 @@ export class RestoredFiles {
         await media.put(id, bytes);
       }
     }
-    return { count: lacked - lacking.size, sound, complete: lacking.size === 0 };
+    const hasOriginals = !documentBodyOf(record)?.files.some(({ mediaId }) => lacking.has(mediaId));
+    return { count: lacked - lacking.size, sound, hasOriginals };
   }
 
   /** What cannot be deleted here shows in the library check. */

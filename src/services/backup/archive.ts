@@ -12,7 +12,7 @@ import { assertFitsInZip, writeZip, type ZipEntry } from '../export/writeZip';
 import { treeFilesOf } from './FolderBackup';
 import { type Copy, encodeManifest, type Entry, type Pack } from './manifest';
 import { createPacer } from './pacer';
-import { isComplete, packRecord, packSize, readPart } from './packs';
+import { isComplete, packLatest, packSize, readPart } from './packs';
 import { manifestPath, packPath, SIDE_FOLDER } from './sideFolder';
 
 async function loadPack(core: Core, entry: Entry, { sha256, parts }: Pack): Promise<Uint8Array> {
@@ -41,7 +41,7 @@ export async function writeArchive(
   const zipped = new Map<string, ZipEntry['load']>();
   for (const record of records.getState().values()) {
     await pace();
-    const entry = await packRecord(core, record, undefined, () => Promise.resolve());
+    const entry = await packLatest(core, record, undefined, () => Promise.resolve());
     entries.push(entry);
     for (const pack of entry.packs)
       zipped.set(packPath(pack.sha256), () => loadPack(core, entry, pack));

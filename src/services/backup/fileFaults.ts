@@ -1,13 +1,13 @@
 import { pageTextSchema } from '../../database/schemas/page';
-import { type MediaStore, MissingMedia } from '../../platform/MediaStore';
+import { MissingMedia } from '../../platform/MediaStore';
 import type { FileFault } from '../../types/backup';
 import type { Paper } from '../../types/copyJobs';
 import { bytesToJson } from '../../utils/bytes';
 import type { Core } from '../core';
 
-export async function readIfPresent(media: MediaStore, id: string): Promise<Uint8Array | null> {
+export async function unlessMissing(reading: Promise<Uint8Array>): Promise<Uint8Array | null> {
   try {
-    return await media.get(id);
+    return await reading;
   } catch (error) {
     if (error instanceof MissingMedia) return null;
     throw error;
@@ -43,7 +43,7 @@ export async function findFileFaults(
     isSound: (bytes: Uint8Array) => boolean | Promise<boolean>,
   ) {
     if (!id || !covers(id)) return;
-    const bytes = await readIfPresent(media, id);
+    const bytes = await unlessMissing(media.get(id));
     if (!bytes) faults.set(id, 'missing');
     else if (!(await isSound(bytes))) faults.set(id, 'damaged');
   }

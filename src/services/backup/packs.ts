@@ -8,7 +8,7 @@ import { isPresent, sum, unique } from '../../utils/collections';
 import { concatenate } from '../../utils/concatenate';
 import { mediaIdsOf } from '../../utils/documents';
 import type { Core } from '../core';
-import { findFileFaults, readIfPresent } from './fileFaults';
+import { findFileFaults, unlessMissing } from './fileFaults';
 import type { Entry, Pack } from './manifest';
 import { packPath } from './sideFolder';
 
@@ -41,7 +41,7 @@ async function readText({ texts }: Core, documentId: string) {
 
 /** One part of a document, from this device. `null` when it is not here. */
 export const readPart = (core: Core, { record, textId }: Omit<Entry, 'packs'>, id: string) =>
-  id === textId ? readText(core, record.id) : readIfPresent(core.media, id);
+  id === textId ? readText(core, record.id) : unlessMissing(core.media.get(id));
 
 async function makePacks(core: Core, entry: Omit<Entry, 'packs'>, ids: string[], store: StorePack) {
   const packs: Pack[] = [];
@@ -75,7 +75,7 @@ async function isWorthKeeping(core: Core, pack: Pack, paper: Paper, wantedIds: S
 }
 
 /** A record's entry in the manifest. Only what `earlier` does not hold is read and stored. */
-export async function packRecord(
+async function packRecord(
   core: Core,
   record: StoredRecord,
   earlier: Entry | undefined,
@@ -101,6 +101,20 @@ export async function packRecord(
     textId,
     packs: [...kept, ...(await makePacks(core, { record, textId }, unpacked, store))],
   };
+}
+
+/** An edit made during a backup deletes the files of the version before it, so the latest is packed. */
+export async function packLatest(
+  core: Core,
+  record: StoredRecord,
+  earlier: Entry | undefined,
+  store: StorePack,
+): Promise<Entry> {
+  const latest = () => core.records.getState().get(record.id) ?? record;
+  const entry = await packRecord(core, latest(), earlier, store);
+  return isComplete(entry) || isSame(entry.record, latest())
+    ? entry
+    : packLatest(core, record, entry, store);
 }
 
 /** `null` when the pack is missing or fails its checksum. */

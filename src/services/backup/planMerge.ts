@@ -6,7 +6,7 @@ import { isPresent } from '../../utils/collections';
 export interface MergeContext {
   local: Rows<StoredRecord>;
   memberId: string;
-  /** For each record of the backup, the id to use when its own belongs to another member. */
+  /** For each record of the backup, the id to use when its own is another member's here. */
   spareIds: ReadonlyMap<string, string>;
 }
 
@@ -29,8 +29,8 @@ function matchIds(backedUp: StoredRecord[], { local, memberId, spareIds }: Merge
     const spareId = spareIds.get(record.id) ?? record.id;
     if (here?.body) return record.id;
     if (local.get(spareId)?.body) return spareId;
-    const isOwn = (here ?? record).ownerId === memberId;
-    return filedAgain.get(contentKey(record)) ?? (isOwn ? record.id : spareId);
+    const isFree = !here || here.ownerId === memberId;
+    return filedAgain.get(contentKey(record)) ?? (isFree ? record.id : spareId);
   }
 
   const matches = new Map(backedUp.map((record) => [record.id, match(record)]));
@@ -50,7 +50,7 @@ function relink(record: StoredRecord, idOf: (id: string) => string): StoredRecor
       policyId: link(body.policyId),
       editionIds: body.editionIds.map(idOf),
     };
-    return { ...record, id, body: { ...body, ...links } };
+    return { ...record, id, conflictOf: link(record.conflictOf), body: { ...body, ...links } };
   }
   if (record.type === 'vehicle' && record.body) {
     return { ...record, id, body: { ...record.body, personId: link(record.body.personId) } };

@@ -9,6 +9,7 @@ import { textToBytes } from '../../utils/bytes';
 import type { Core } from '../core';
 import type { Entry } from './manifest';
 import { createPacer } from './pacer';
+import { mediaIdsIn } from './packs';
 import { planMerge } from './planMerge';
 import { type Brought, RestoredFiles } from './RestoredFiles';
 
@@ -44,18 +45,41 @@ function planRestore(
 function outcomeOf(files: Brought, isComing: boolean, exact: boolean): keyof RestoreReport {
   if (!isComing) return files.count > 0 ? 'repaired' : 'alreadyHere';
   // Files that sync had not yet brought can still arrive, but only for the very same record.
-  return files.sound && (exact || files.complete) ? 'restored' : 'damaged';
+  return files.sound && (exact || files.hasOriginals) ? 'restored' : 'damaged';
 }
 
-function putRecord(
+function putExactly(
   { records }: Core,
   transaction: Transaction,
   record: StoredRecord,
-  exactFor: string | null,
+  memberId: string,
 ) {
-  if (exactFor === null) return records.save(transaction, record.type, record.id, record.body);
   records.replace(transaction, record.id, record);
-  if (record.ownerId === exactFor) enqueue(transaction, record.id);
+  if (record.ownerId === memberId) enqueue(transaction, record.id);
+}
+
+/** Not `records.save`: its time must stay the backup's, or a newer backup would then look older. */
+function putAsOwn({ records, member }: Core, transaction: Transaction, record: StoredRecord) {
+  const revision = Math.max(
+    record.revision,
+    (records.get(transaction, record.id)?.revision ?? 0) + 1,
+  );
+  records.replace(transaction, record.id, {
+    ...record,
+    ownerId: member.getState().memberId,
+    revision,
+  });
+  enqueue(transaction, record.id);
+}
+
+/** A version with an original that the backup's lacks stays, as a conflict copy. */
+function keepDisplaced(core: Core, transaction: Transaction, record: StoredRecord, text = '') {
+  const here = core.records.get(transaction, record.id);
+  const coming = new Set(mediaIdsIn(record));
+  if (!here || !documentBodyOf(here)?.files.some(({ mediaId }) => !coming.has(mediaId))) return;
+  const id = core.crypto.newId();
+  putAsOwn(core, transaction, { ...here, id, conflictOf: record.id });
+  core.texts.put(transaction, id, text);
 }
 
 /** Files first, then every record in one write: a restore happens whole or not at all. */
@@ -71,6 +95,7 @@ export async function restoreBackup(
   const spareIds = await makeSpareIds(core, entries);
   const expected = planRestore(core, entries, spareIds);
   const files = new RestoredFiles(core, source);
+  const displacedTexts = new Map<string, string | undefined>();
   const paperHere = (id = '') => documentBodyOf(core.records.getState().get(id));
 
   const report: RestoreReport = { restored: 0, repaired: 0, alreadyHere: 0, damaged: 0 };
@@ -79,8 +104,10 @@ export async function restoreBackup(
     for (const [done, entry] of documents.entries()) {
       onProgress?.({ done, total: documents.length });
       const { id } = entry.record;
-      const isComing = expected.records.has(id);
+      const coming = expected.records.get(id);
+      const isComing = coming !== undefined;
       const here = paperHere(id) ?? paperHere(spareIds.get(id));
+      if (coming && here) displacedTexts.set(id, await core.texts.read(coming.id));
       const outcome = outcomeOf(await files.bring(entry, here, isComing), isComing, expected.exact);
       report[outcome] += 1;
       if (outcome !== 'restored') held.add(id);
@@ -91,7 +118,9 @@ export async function restoreBackup(
       const { exact, records } = planRestore(core, entries, spareIds);
       for (const [backupId, record] of records) {
         if (held.has(backupId)) continue;
-        putRecord(core, transaction, record, exact ? memberId : null);
+        keepDisplaced(core, transaction, record, displacedTexts.get(backupId));
+        if (exact) putExactly(core, transaction, record, memberId);
+        else putAsOwn(core, transaction, record);
         const text = files.texts.get(backupId);
         if (text !== undefined) core.texts.put(transaction, record.id, text);
       }
