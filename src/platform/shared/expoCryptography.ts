@@ -3,6 +3,9 @@ import { CryptoDigestAlgorithm, digest, getRandomValues, randomUUID } from 'expo
 
 import type { Cryptography } from '../Cryptography';
 
+// Hermes has no `crypto`, which the calendar library calls for each event.
+globalThis.crypto ??= { getRandomValues } as Crypto;
+
 export const expoCryptography: Cryptography = {
   newId: () => randomUUID(),
   // Not getRandomBytes, which can fall back to Math.random in a development build.
