@@ -1,12 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
-import { AppState, Platform } from 'react-native';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { type MediaStore, MissingMedia } from '../MediaStore';
 import { explainWriteFailure } from '../shared/writeFailure';
-
-/** Writes are synchronous, so a large file goes in pieces and the screen answers in between. */
-const PIECE_BYTES = 1024 * 1024;
+import { withHandle, writeInPieces } from './fileHandles';
 
 /** Ids also arrive in backups and from other devices, and must never act as a path. */
 const PLAIN_ID = /^[\w-]+$/;
@@ -18,27 +16,6 @@ const privateRoot = () =>
     : Paths.document;
 
 const asPromise = <Result>(work: () => Result) => Promise.resolve().then(work);
-
-const nextTick = () => new Promise((resolve) => setTimeout(resolve, 0));
-
-async function withHandle<Result>(
-  handle: FileHandle,
-  work: (handle: FileHandle) => Result | Promise<Result>,
-): Promise<Result> {
-  try {
-    return await work(handle);
-  } finally {
-    handle.close();
-  }
-}
-
-async function writeInPieces(handle: FileHandle, bytes: Uint8Array): Promise<void> {
-  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
-    // Android stops timers in the background, where there is no screen to keep alive.
-    if (start > 0 && AppState.currentState === 'active') await nextTick();
-    handle.writeBytes(bytes.slice(start, start + PIECE_BYTES));
-  }
-}
 
 /** One file for each id, written in a folder of unfinished files and then moved into place. */
 export function createPhoneMediaStore(): MediaStore {
