@@ -46,6 +46,7 @@ const config: ExpoConfig = {
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     './plugins/withTidyEntitlements.ts',
+    './plugins/withoutIosBackup.ts',
     './plugins/withoutMlKitMetrics.ts',
     'expo-background-task',
     ['expo-mlkit-ocr', { iosEngine: 'vision' }],

@@ -11,19 +11,19 @@ export const PRIVACY_STATEMENT = [
     icon: 'phone-portrait',
     tone: 'indigo',
     title: 'Your documents stay with you',
-    text: 'Pages are read, named and searched on this device. There is no account, no advertising and no analytics. With sync off, Paperkin sends us nothing about you or your documents. A document leaves only when you share it, export it or back it up.',
+    text: 'Pages are read, named and searched on this device. There is no account, no advertising and no analytics. With sync off, Paperkin sends us nothing about you or your documents, and a document leaves only when you share it, export it or back it up.',
   },
   {
     icon: 'cloud',
     tone: 'sky',
     title: 'Sync is encrypted end to end',
-    text: 'If you turn sync on, this device signs in to Google Firebase under a random ID and encrypts everything before it is sent. The server sees IDs, sizes, times and your network address. It cannot read a name, a word or a page, and we cannot recover your library for you.',
+    text: 'If you turn sync on or try a code, this device signs in to Google Firebase under a random ID. Documents and names are encrypted before they are sent. The server sees IDs, sizes, times, your network address, how many members and devices you have, and which of them changed each item. It cannot read a name, a word or a page, and we cannot recover your library for you.',
   },
   {
     icon: 'people',
     tone: 'pink',
     title: 'Family members see the whole library',
-    text: 'Anyone you invite can read every document, including those in a drawer that is locked on your device. Only the member who added a document can change or delete it.',
+    text: 'Anyone you invite can read every document, including those in a drawer that is locked on your device. Only the member who added a document can change or delete it. Someone you remove keeps what has already reached their device.',
   },
   {
     icon: 'lock-closed',
@@ -35,7 +35,19 @@ export const PRIVACY_STATEMENT = [
     icon: 'save',
     tone: 'green',
     title: 'Backups are ordinary files',
-    text: 'Backups and exports are plain PDFs and pictures, which anyone with the folder can open. Removing the app, or clearing this site’s data in your browser, erases the library on this device, so keep a backup.',
+    text: 'Backups and exports are not encrypted, so anyone with the files can open them. A backup includes locked drawers and the Recycle Bin. Removing the app, or clearing this site’s data in your browser, erases the library on this device, so keep a backup.',
+  },
+  {
+    icon: 'cloud-offline',
+    tone: 'sky',
+    title: 'Your phone’s own backup leaves the library out',
+    text: 'Paperkin keeps its library out of iCloud and Google backups, so it does not follow you to a new phone by itself: use a Paperkin backup or sync. An iPhone’s backup can still take the words of your reminders and widget, and anything that you save to Paperkin’s folder in Files.',
+  },
+  {
+    icon: 'notifications',
+    tone: 'pink',
+    title: 'Reminders and the widget show a little',
+    text: 'They show a document’s type, its person or vehicle, and its expiry date, but never its number. They name nothing in a locked drawer, and nothing at all under the app lock. On Android, other apps may be able to read what the widget shows.',
   },
   {
     icon: 'logo-android',
