@@ -1,8 +1,9 @@
 import { createDraftService } from '../../src/services/drafts/draftService';
 import { createBinService } from '../../src/services/library/binService';
 import { createFolderService } from '../../src/services/library/folderService';
-import { addDocument, addPerson, documentBody } from '../support/records';
+import { addDocument, addPerson, changeDocument, documentBody } from '../support/records';
 import { DAY, openTestCore, settle } from '../support/testCore';
+import { addLaptop, OFFLINE, ONLINE, passTime, startLibrary, sync } from '../sync/household';
 import { addTheirRecord } from './theirRecords';
 
 const idsIn = (bin) => bin.contents.getState().map(({ id }) => id);
@@ -36,6 +37,24 @@ test('a document lasts 30 whole days while the app stays open, in a shut drawer 
   core.clock.advance(DAY);
   await settle();
   expect(find(core, id)).toBeUndefined();
+});
+
+test('a device that was away erases nothing until it has heard what was restored', async () => {
+  const { server, phone } = await startLibrary();
+  for (const id of ['restored', 'left'])
+    await addDocument(phone, { id, binnedAt: phone.clock.now() });
+  const laptop = await addLaptop(server, phone);
+  createBinService(laptop, laptop.sync.status);
+
+  laptop.network = OFFLINE;
+  await changeDocument(phone, 'restored', { binnedAt: null });
+  await sync(phone);
+  await passTime(45 * DAY, laptop, phone, server);
+  laptop.network = ONLINE;
+  await sync(laptop, laptop, phone);
+
+  expect(find(phone, 'restored')).toMatchObject({ status: 'active', conflictOf: null });
+  expect(find(phone, 'left')).toBeUndefined();
 });
 
 test("another member's deleted document is neither listed nor erased", async () => {

@@ -1,31 +1,36 @@
-import type { Transaction } from '../../database/Transaction';
+import type { CalendarDate } from '../../types/calendar';
+import type { SyncPhase, SyncStatus } from '../../types/sync';
 import { daysLeftInBin } from '../../utils/bin';
-import { deriveStore } from '../../utils/store';
+import { dateOf } from '../../utils/calendar';
+import { deriveStore, type ReadonlyStore } from '../../utils/store';
 import type { Core } from '../core';
 import { changeDocuments, requireDocument } from './documentService';
 
-/** The Recycle Bin. It empties itself at launch, and each time the day changes. */
-export function createBinService(core: Core) {
-  const { database, records, drafts, library, today, clock, problems } = core;
+const NOT_SYNCING: SyncPhase[] = ['unavailable', 'off', 'paused', 'shut-out'];
 
-  function erase(transaction: Transaction, documentId: string) {
-    records.save(transaction, 'document', documentId, null);
-    // An unfinished edit names the same files, and would keep them.
-    for (const { id, purpose } of drafts.getState().values()) {
-      if (purpose.type === 'edit' && purpose.documentId === documentId)
-        drafts.remove(transaction, id);
-    }
-  }
+/** Until the day's first sync, another device may have restored what is still in the bin here. */
+const isUpToDate = ({ phase, checkedAt }: SyncStatus, today: CalendarDate) =>
+  NOT_SYNCING.includes(phase) || (checkedAt !== null && dateOf(checkedAt) >= today);
+
+/** The Recycle Bin. It empties itself at launch, and each time the day changes. */
+export function createBinService(core: Core, sync?: ReadonlyStore<SyncStatus>) {
+  const { database, records, library, today, clock, problems } = core;
+
+  const purgeDay: ReadonlyStore<CalendarDate | null> = sync
+    ? deriveStore([sync, today], (status, date) => (isUpToDate(status, date) ? date : null))
+    : today;
 
   const purge = () =>
     database.write((transaction) => {
+      const date = purgeDay.getState();
+      if (!date) return;
       for (const document of library.whole.getState().binned) {
-        const isDue = daysLeftInBin(document, today.getState()) < 0;
-        if (isDue && document.editable) erase(transaction, document.id);
+        const isDue = daysLeftInBin(document, date) < 0;
+        if (isDue && document.editable) records.save(transaction, 'document', document.id, null);
       }
     });
 
-  today.subscribe(() => problems.watch(purge()));
+  purgeDay.subscribe(() => problems.watch(purge()));
   problems.watch(purge());
 
   return {
@@ -47,7 +52,7 @@ export function createBinService(core: Core) {
           if (status !== 'binned') {
             throw new Error(`Nothing was deleted, because ${displayName} has been restored.`);
           }
-          erase(transaction, id);
+          records.save(transaction, 'document', id, null);
         }
       }),
   };
