@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createPersonService } from '../../src/services/library/personService';
-import { addDocument, addPerson, field } from '../support/records';
+import { addDocument, addPerson, changeDocument, field } from '../support/records';
 import { openTestCore } from '../support/testCore';
 import { addTheirPerson } from './theirRecords';
 
@@ -139,4 +139,15 @@ test('after any renames, merges and removals, every record leads to the expected
     expect(names().sort()).toEqual([...new Set(expected.filter(Boolean))].sort());
   });
   await fc.assert(property, { seed: 7, numRuns: 40 });
+});
+
+test('a rename does not keep the name that a misfiled paper prints', async () => {
+  const { core, people, library } = await setUp();
+  const personId = await addPerson(core, 'Riya');
+  const id = await addDocument(core, { personId, fields: [field('name', 'Diya Nair')] });
+
+  await people.rename(personId, 'Riya Nair');
+  await changeDocument(core, id, { personId: null });
+
+  expect(library().person(personId).nameVariants).toEqual(['Riya Nair', 'Riya']);
 });

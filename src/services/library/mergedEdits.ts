@@ -59,6 +59,8 @@ export function createMergedEdits<Type extends 'person' | 'folder' | 'vehicle'>(
       for (const id of item.recordIds.filter(bodyOf)) {
         if (isOwn(id)) records.save(transaction, type, id, null);
         else alias(transaction, id, null);
+        // A lock that another device has on one of these ids must still cover the rest.
+        if (type === 'person' && id !== item.id) alias(transaction, id, item.id);
       }
     },
   };

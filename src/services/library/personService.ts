@@ -32,6 +32,14 @@ export function createPersonService(core: Core) {
       : `That is an earlier name of ${holder.displayName}. Add a surname or an initial.`;
   }
 
+  /** Not the names that their papers print: a misfiled paper must take its name along when moved. */
+  const givenNames = (...people: Person[]) =>
+    unique(
+      people
+        .flatMap(edits.bodiesOf)
+        .flatMap(({ displayName, nameVariants }) => [displayName, ...nameVariants]),
+    );
+
   const checkName = (name: string, personId?: string) =>
     nameProblem(name) ?? takenProblem(name, personId);
 
@@ -53,7 +61,7 @@ export function createPersonService(core: Core) {
       database.write((transaction) => {
         const person = requireOpen(personId);
         refuse(checkName(name, personId));
-        const { nameVariants } = person;
+        const nameVariants = givenNames(person);
         edits.change(transaction, person, { displayName: singleSpaced(name), nameVariants });
       }),
 
@@ -62,7 +70,7 @@ export function createPersonService(core: Core) {
       database.write((transaction) => {
         const [from, into] = [requireOpen(fromId), requireOpen(intoId)];
         if (from === into) return;
-        const nameVariants = unique([...into.nameVariants, ...from.nameVariants]);
+        const nameVariants = givenNames(into, from);
         edits.merge(transaction, from, into, { nameVariants });
       }),
 
