@@ -21,6 +21,13 @@ async function receiveShare({ request }: { request: Request }): Promise<Response
   return Response.redirect('/', 303);
 }
 
+/** In place of the browser's own page, which would blame the network. */
+function explainLostShare(): Promise<Response> {
+  const message =
+    'Paperkin could not take what you shared. This device may be out of storage space. Free some up, then share it again.';
+  return Promise.resolve(new Response(message, { status: 507 }));
+}
+
 /** Taking over deletes the old version's files, which any other open tab still needs. */
 async function takeOverIfAlone(reply: MessagePort): Promise<void> {
   const isAlone = (await self.clients.matchAll({ includeUncontrolled: true })).length <= 1;
@@ -31,7 +38,7 @@ async function takeOverIfAlone(reply: MessagePort): Promise<void> {
 clientsClaim();
 precacheAndRoute(APP_FILES);
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html')));
-registerRoute('/share', receiveShare, 'POST');
+registerRoute('/share', receiveShare, 'POST').setCatchHandler(explainLostShare);
 
 self.addEventListener('message', ({ data, ports: [reply] }: MessageEvent<{ type: string }>) => {
   if (data.type === 'TAKE_OVER_IF_ALONE' && reply) void takeOverIfAlone(reply);
