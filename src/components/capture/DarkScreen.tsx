@@ -41,7 +41,13 @@ export function DarkScreen({ title, action, footer, children }: Props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: stage.bar },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
   title: { flex: 1, color: stage.text },
   stage: { flex: 1, backgroundColor: stage.background },
   footer: {
@@ -49,6 +55,5 @@ const styles = StyleSheet.create({
     maxWidth: 520,
     alignSelf: 'center',
     justifyContent: 'center',
-    flexWrap: 'wrap',
   },
 });
