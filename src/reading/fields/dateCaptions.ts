@@ -8,6 +8,7 @@ import {
   leftOf,
   lineAbove,
   lineBelow,
+  lineGap,
   rightOf,
   rowOf,
 } from '../layout/neighbours';
@@ -46,6 +47,7 @@ function sideLabel(paper: Paper, cell: Cell, { datedCells }: DatePlace): string 
   const isHalf = (line: Cell | undefined): line is Cell =>
     line !== undefined &&
     lines.length === 1 &&
+    first.plain.length > 1 &&
     isGeneric(first.plain) &&
     !/\d|:./.test(line.plain) &&
     line.right < cell.left &&
@@ -108,7 +110,10 @@ function upperHalfOf(paper: Paper, head: Cell): string {
     rowOf(paper, upper).length === 1 &&
     rowOf(paper, head).length > 1 &&
     roleOf(head.plain) !== 'none';
-  return isLabel && !isHeading ? upper.plain : '';
+  // On a card, labels and values take turns, and a value sits nearer to its own label.
+  const over = upper && lineAbove(paper, upper);
+  const isValue = over && isLabelOnly(over) && lineGap(over, upper) < lineGap(upper, head) - 0.2;
+  return isLabel && !isHeading && !isValue ? upper.plain : '';
 }
 
 /** A few forms put the label after its date or under it. It is then the label of no other date. */

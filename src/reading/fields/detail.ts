@@ -37,6 +37,9 @@ const PLAN_WORDS =
   'health|travel|trip|journey|home|life|term|family|secure|protect|protector|shield|guard|care|smart|' +
   'gold|silver|platinum|plus|classic|premier|preferred|elite|prime|supreme|essential|advantage|wealth|' +
   'suraksha|raksha|kavach|arogya|swasthya|griha|yatra';
+const NO_TITLE = `
+  linked|participating|act|rules|regulations|section|your?|our|we|please|this|mr|mrs|ms|shri|smt|
+  grievance|ombudsman|beneficiary|nominee|customer (?:care|service)|help ?line|website|office$`;
 const NO_PLAN = `${LEGAL_FORM}|corporation|dear|hi|office|branch|www|toll free|specimen|tpa|medi assist|act|rules|irdai|^(?:mr|mrs|ms|dr)`;
 
 /** "SBI Life - Smart Wealth Builder" and "LIC's Jeevan Anand" start with their issuer. */
@@ -75,10 +78,7 @@ function distinctiveTitle(paper: Paper, run: Run, taken: Taken): Reading | null 
     title && part?.value.toLowerCase().includes(title.value.toLowerCase());
   const isDistinct =
     title &&
-    !says(
-      plainOf(paper, title),
-      'linked|participating|act|rules|regulations|section|your?|our|we|please|this|mr|mrs|ms|shri|smt',
-    ) &&
+    !says(plainOf(paper, title), NO_TITLE) &&
     !isGeneric(plainOf(paper, title).replace(/\./g, '')) &&
     !repeats(taken.issuer) &&
     !repeats(taken.holder);

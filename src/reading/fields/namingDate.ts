@@ -61,7 +61,10 @@ const standsAlone = ({ role, cell, date, start, end }: PrintedDate) =>
 
 function issueDate({ dates, kind }: Dating): PrintedDate | undefined {
   const own = dates.filter(
-    ({ label }) => !says(label, kind.expiry?.not) && !says(label.slice(-40), QUOTED),
+    ({ label }) =>
+      !says(label, kind.expiry?.not) &&
+      !says(label.slice(-40), QUOTED) &&
+      (kind.isPolicy || !says(label, 'policy (?:issued?|issuance)')),
   );
   const withRole = (role: DateRole, isInSentence: boolean) =>
     own.find((date) => date.role === role && date.isInSentence === isInSentence);

@@ -48,9 +48,12 @@ function formattedNumber(
 ): Reading | null {
   const isFree = (cell: Cell, run: Run) =>
     run.end - run.start > 7 &&
-    !says(captionOf(paper, cell, run).slice(-30), `${EARLIER}|vid|mobile|phone|file`);
+    !says(
+      captionOf(paper, cell, run).slice(-30),
+      `${EARLIER}|vid|mobile|phone|file|(?:passport|registration) #`,
+    );
   const anywhere = paper.cells
-    .filter(({ plain }) => /\d{3}/.test(plain))
+    .filter(({ plain }) => /\d{3}/.test(plain) && !plain.includes('<<'))
     .flatMap((cell) => codesIn(cell).filter((run) => isFree(cell, run)));
   const fits = [...withLabels, ...anywhere].flatMap(({ start, end }) =>
     formats

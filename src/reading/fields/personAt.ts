@@ -32,6 +32,7 @@ const KIN = /^[sdwc] ?\/ ?[odw]\b/;
 const NEXT_FIELD = `
   ^(?:son|daughter|wife|father|mother|aged?|dob|sex|gender|male|female|date|pan|has|have|having|is|
   was|who|and|of|for|on|in|with|bearing|resid[a-z]+|[a-z .'/]{2,28}:|[a-z ]{2,20}[ ](?:#|id))`;
+const NAMES_A_PRODUCT = '^(?:policy|plan|scheme|insurance)(?! holder)';
 /** Form words that are also common names. */
 const ALSO_GIVEN_NAMES = wordSet('will mark bill do he an');
 const ALSO_SURNAMES = wordSet('ward price page bond long banks waters marks key do he an son');
@@ -81,7 +82,9 @@ function nextStart(paper: Paper, word: Run, isFirst: boolean): number | null {
   // "SMITH, JOHN" is one name, but a comma after a full name ends it.
   const isSurnameFirst =
     isFirst && word.end - word.start > 1 && /^, ?[a-z-]+(?: [a-z]+\.?)? *(?:[\r\n(]|$)/.test(after);
-  const gap = isSurnameFirst ? /^, ?/ : cell?.runsInto ? /^ *\n?/ : /^ */;
+  // In a table, a next line with digits or commas is the address.
+  const wraps = cell?.runsInto && (isInParagraph(cell) || !/[\d,]./.test(cell.runsInto.plain));
+  const gap = isSurnameFirst ? /^, ?/ : wraps ? /^ *\n?/ : /^ */;
   return word.end + (gap.exec(after)?.[0].length ?? 0);
 }
 
@@ -111,7 +114,8 @@ function runsOn(paper: Paper, name: Run, count: number, limit: number): boolean 
   )
     return false;
   return count > 1
-    ? !says(rest, NEXT_FIELD) && !hasCommonName(plainOf(paper, name))
+    ? !says(rest, NEXT_FIELD) &&
+        (says(rest, NAMES_A_PRODUCT) || !hasCommonName(plainOf(paper, name)))
     : !rest.includes(':');
 }
 

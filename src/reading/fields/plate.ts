@@ -1,6 +1,7 @@
 import { doubted, firstOf, type Reading } from '../layout/findings';
 import { labelled } from '../layout/labelled';
-import { cellsOf, type Paper, textOf } from '../layout/paper';
+import { lineBelow } from '../layout/neighbours';
+import { cellOf, cellsOf, type Paper, textOf } from '../layout/paper';
 import { formatPlate, isIndianPlate, isPlate } from '../plates';
 import { type Run, says } from '../wording';
 import { codesIn } from './numberAt';
@@ -27,10 +28,20 @@ function mendedPlate(paper: Paper, run: Run): Reading | null {
   return fit ? doubted({ ...run, value: formatPlate(fit.value) }) : null;
 }
 
+/** In a narrow column, a plate's last group falls onto the next line. */
+function wrappedPlate(paper: Paper, run: Run): Reading | null {
+  const cell = cellOf(paper, run);
+  const next = cell && lineBelow(paper, cell);
+  if (!cell || !next) return null;
+  const printed = `${paper.text.slice(run.start, cell.end)} ${next.text}`;
+  const isWhole = /\d{4}$/.test(printed) && isIndianPlate(printed);
+  return isWhole ? { start: run.start, end: cell.end, value: formatPlate(printed) } : null;
+}
+
 function foreignPlate(paper: Paper, run: Run): Reading | null {
   const [text = ''] =
     /^[A-Z\d]+(?:(?: ?[/-] ?| )[A-Z\d]+(?![a-z])){0,2}(?![\w/.-])/.exec(textOf(paper, run)) ?? [];
-  const isDateOrYear = /^\d+[ /-]\d+[ /-]\d+$|^(?:19|20)\d\d\b/.test(text);
+  const isDateOrYear = /^\d+[ /-]\d+[ /-]\d+$|^(?:\d )?(?:19|20)\d\d\b/.test(text);
   if (!isPlate(text) || isDateOrYear) return null;
   return { start: run.start, end: run.start + text.length, value: text.replace(/ ?\/ ?/g, ' ') };
 }
@@ -49,6 +60,7 @@ export function readPlate(paper: Paper): Reading | null {
   const isIndian = says(paper.plain, 'irdai?|idv|rto|cgst|₹|rs');
   return (
     firstOf(atLabels.filter(isFull), (run) => indianPlate(paper, run)) ??
+    firstOf(slots, (slot) => wrappedPlate(paper, slot)) ??
     firstOf(atLabels, (run) => mendedPlate(paper, run) ?? indianPlate(paper, run)) ??
     firstOf(anywhere.filter(isFull), (run) => indianPlate(paper, run)) ??
     firstOf(isIndian ? [] : slots, (slot) => foreignPlate(paper, slot))

@@ -2,7 +2,7 @@ import type { Place, Wording } from '../kinds/kind';
 import { confidenceOf, doubted, firstOf, type Reading } from '../layout/findings';
 import { captionOf } from '../layout/labelled';
 import { above, below, lineAbove } from '../layout/neighbours';
-import { type Cell, type Paper, plainOf, reachOf, wordsOf } from '../layout/paper';
+import { type Cell, cellOf, type Paper, plainOf, reachOf, wordsOf } from '../layout/paper';
 import { isShouted } from '../letters';
 import { englishShare, hasCommonName } from '../lexicon/english';
 import { ADDRESS, NAMED_THINGS, OTHER_PEOPLE } from '../lexicon/labels';
@@ -156,7 +156,7 @@ function surnameOverGivenNames(paper: Paper): Reading | null {
       return null;
     const [surname, given] = [personAt(paper, upper), loneName(paper, cell)];
     if (
-      surname?.end !== upper.end ||
+      surname?.end !== upper.end - Number(upper.text.endsWith(',')) ||
       !given ||
       surname.value.includes(' ') ||
       says(upper.plain, PLACES)
@@ -232,7 +232,7 @@ export function nameBefore(paper: Paper, wording: Wording): Reading | null {
 }
 
 const NEXT_PARTY =
-  'between|in favou?r of|(?:called|referred to as)[^,.;]{0,24}?[a-z]{5,}|\\((?:the )?"[a-z ]+"\\)|' +
+  'between|in (?:favou?r|consideration) of|(?:called|referred to as)[^,.;]{0,24}?[a-z]{5,}|\\((?:the )?"[a-z ]+"\\)|' +
   '(?:one|first) part|, (?:as |the )?(?:grantor|seller|vendor|landlord|lessor)s?,';
 
 /** A deed names a party first and gives their role last, after their kin and address. */
@@ -242,6 +242,8 @@ export function partyCalled(paper: Paper, roles: Wording): Reading | null {
   return firstOf(mentions(paper.plain, wording), ({ start: end }) => {
     const from = Math.max(0, end - 360);
     const start = mentions(paper.plain.slice(from, end), NEXT_PARTY, from).at(-1)?.end ?? from;
-    return namesWithin(paper, { start, end })[0];
+    const isLetterhead = (name: PrintedName) =>
+      name.isBusiness && (cellOf(paper, name)?.rowOnPage ?? 0) < 2;
+    return namesWithin(paper, { start, end }).find((name) => !isLetterhead(name));
   });
 }

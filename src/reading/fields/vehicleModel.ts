@@ -18,7 +18,9 @@ const MODEL_LABEL =
 const MODEL_WORDS =
   /^(?:[A-Z\d]|i\d|[ie][A-Z])[\w+-]*(?:[ \n](?:[A-Z\d]|i\d)[\w+.-]*(?![\w ]*:)){0,2}/;
 /** A chassis number, a date or the letter of a field. */
-const NO_MODEL = /\d{5}|^\d\d-|^[a-z]\.\d/;
+const NO_MODEL = /\d{5}|^vin\b|^\d\d-|^[a-z]\.\d/;
+/** The "i" of "i20" is printed as a capital, which OCR takes for a digit. */
+const MISREAD_I = /(?<=^Hyundai (?:Grand |Elite )?)[1Il](?=[123]0\b)/;
 
 /** Where the trim or the next label starts. */
 function lengthOfModel(plain: string): number {
@@ -27,7 +29,8 @@ function lengthOfModel(plain: string): number {
   const labels = [...plain.matchAll(/[a-z]{2,}/g)].filter(([word]) => isLabel(word));
   const end = Math.min(
     labels[0]?.index ?? plain.length,
-    mentions(plain, TRIMS)[0]?.start ?? plain.length,
+    // Two letters alone name no model, so "HF Deluxe" keeps its trim.
+    mentions(plain, `(?<!^[a-z]{2}[ ])(?:${TRIMS})`)[0]?.start ?? plain.length,
   );
   return plain.slice(0, end).replace(/[\s.-]+$/, '').length;
 }
@@ -79,7 +82,7 @@ function readMake(paper: Paper, model: Run | null): Run | null {
 export function readVehicleModel(paper: Paper): Reading | null {
   const namesModel = ({ labelCell, ...slot }: Slot) =>
     says(plainOf(paper, slot), MAKES) ||
-    (labelCell?.isProse === false && says(labelCell.plain, 'model|class|d\\.3'));
+    (labelCell?.isProse === false && says(labelCell.plain, 'model|class|makers?|d\\.3'));
   const atMakes = mentions(paper.plain, MAKES).flatMap(({ start }) => {
     const cell = cellOf(paper, { start });
     return cell ? [{ start, end: reachOf(cell) }] : [];
@@ -88,7 +91,10 @@ export function readVehicleModel(paper: Paper): Reading | null {
     modelAfterMake(paper, run),
   );
   const parts = [readMake(paper, model), model].flatMap((run) => run ?? []);
-  const value = parts.map((run) => calmCapitals(textOf(paper, run))).join(' ');
+  const value = parts
+    .map((run) => calmCapitals(textOf(paper, run)))
+    .join(' ')
+    .replace(MISREAD_I, 'i');
   const cited = parts.at(-1);
   return cited ? doubted({ start: cited.start, end: cited.end, value }, !model) : null;
 }

@@ -195,7 +195,7 @@ export const IDENTITY_KINDS = family('identity', [
     numberLabels: [
       'permit #',
       DOCUMENT_NUMBER,
-      'uscis(?: #)?|a #|(?:file|id) #|^file|fin|residence permit',
+      'uscis(?: #)?|a #|(?:file|id|registration) #|^file|fin|residence permit',
     ],
   },
   {
@@ -238,5 +238,7 @@ export const IDENTITY_KINDS = family('identity', [
       'visa',
       'control #',
     ],
+    // An American visa prints its number in red, with no label.
+    numberFormats: ['A9999999', '99999999'].map((mask) => ({ mask, where: 'issuing post' })),
   },
 ]);

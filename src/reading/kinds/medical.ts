@@ -13,7 +13,7 @@ const PATIENT = [
   ...nameOf('patient|pt'),
   NAME,
   { label: 'for|prescribed (?:for|to)' },
-  { before: '\\(?\\d\\d? (?:years|yrs|y(?= ?[/,])|/ [mf])|dob' },
+  { before: '\\(?\\d\\d? (?:years|yrs|y(?= ?[/,])|/ [mf])|dob|mrn|uhid' },
   ...ADDRESSED,
 ];
 const HOSPITAL = {

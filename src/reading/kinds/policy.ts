@@ -53,6 +53,7 @@ export const INSURED_PERSON: readonly Source[] = [
       subscriber|(?:main|principal|regular) (?:driver|rider)|certificate holder|transferee|
       annuitant|applicant|issued to|prepared for|l a`,
   ),
+  { party: '(?:life )?(?:insured|assured)|policy holder|proposer' },
   { after: 'whereas|issued to|insures|in favou?r of|on the life of|covers' },
   CERTIFIED,
   ...ADDRESSED,

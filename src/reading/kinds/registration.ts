@@ -198,7 +198,9 @@ export const REGISTRATION_KINDS = family('registration', [
         `
           (?:medical|bar|nursing|pharmacy|dental|veterinary|midwives|midwifery|engineering|
           teaching) council|council of|institute of (?:chartered|company|cost)|
-          institution of engineers|board of (?:nursing|pharmacy|accountancy|medicine)`,
+          institution of engineers|board of (?:nursing|pharmacy|accountancy|medicine|professional|
+          registration|dentistry|architect[a-z]+)`,
+        '(?:authori[sz]ed|entitled|admitted) to practi[cs]e|licen[cs]ed as an?',
       ],
       topic: 'council',
       signs: `

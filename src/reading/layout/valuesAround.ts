@@ -49,7 +49,8 @@ function valueUnder(paper: Paper, label: Label): Run[] {
     next &&
     next === lineBelow(paper, last) &&
     isLabelOnly(next) &&
-    /^(?:[(/&]|(?:of|and|the) )/.test(next.plain);
+    (/^(?:[(/&]|(?:of|and|the) )/.test(next.plain) ||
+      (/^[a-z]/.test(next.text) && englishShare(next.plain) === 1));
   const cell = next && (isRestOfLabel || isScrap(next)) ? below(paper, next, column) : next;
   if (!cell) return [];
 

@@ -19,7 +19,8 @@ export const CLOSES: Wording = `${UNTIL}|au|bis|hasta`;
 
 export const STARTS: Wording = `
   from|first day (?:of )?(?:cover|insurance|validity)|starts?|starting|begins?|beginning|
-  commence[a-z]*|commencing|inception|takes effect|effective|eff|w e f|d o c|gultig ab`;
+  commence[a-z]*|commencing|inception|takes effect|effective|eff|w e f|d o c|gultig ab|
+  resident since`;
 
 export const ISSUED: Wording = `
   issued?|issuance|issuing|iss|d o i|granted|awarded|conferred|given|(?<!digitally )signed|
@@ -42,7 +43,7 @@ export const PERIOD: Wording = `
 export const OTHER_DATES: Wording = `
   birth|born|bom|d o b|yob|age(?! \\d)|naissance|geburtsdatum|geburtstag|nacimiento|due|payable|
   pay by|maturity|matures|vesting|next|follow up|review|founded|established|estd|mfg|
-  manufactur[a-z]+|since`;
+  manufactur[a-z]+|(?<!resident )since`;
 
 /** Things that end while the paper itself goes on, or never was in force. */
 export const OTHER_ENDS: Wording = `
