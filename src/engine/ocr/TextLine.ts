@@ -58,3 +58,8 @@ export function byDirection(lines: TextLine[]): [TextLine[], TextLine[]] {
       .map((line) => (Math.cos(line.angle - way) < 0 ? turnedOver(line) : line));
   return [facing(axis), facing(axis + Math.PI / 2)];
 }
+
+export function holds(line: TextLine, point: Point): boolean {
+  const { along, across } = placeOn(line, point);
+  return Math.abs(along) < line.length / 2 && Math.abs(across) < line.height / 2;
+}

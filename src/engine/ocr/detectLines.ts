@@ -6,7 +6,7 @@ import { resample, type Grey } from './grey';
 import { mapText } from './mapText';
 import type { OcrModels } from './OcrModels';
 import { cutOut } from './strip';
-import { byDirection, mainAxis, placeOn, pointOn, type TextLine } from './TextLine';
+import { byDirection, holds, mainAxis, pointOn, type TextLine } from './TextLine';
 
 /** About 1280 by 960. With fewer, the small print of a photographed policy is missed. */
 const MOST_PIXELS = 1_230_000;
@@ -59,11 +59,6 @@ function scaleForCloserLook(lines: TextLine[], firstScale: number): number | nul
   const isTiny = smallPrint * firstScale < PRINT_HEIGHT.least && scale > LEAST_GAIN * firstScale;
   const isHuge = smallPrint * firstScale > PRINT_HEIGHT.most;
   return isSideways || isTiny || isHuge ? scale : null;
-}
-
-function holds(line: TextLine, point: Point): boolean {
-  const { along, across } = placeOn(line, point);
-  return Math.abs(along) < line.length / 2 && Math.abs(across) < line.height / 2;
 }
 
 /** Tiny lines run together, and huge or sideways ones break up, so they are mapped again. */

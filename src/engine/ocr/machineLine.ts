@@ -2,11 +2,13 @@ import { chunk, range } from '../../utils/collections';
 import { mean, median } from '../imaging/numbers';
 import { pick } from './blankSpace';
 import { findBlobs, type Blob } from './blobs';
-import { INK } from './cleanStrip';
+import { evenOut, INK } from './cleanStrip';
 import type { Grey } from './grey';
 import type { OcrModels, Piece, ReadStrip } from './OcrModels';
 import { confidenceOf, joined, middleOf, textOf } from './pieces';
 import { readColumns } from './spellOut';
+import { cutStrip, withMargins } from './strip';
+import { pointOn, type TextLine } from './TextLine';
 
 const FILLER = '<';
 /** ICAO 9303. */
@@ -37,6 +39,26 @@ const glyphsOf = (strip: Grey) =>
     .filter(({ top, bottom }) => bottom - top >= SMALLEST_GLYPH * strip.height)
     .filter(({ top, bottom }) => top < strip.height / 2 && bottom > strip.height / 2)
     .sort((a, b) => a.left - b.left);
+
+/** The detector often stops where the fillers start, so the line is followed to its last mark. */
+export function toItsEnd(line: TextLine, page: Grey): TextLine {
+  const lengthened = (extra: number) => ({
+    ...line,
+    centre: pointOn({ ...line, bend: 0 }, extra / 2, 0),
+    length: line.length + extra,
+    bend: 0,
+  });
+  const band = withMargins(lengthened(line.length));
+  const strip = evenOut(cutStrip(page, band));
+  const glyphs = glyphsOf(strip);
+  const last = glyphs.find(
+    (glyph, at) => (glyphs[at + 1]?.left ?? Infinity) - glyph.right > strip.height / 2,
+  );
+  const end = last?.right ?? 0;
+  const missed = glyphs.filter(({ left }) => left > strip.width / 2 && left < end);
+  const stoppedShort = missed.filter((glyph) => isChevron(glyph, strip)).length >= 2;
+  return stoppedShort ? lengthened((end / strip.width - 0.5) * band.length) : line;
+}
 
 /** Runs of chevrons upset both readers, so they are told by shape, and the rest is read alone. */
 export async function readMachineLine(strip: Grey, models: OcrModels): Promise<Piece[]> {

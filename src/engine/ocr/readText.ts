@@ -9,12 +9,13 @@ import { evenOut } from './cleanStrip';
 import { detectLines } from './detectLines';
 import { readBothScripts } from './devanagari';
 import { toGrey } from './grey';
+import { isMachineLine, toItsEnd } from './machineLine';
+import { eraseStrays, withoutNoise } from './noise';
 import type { OcrModels, Piece, ReadStrip } from './OcrModels';
 import { createSecondOpinion } from './secondOpinion';
 import { setUpright } from './setUpright';
 import { cutStrip, withMargins } from './strip';
-import { pointOn, type TextLine } from './TextLine';
-import { eraseStrays, withoutNoise } from './noise';
+import { holds, pointOn, type TextLine } from './TextLine';
 
 /** Enough to keep every thread fed, and few enough that a cancel is felt at once. */
 const LINES_AT_ONCE = 8;
@@ -40,21 +41,27 @@ export async function readText(
   const secondOpinion = createSecondOpinion(models);
   let done = 0;
 
-  async function read(line: TextLine): Promise<ReadStrip> {
+  async function read(line: TextLine): Promise<ReadStrip & { line: TextLine }> {
     throwIfCancelled(signal);
     const strip = evenOut(cutStrip(page, withMargins(line)));
-    const words = await readBothScripts(eraseStrays(strip), models);
-    onProgress({ done: ++done, total: lines.length });
-    return { strip, words };
+    return { line, strip, words: await readBothScripts(eraseStrays(strip), models) };
   }
 
-  const placed = await Promise.all(
-    lines.map(async (line) => {
-      const { strip, words } = await secondOpinion(turns.runExclusive(() => read(line)));
-      return place(withoutNoise(words), strip.width, line, page);
-    }),
+  async function readWhole(detected: TextLine) {
+    const reading = await read(detected);
+    const line = isMachineLine(reading) ? toItsEnd(detected, page) : detected;
+    onProgress({ done: ++done, total: lines.length });
+    return line === detected ? reading : read(line);
+  }
+
+  const readings = await Promise.all(
+    lines.map((line) => secondOpinion(turns.runExclusive(() => readWhole(line)))),
   );
-  return placed.filter((line) => line.length > 0);
+  const lengthened = readings.map(({ line }) => line).filter((line, at) => line !== lines[at]);
+  return readings
+    .filter(({ line }) => !lengthened.some((other) => other !== line && holds(other, line.centre)))
+    .map(({ words, strip, line }) => place(withoutNoise(words), strip.width, line, page))
+    .filter((words) => words.length > 0);
 }
 
 /** Every word takes its line's height, so that the words of a row line up. */

@@ -47,16 +47,17 @@ export function createSecondOpinion(models: OcrModels) {
     }));
   }
 
-  return async (reading: Promise<ReadStrip>): Promise<ReadStrip> => {
+  return async <Reading extends ReadStrip>(reading: Promise<Reading>): Promise<Reading> => {
     // The allowance is spent in the order of asking, so that no result depends on timing.
     const planned = Promise.all([reading, previous]).then(([first]) => plan(first));
     previous = planned;
-    const [{ strip }, stretches] = await Promise.all([reading, planned]);
-    if (!stretches) return { strip, words: await readMachineLine(strip, models) };
+    const [first, stretches] = await Promise.all([reading, planned]);
+    const { strip } = first;
+    if (!stretches) return { ...first, words: await readMachineLine(strip, models) };
     const parts = stretches.map(async ({ words, doubtful, from, to }) =>
       doubtful ? settle(words, await readColumns(strip, from, to, models), strip) : words,
     );
-    return { strip, words: (await Promise.all(parts)).flat() };
+    return { ...first, words: (await Promise.all(parts)).flat() };
   };
 }
 
