@@ -55,7 +55,8 @@ function nameOnNextLine(paper: Paper, name: Reading): Reading | null {
   const endsCell = cell && /^,?$/.test(paper.text.slice(name.end, cell.end));
   const next = endsCell && !name.value.includes(' ') ? lineBelow(paper, cell) : undefined;
   const rest = next && personAt(paper, next);
-  if (!cell || !next || rest?.end !== next.end || rest.start !== next.start) return null;
+  if (!cell || !next || rest?.start !== next.start) return null;
+  if (!/^$|^ ?\(/.test(paper.text.slice(rest.end, next.end))) return null;
   const isNextField = leftOf(paper, next) && leftOf(paper, cell)?.plain.includes('name');
   return isNextField || englishShare(next.plain) === 1 ? null : rest;
 }

@@ -14,7 +14,7 @@ export const POLICY_WORDS = `
   cover, coverage, excess, deductible, underwritten, irdai?, uin, nominee, pol #, prem`;
 
 export const SCHEDULE = `
-  (?:policy|insurance|your) schedule|
+  (?:policy|insurance|your) schedule|renewal endorsement|
   ^(?:certificate of (?:[a-z]+ )?insurance|policy certificate|schedule$)`;
 export const RECEIPT =
   '^(?:(?:renewal |first )?(?:premium|payment) )?(?:receipt|acknowledge?ment)$';

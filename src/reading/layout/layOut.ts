@@ -1,7 +1,7 @@
 import type { PageText } from '../../types/page';
 import { MONTHS } from '../lexicon/calendarWords';
 import { JOINING_WORDS, wordsIn } from '../lexicon/formWords';
-import { hasValueBeside, lineBelow, rowOf } from './neighbours';
+import { hasValueBeside, lineBelow, rightOf, rowOf } from './neighbours';
 import { latinPart, OTHER_SCRIPT, withoutNoise } from './noise';
 import type { Cell, Grid, Paper } from './paper';
 import { heightOf, median, rowsOf, type WordGroup } from './rows';
@@ -16,8 +16,8 @@ const MAX_CELLS_A_ROW = 20;
 const MONTH = MONTHS.join('|');
 /** A line that cannot end where it does, or cannot start where it does. */
 const UNFINISHED = new RegExp(
-  `(?:\\b(?:to|till|until|from|of|on|at|and|the)|[&/-]|\\d(?:st|nd|rd|th)|\\d[ -](?:${MONTH}),?|` +
-    `(?:to|from|of|on|-) (?:midnight|\\d\\d?|[\\d:]+ ?(?:hrs|hours|[ap]m)?,?|(?:${MONTH})(?: \\d\\d?,?)?))$`,
+  `(?:\\b(?:to|till|until|through|from|of|on|at|and|the)|[&/-]|\\d(?:st|nd|rd|th)|\\d[ -](?:${MONTH}),?|` +
+    `(?:to|till|until|through:?|from|of|on|-) (?:midnight|\\d\\d?|[\\d:]+ ?(?:hrs|hours|[ap]m)?,?|(?:${MONTH})(?: \\d\\d?,?)?))$`,
 );
 const UNSTARTED = /^(?:of|and|&) \w/;
 
@@ -81,6 +81,11 @@ function isFull(grid: Grid, cell: Cell, next: Cell, pageWidth: number): boolean 
   return cell.right + (next.words[0]?.box.width ?? 0) + 2 * heightOf(cell) > edge;
 }
 
+/** A line under a table that is wider than the column, or starts afresh after a number. */
+const isOwnLine = (grid: Grid, cell: Cell, next: Cell) =>
+  next.right > (rightOf(grid, cell)?.left ?? Infinity) ||
+  (/\d{4}$/.test(cell.text) && /^[A-Z][a-z]{3,} [a-z]/.test(next.text));
+
 function continuationOf(grid: Grid, cell: Cell, pageWidth: number): Cell | undefined {
   const next = lineBelow(grid, cell);
   if (!next || next.runsFrom || next.plain.startsWith(':')) return undefined;
@@ -100,7 +105,7 @@ function continuationOf(grid: Grid, cell: Cell, pageWidth: number): Cell | undef
     cell.words.length > 6 && (cell.isProse || next.isProse || cell.runsFrom?.isProse);
   const mayWrap = isParagraph
     ? !(startsField && /\.$|^[^:]{0,40}:/.test(cell.text))
-    : nextRow.length < row.length && !startsField;
+    : nextRow.length < row.length && !startsField && !isOwnLine(grid, cell, next);
   const isMidSentence =
     isParagraph &&
     cell.words.length > 9 &&
