@@ -63,8 +63,9 @@ async function main(command: string | undefined): Promise<void> {
   if (build.status !== 0) process.exit(1);
 
   const options = ['--only', 'auth,firestore,functions', '--project', DEMO_PROJECT.projectId];
+  // After a failure, what the functions logged is in firebase-debug.log.
   const action = command
-    ? ['emulators:exec', command, '--log-verbosity', 'QUIET']
+    ? ['emulators:exec', command, '--log-verbosity', 'SILENT']
     : ['emulators:start'];
   runToEnd('firebase', [...action, ...options]);
 }

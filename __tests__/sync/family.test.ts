@@ -201,12 +201,15 @@ describe('when a member goes', () => {
   });
 
   test('on their return, no deletion by another member takes their paper', async () => {
-    const { phone, tablet, his } = await household();
+    const { phone, tablet, his, personId } = await household();
     await phone.sync.revoke({ kind: 'member', id: memberIdOf(tablet) });
     await sync(phone, tablet);
     await phone.sync.keepLeftBehind();
     await sync(phone);
-    await phone.database.write((change) => phone.records.save(change, 'document', his, null));
+    await phone.database.write((transaction) => {
+      phone.records.save(transaction, 'document', his, null);
+      phone.records.save(transaction, 'person', personId, null);
+    });
     await sync(phone);
 
     await invite(phone, tablet, 'family', 'Arjun');

@@ -30,12 +30,13 @@ function DownloadNotice({ document }: Props) {
   const state = useDownloadState(document.id);
   const { phase } = useSyncStatus();
 
-  if (state === 'missing') {
+  if (!state) return null;
+  if (state === 'missing' || phase === 'off' || phase === 'shut-out') {
     return <Banner tone="warning" message="Some of its pages could not be downloaded." />;
   }
   const message =
     phase === 'syncing' ? 'Its pages are on their way.' : 'Its pages will come with the next sync.';
-  return state && <Banner icon="cloud-download" title="Downloading" message={message} />;
+  return <Banner icon="cloud-download" title="Downloading" message={message} />;
 }
 
 function ConflictNotice({ document }: Props) {

@@ -4,6 +4,7 @@ import { DOWNLOADS } from '../../database/repositories/syncRepository';
 import type { StoredRecord } from '../../types/records';
 import { mediaIdsOf } from '../../utils/documents';
 import { type CloudFile, downloadFiles } from './downloadFiles';
+import { sendAgain } from './ownership';
 import type { Session } from './Session';
 
 export function filesOf(record: StoredRecord | undefined): CloudFile[] {
@@ -32,9 +33,14 @@ export async function downloadDocuments(session: Session, ids: string[]): Promis
       // It may have been edited or deleted here while its files were on their way.
       purgeDropped(transaction, documentBodyOf(was), documentBodyOf(is));
       if (was?.revision !== is?.revision) continue;
-      if (!filesOf(is).some(({ fileId }) => lacking.has(fileId))) transaction.remove(DOWNLOADS, id);
-      else if (transaction.get(DOWNLOADS, id) !== 'missing')
-        transaction.put(DOWNLOADS, id, 'missing');
+      const wasMissing = transaction.get(DOWNLOADS, id) === 'missing';
+      if (filesOf(is).some(({ fileId }) => lacking.has(fileId))) {
+        if (!wasMissing) transaction.put(DOWNLOADS, id, 'missing');
+        continue;
+      }
+      transaction.remove(DOWNLOADS, id);
+      // Mended from a backup, it now has a file that the cloud may lack.
+      if (is && wasMissing && records.isOwn(is)) sendAgain(transaction, session.context, is);
     }
   });
 }

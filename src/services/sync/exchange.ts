@@ -10,6 +10,8 @@ import type { Session } from './Session';
 import { unlessAlreadyOut } from './SyncContext';
 
 const DOCUMENTS_PER_ROUND = 25;
+/** The cloud's version is not what this device took it for, so it is read again. */
+const DISPUTES: PushResult[] = ['stale', 'not-owner', 'repeat'];
 const REFUSALS: PushResult[] = ['stale', 'not-owner', 'needs-files', 'full', 'too-large'];
 
 /** A restored backup can bring another member id, and queue records that are not this member's. */
@@ -26,6 +28,13 @@ function tidyQueue(session: Session): Promise<void> {
   });
 }
 
+/** Records that were synced, and whose rows on this device can no longer be read. */
+function lostRecordIds({ context: { database, records }, revisions }: Session): string[] {
+  if (database.damagedRowCount === 0) return [];
+  const known = [...revisions.getState()].filter(([, { latest }]) => latest > 0);
+  return known.map(([id]) => id).filter((id) => !records.getState().has(id));
+}
+
 /** Pulls, after sending any names that are waiting, so that the roster comes back with them. */
 async function checkIn(session: Session): Promise<void> {
   const { vault, context } = session;
@@ -39,7 +48,7 @@ async function checkIn(session: Session): Promise<void> {
     };
     await session.call('pushChanges', { libraryId, changes: [], names });
   }
-  await pullRecords(session);
+  await pullRecords(session, lostRecordIds(session));
   await session.write((transaction) => {
     keepWhatIsInUse(transaction, context);
     if (unsentNames && session.link().unsentNames?.member === unsentNames.member) {
@@ -76,7 +85,7 @@ export async function exchange(session: Session): Promise<Map<string, PushResult
       if (REFUSALS.includes(result)) refused.set(record.id, result);
       else refused.delete(record.id);
     }
-    const disputed = [...results].filter(([, each]) => each === 'stale' || each === 'not-owner');
+    const disputed = [...results].filter(([, each]) => DISPUTES.includes(each));
     await pullRecords(
       session,
       disputed.map(([id]) => id),

@@ -9,6 +9,7 @@ import {
 import type { Transaction } from '../../database/Transaction';
 import type { StoredRecord } from '../../types/records';
 import { fingerprintOf } from './lineage';
+import { sendAgain } from './ownership';
 import type { Incoming } from './recordCodec';
 import type { Session } from './Session';
 
@@ -19,9 +20,19 @@ const haveSameContent = (one: StoredRecord, other: StoredRecord) =>
 const grewFrom = (incoming: Incoming, local: StoredRecord) =>
   incoming.lineage.includes(fingerprintOf(local));
 
+const isCoveredBy = (incoming: Incoming, local: StoredRecord) =>
+  !incoming.version.deleted && grewFrom(incoming, local);
+
 /** The user restored it from a backup, and only then does this device hear of its deletion. */
 const isBroughtBack = (local: StoredRecord, incoming: Incoming, known: Revisions) =>
   known === NEVER_SYNCED && local.body !== null && incoming.version.deleted;
+
+/** Its row was lost and then restored from a backup, so it counts its edits from 1 again. */
+const hasStartedOver = (
+  { revision }: StoredRecord,
+  { takenEdit, version }: Incoming,
+  known: Revisions,
+) => (takenEdit ?? 0) > revision || (takenEdit === revision && version.revision === known.base);
 
 /** The queued change has nothing left to tell the cloud. */
 function isSettled(local: StoredRecord, incoming: Incoming, known: Revisions): boolean {
@@ -50,7 +61,7 @@ function adopt(transaction: Transaction, { context }: Session, incoming: Incomin
   if (isEcho) return;
 
   // The local revision numbers this device's edits, so it must never repeat.
-  const revision = Math.max(record.revision, (local?.revision ?? takenEdit ?? 0) + 1);
+  const revision = Math.max(record.revision, (local?.revision ?? 0) + 1, (takenEdit ?? 0) + 1);
   context.records.replace(transaction, id, { ...record, revision });
   if (documentBodyOf(record)) {
     context.texts.put(transaction, id, text);
@@ -58,15 +69,43 @@ function adopt(transaction: Transaction, { context }: Session, incoming: Incomin
   }
 }
 
+/** Another member holds the id, so this member's record moves to a new one. Links to it hold. */
 function keepUnderNewId(
   transaction: Transaction,
   { context: { records, texts, crypto } }: Session,
   local: StoredRecord,
-  text: string | undefined,
+  { text, isVacant }: { text: string | undefined; isVacant: boolean },
 ): void {
   const id = crypto.newId();
+  const document = documentBodyOf(local);
+  if (document) {
+    const editionIds = document.editionIds.concat(isVacant ? local.id : []);
+    records.save(transaction, 'document', id, { ...document, editionIds });
+    texts.put(transaction, id, text ?? '');
+    return;
+  }
   records.save(transaction, local.type, id, local.body);
-  if (text !== undefined) texts.put(transaction, id, text);
+  if (local.type !== 'alias') {
+    records.save(transaction, 'alias', crypto.newId(), { fromId: local.id, toId: id });
+  }
+}
+
+/** The revision that a queued change is now based on. `null` when it need not be sent. */
+function rebase(
+  transaction: Transaction,
+  session: Session,
+  local: StoredRecord,
+  incoming: Incoming,
+  known: Revisions,
+): number | null {
+  const { version, takenEdit } = incoming;
+  if (hasStartedOver(local, incoming, known)) {
+    if (isCoveredBy(incoming, local)) return null;
+    sendAgain(transaction, session.context, { ...local, revision: takenEdit ?? 0 });
+    return version.deleted ? version.revision : 0;
+  }
+  if (isSettled(local, incoming, known)) return null;
+  return followsOn(local, incoming, known, session.link().writerId) ? version.revision : known.base;
 }
 
 /**
@@ -98,13 +137,15 @@ export function mergeRecord(
 
   if (local && records.isOwn(local)) {
     if (incoming.ownerId !== local.ownerId) {
-      const isCovered = !version.deleted && grewFrom(incoming, local);
-      if (local.body && !isCovered) keepUnderNewId(transaction, session, local, localText);
-    } else if (transaction.get(OUTBOX, id) && !isSettled(local, incoming, known)) {
-      const { writerId } = session.link();
-      const base = followsOn(local, incoming, known, writerId) ? version.revision : known.base;
-      transaction.put(REVISIONS, id, { ...known, latest: version.revision, base });
-      return;
+      if (local.body && !isCoveredBy(incoming, local)) {
+        keepUnderNewId(transaction, session, local, { text: localText, isVacant: version.deleted });
+      }
+    } else if (transaction.get(OUTBOX, id)) {
+      const base = rebase(transaction, session, local, incoming, known);
+      if (base !== null) {
+        transaction.put(REVISIONS, id, { ...known, latest: version.revision, base });
+        return;
+      }
     }
   }
   adopt(transaction, session, incoming);

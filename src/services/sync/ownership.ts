@@ -11,17 +11,26 @@ export function forgetRevisions(transaction: Transaction, id: string): void {
   if (known) transaction.put(REVISIONS, id, { ...known, latest: 0, base: 0 });
 }
 
+/** A new edit with the old time, so that it never beats a real one. */
+export function sendAgain(
+  transaction: Transaction,
+  { records }: SyncContext,
+  record: StoredRecord,
+): void {
+  records.replace(transaction, record.id, { ...record, revision: record.revision + 1 });
+  enqueue(transaction, record.id);
+}
+
 /** Ids stay, so links hold, and when two members take the same record, the cloud keeps one. */
 export function takeOver(
   transaction: Transaction,
-  { records }: SyncContext,
+  context: SyncContext,
   taken: StoredRecord[],
   ownerId: string,
 ): void {
   for (const record of taken) {
-    records.replace(transaction, record.id, { ...record, ownerId, revision: record.revision + 1 });
+    sendAgain(transaction, context, { ...record, ownerId });
     forgetRevisions(transaction, record.id);
-    enqueue(transaction, record.id);
   }
 }
 
@@ -76,6 +85,7 @@ export async function removeLeftBehind(context: SyncContext): Promise<void> {
     keepWhatIsInUse(transaction, context);
     for (const { id } of leftBehindNow(context)) {
       if (!records.isOwn(records.get(transaction, id))) records.replace(transaction, id, undefined);
+      forgetRevisions(transaction, id);
     }
   });
 }

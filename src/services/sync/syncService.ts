@@ -21,9 +21,11 @@ async function queueLostFiles({ database, media, records }: SyncContext): Promis
   const listed = [...records.getState().values()];
   const here = new Set(await media.list());
   const damaged = listed.filter((each) => filesOf(each).some(({ fileId }) => !here.has(fileId)));
-  await database.write((transaction) =>
-    damaged.forEach(({ id }) => transaction.put(DOWNLOADS, id, 'downloading')),
-  );
+  await database.write((transaction) => {
+    for (const { id } of damaged) {
+      if (!transaction.get(DOWNLOADS, id)) transaction.put(DOWNLOADS, id, 'downloading');
+    }
+  });
 }
 
 export async function createSyncService(

@@ -12,6 +12,9 @@ function describeTrouble(refusals: PushResult[], unreadableCount: number, missin
     return `The cloud copy is full, so ${unsent}. Empty the Recycle Bin to make room.`;
   }
   if (refusals.includes('too-large')) return `A document is too large to sync, so ${unsent}.`;
+  if (refusals.includes('needs-files')) {
+    return `A file on this device cannot be read, so ${unsent}. Check your library in Settings.`;
+  }
   if (unreadableCount > 0) {
     const items = countOf(unreadableCount, 'item');
     return `${items} from the cloud could not be read. Nothing here was harmed. Updating Paperkin may help.`;

@@ -1,4 +1,3 @@
-import { MissingMedia } from '../../platform/MediaStore';
 import { range, sum } from '../../utils/collections';
 import { takeWithin } from '../../wire/batches';
 import {
@@ -39,16 +38,12 @@ export async function findFile(
 export const roomNeededBy = (files: LocalFile[]) =>
   sum(files.map(({ nextIndex, byteSize }) => (nextIndex === 0 ? fileCost(byteSize) : 0)));
 
+/** A file that cannot be read is passed over. The server then refuses its record, and only that. */
 async function sealChunk(session: Session, file: LocalFile, index: number): Promise<Chunk[]> {
   const header = { fileId: file.fileId, byteSize: file.byteSize, index, epoch: KEY_EPOCH };
-  try {
-    const plain = await file.read(index * CHUNK_BYTES);
-    return [await session.vault.sealChunk(session.link().memberId, header, plain)];
-  } catch (error) {
-    // Its document was edited or deleted during the upload, and that change is in the queue.
-    if (error instanceof MissingMedia) return [];
-    throw error;
-  }
+  const plain = await file.read(index * CHUNK_BYTES).catch(() => null);
+  if (plain?.length !== chunkSizeAt(file.byteSize, index)) return [];
+  return [await session.vault.sealChunk(session.link().memberId, header, plain)];
 }
 
 /** Sends each file from where its upload stopped, with small files sharing a call. */
