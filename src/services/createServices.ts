@@ -31,6 +31,7 @@ export async function createServices(platform: Platform) {
   const reader = new DraftReader(core);
   const filing = createFilingService(core, platform.namingModel, reader);
   const locks = await createLockService(core, platform.authenticator);
+  const sync = await createSyncService(core, platform.sync, locks);
 
   return {
     library: core.library.visible,
@@ -50,12 +51,12 @@ export async function createServices(platform: Platform) {
     people: createPersonService(core),
     folders: createFolderService(core),
     vehicles: createVehicleService(core),
-    bin: createBinService(core),
+    bin: createBinService(core, sync.status),
     search: createSearchService(core),
     exports: createExportService(core, platform.sharing),
     reminders: await createReminderService(core, platform),
     backup: await createBackupService(core, platform, locks, drafts),
-    sync: await createSyncService(core, platform.sync, locks),
+    sync,
     // After all that can fail, or Retry would leave two of these taking in every dropped file.
     intake: createIntakeService(core, platform.intake, drafts),
   };

@@ -2,6 +2,7 @@ import type { Library, LibraryDocument, Merged } from '../../types/library';
 import type { LiveRecord, RecordBodies, RecordType, StoredRecord } from '../../types/records';
 import { groupBy } from '../../utils/collections';
 import { type DrawerLocks, viewFolders, viewPeople, viewVehicles } from './household';
+import { spreadLocks } from './spreadLocks';
 import { viewDocuments } from './viewDocuments';
 
 function finder<Item extends { id: string } & Partial<Merged>>(items: Item[]) {
@@ -23,7 +24,7 @@ const shelve = (documents: LibraryDocument[]) => ({
 export function viewLibrary(
   records: Iterable<StoredRecord>,
   memberId: string,
-  locks: DrawerLocks,
+  deviceLocks: DrawerLocks,
 ): Library {
   const byType: Map<string, LiveRecord<unknown>[]> = groupBy(records, ({ type, body }) =>
     body ? type : 'deleted',
@@ -32,6 +33,7 @@ export function viewLibrary(
     (byType.get(type) ?? []) as LiveRecord<RecordBodies[Type]>[];
 
   const aliases = live('alias').flatMap(({ body, conflictOf }) => (conflictOf ? [] : body));
+  const locks = spreadLocks(deviceLocks, aliases);
   const people = viewPeople(live('person'), aliases, live('document'), locks);
   const person = finder(people);
   const folders = viewFolders(live('folder'), aliases);
