@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { Activity, type ComponentProps } from 'react';
+import { Activity, type ComponentProps, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { useIsCovered } from '../../hooks/useIsCovered';
@@ -10,9 +10,18 @@ import { useIsCovered } from '../../hooks/useIsCovered';
  */
 export function LongList<Item>(props: ComponentProps<typeof FlashList<Item>>) {
   const isHidden = useIsCovered() && Platform.OS === 'web';
+
+  // A resting list keeps its row indexes, so one that has lost rows meanwhile starts afresh.
+  const count = props.data?.length ?? 0;
+  const [seen, setSeen] = useState({ count, isHidden, life: 0 });
+  if (seen.count !== count || seen.isHidden !== isHidden) {
+    const hasShrunkAtRest = count < seen.count && (isHidden || seen.isHidden);
+    setSeen({ count, isHidden, life: seen.life + Number(hasShrunkAtRest) });
+  }
+
   return (
     <Activity mode={isHidden ? 'hidden' : 'visible'}>
-      <FlashList {...props} />
+      <FlashList key={seen.life} {...props} />
     </Activity>
   );
 }
