@@ -19,7 +19,7 @@ import { decodeTiffPage } from './tiff';
 
 /** Small enough that a phone encodes one for the bridge without dropping frames. */
 const CHUNK_BYTES = 512 * 1024;
-const CACHED_BYTES = 32 * 1024 * 1024;
+const CACHED_BYTES = 8 * 1024 * 1024;
 
 /** The host's files as bytes, open PDFs and decoded pictures. The latest of each are kept. */
 export class SourceFiles {

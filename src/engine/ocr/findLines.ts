@@ -1,7 +1,7 @@
 import { distance } from '../imaging/quad';
 import type { Grey } from './grey';
 import { findPatches, fit, ownAngle, type Patch } from './patches';
-import { isAlong, mainAxis, placeOn, type TextLine } from './TextLine';
+import { holds, isAlong, mainAxis, placeOn, type TextLine } from './TextLine';
 
 /** A core this many times longer than thick shows its own direction. */
 const CLEARLY_LONG = 6;
@@ -14,8 +14,15 @@ const GROWTH = 1.3;
 export function findLines(map: Grey, scale: number): TextLine[] {
   const patches = joinFragments(findPatches(map));
   const angles = anglesOf(patches);
-  return patches.map((patch, at) => grow(fit(patch, angles[at]!), scale));
+  const lines = patches.map((patch, at) => grow(fit(patch, angles[at]!), scale));
+  return lines.filter((line) => !lines.some((other) => isSliverOf(other, line)));
 }
+
+/** The feet or tails of large print can be marked as a thin line of their own. */
+const isSliverOf = (large: TextLine, small: TextLine) =>
+  large.height > 3 * small.height &&
+  Math.abs(Math.sin(large.angle - small.angle)) < 0.1 &&
+  holds({ ...large, height: 1.2 * large.height }, small.centre);
 
 /** A long patch shows its own direction. A short one follows the long one nearest to it. */
 function anglesOf(patches: Patch[]): number[] {

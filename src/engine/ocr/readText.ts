@@ -57,6 +57,7 @@ export async function readText(
   const readings = await Promise.all(
     lines.map((line) => secondOpinion(turns.runExclusive(() => readWhole(line)))),
   );
+  discard(page.data.buffer);
   const lengthened = readings.map(({ line }) => line).filter((line, at) => line !== lines[at]);
   return readings
     .filter(({ line }) => !lengthened.some((other) => other !== line && holds(other, line.centre)))
