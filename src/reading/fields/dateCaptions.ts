@@ -36,7 +36,7 @@ export interface DatePlace extends Run {
   datedCells: ReadonlySet<Cell>;
 }
 
-const isFromOrTo = (plain: string) => says(plain, `^(?:from|${CLOSES})\\W*$`);
+const isFromOrTo = (plain: string) => says(plain, `^(?:from|between|${CLOSES})\\W*$`);
 const hasFigures = ({ plain }: Cell) => /\d{3}|^:/.test(plain);
 
 /** The label to the left, with its other line if it wraps. */

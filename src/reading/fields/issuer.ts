@@ -4,6 +4,7 @@ import { captionOf, slotsFor } from '../layout/labelled';
 import { rowOf } from '../layout/neighbours';
 import { type Cell, cellOf, type Paper, plainOf, textOf } from '../layout/paper';
 import { COUNTRIES } from '../lexicon/countries';
+import { englishShare } from '../lexicon/english';
 import { isFormWord, isGeneric, ORGANISATION_WORDS, wordsIn } from '../lexicon/formWords';
 import { ADDRESS, OTHER_BODIES } from '../lexicon/labels';
 import { NAME_LISTS } from '../lexicon/names';
@@ -126,7 +127,11 @@ function letterhead(clues: IssuerClues): Reading | null {
     const cell = cellOf(paper, name);
     const isInAddress = says(cell?.plain ?? '', ADDRESS);
     const isInTable = cell !== undefined && cell.size < 1.15 && rowOf(paper, cell).length > 2;
-    return isLabel || isInTable ? -4.5 : -1.5 - Number(isInAddress);
+    const startsTitle =
+      words.length === 1 &&
+      englishShare(plain) === 1 &&
+      says(cell?.plain ?? '', kind.evidence.titles);
+    return isLabel || isInTable ? -4.5 : -1.5 - Number(isInAddress) - 0.5 * Number(startsTitle);
   };
   return strongest(clues, names, bonus, 1.2) ?? websiteOwner(paper);
 }

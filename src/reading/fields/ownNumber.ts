@@ -11,7 +11,7 @@ import { fitFormat } from './numberFormats';
 type Owner = 'this paper' | 'an earlier one' | 'something else';
 
 const SOMETHING_ELSE =
-  `${OTHER_PEOPLE}|master|irdai?|company|vat|gst|tax(?! invoice)|vehicle|centre|center|tp|` +
+  `${OTHER_PEOPLE}|master|irdai?|company(?! [a-z]{3})|vat|gst|tax(?! invoice)|vehicle|centre|center|tp|` +
   'third party|vid|mobile|phone|^travel(?! insurance)';
 const OTHER_NUMBERS =
   'passport|contact|mob|ph|tel|emergency|house|h no|flat|plot|door|part|serial|sl|file|aadhaar|pan|badge|book';

@@ -24,11 +24,11 @@ function paperOrder({ plain }: Paper): DateOrder | null {
 }
 
 function formsRange(paper: Paper, start: PrintedDate, end: PrintedDate): boolean {
-  if (end.start - start.end > 70 || start.role === 'other') return false;
+  if (end.start - start.end > 70) return false;
   const between = withoutTimes(paper.plain.slice(start.end, end.start).replace(/\//g, ' '));
   return (
     says(between, `^(?:[-~]|(?:- )?(?:and )?(?:${CLOSES})(?: -| and (?:including|inclusive))?)$`) ||
-    (between === 'and' && says(start.label, 'between'))
+    (between === 'and' && says(start.context, 'between'))
   );
 }
 
@@ -55,7 +55,10 @@ function nearestStart(earlier: PrintedDate[], { cell }: PrintedDate): PrintedDat
 function pairUp(paper: Paper, dates: PrintedDate[]) {
   dates.forEach((date, index) => {
     const previous = dates[index - 1];
-    if (previous && !previous.opener && formsRange(paper, previous, date)) {
+    const isRange = previous && !previous.opener && formsRange(paper, previous, date);
+    if (isRange && previous.role === 'other') {
+      date.role = 'other';
+    } else if (isRange) {
       const { context, isInSentence, section } = previous;
       previous.role = 'starts';
       Object.assign(date, { role: 'closes', opener: previous, context, isInSentence, section });

@@ -5,6 +5,7 @@ import { cellOf, cellsOf, type Paper, plainOf, reachOf, textOf } from '../layout
 import { valueIn } from '../layout/valuesAround';
 import { calmCapitals } from '../letters';
 import { isFormWord, isGeneric } from '../lexicon/formWords';
+import { EARLIER } from '../lexicon/labels';
 import { MAKER_WORDS, MAKES, TRIMS } from '../lexicon/vehicles';
 import { isIndianPlate } from '../plates';
 import { mentions, type Run, says } from '../wording';
@@ -18,7 +19,8 @@ const MODEL_LABEL =
 const MODEL_WORDS =
   /^(?:[A-Z\d]|i\d|[ie][A-Z])[\w+-]*(?:[ \n](?:[A-Z\d]|i\d)[\w+.-]*(?![\w ]*:)){0,2}/;
 /** A chassis number, a date or the letter of a field. */
-const NO_MODEL = /\d{5}|^vin\b|^\d\d-|^[a-z]\.\d/;
+const NO_MODEL = /\d{5}|^\d\d-|^[a-z]\.\d/;
+const NEXT_HEADING = `^(?:vin|seating|cubic|variant|${EARLIER})`;
 /** The "i" of "i20" is printed as a capital, which OCR takes for a digit. */
 const MISREAD_I = /(?<=^Hyundai (?:Grand |Elite )?)[1Il](?=[123]0\b)/;
 
@@ -40,7 +42,10 @@ function modelAt(paper: Paper, run: Run): Run | null {
   const plain = plainOf(paper, run);
   const model = plain.slice(0, lengthOfModel(plain.slice(0, words.length)));
   const isModel =
-    /[a-z].|.[a-z]|^\d{3}$/.test(model) && !NO_MODEL.test(model) && !isIndianPlate(words);
+    /[a-z].|.[a-z]|^\d{3}$/.test(model) &&
+    !NO_MODEL.test(model) &&
+    !says(plain, NEXT_HEADING) &&
+    !isIndianPlate(words);
   return isModel ? { start: run.start, end: run.start + model.length } : null;
 }
 

@@ -4,7 +4,7 @@ import type { Source, Wording } from './kind';
 export function nameOf(roles: Wording): Source[] {
   const and = '(?: (?:and|&|/) (?:[a-z]+ )?address)?';
   return [
-    { label: `(?:${roles})s? (?:full )?name${and}|name${and} of (?:the )?(?:${roles})s?` },
+    { label: `(?:${roles})s? (?:full )?names?${and}|name${and} of (?:the )?(?:${roles})s?` },
     { label: `(?:${roles})s?(?: details| information)?` },
   ];
 }

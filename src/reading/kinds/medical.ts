@@ -141,7 +141,7 @@ export const MEDICAL_KINDS = family('medical', [
       { label: 'vaccine(?: name|(?=:))|name of (?:the )?vaccine' },
     ],
     dated: [{ label: 'issued?' }, 'latest'],
-    expiry: { not: 'batch|lot|vial|expiry|exp' },
+    expiry: { not: 'batch|lot|vial|expiry|exp|due|next|booster' },
     numberLabels: [CERTIFICATE_NUMBER],
   },
 ]);

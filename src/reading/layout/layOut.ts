@@ -83,7 +83,7 @@ function isFull(grid: Grid, cell: Cell, next: Cell, pageWidth: number): boolean 
 
 /** A line under a table that is wider than the column, or starts afresh after a number. */
 const isOwnLine = (grid: Grid, cell: Cell, next: Cell) =>
-  next.right > (rightOf(grid, cell)?.left ?? Infinity) ||
+  next.right > (rightOf(grid, cell.runsFrom ?? cell)?.left ?? Infinity) ||
   (/\d{4}$/.test(cell.text) && /^[A-Z][a-z]{3,} [a-z]/.test(next.text));
 
 function continuationOf(grid: Grid, cell: Cell, pageWidth: number): Cell | undefined {

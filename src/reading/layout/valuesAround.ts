@@ -1,4 +1,5 @@
 import { englishShare } from '../lexicon/english';
+import { isGeneric } from '../lexicon/formWords';
 import { EARLIER } from '../lexicon/labels';
 import { type Run, says } from '../wording';
 import {
@@ -50,6 +51,7 @@ function valueUnder(paper: Paper, label: Label): Run[] {
     next === lineBelow(paper, last) &&
     isLabelOnly(next) &&
     (/^(?:[(/&]|(?:of|and|the) )/.test(next.plain) ||
+      (/(?:&|\band|\bof)$/.test(last.plain) && englishShare(next.plain) === 1) ||
       (/^[a-z]/.test(next.text) && englishShare(next.plain) === 1));
   const cell = next && (isRestOfLabel || isScrap(next)) ? below(paper, next, column) : next;
   if (!cell) return [];
@@ -78,7 +80,7 @@ function valueOver(paper: Paper, cell: Cell): Run[] {
 
 function isColumnHeading(paper: Paper, cell: Cell): boolean {
   const row = rowOf(paper, cell);
-  const wordy = row.filter(({ plain }) => englishShare(plain) >= 0.5);
+  const wordy = row.filter(({ plain }) => englishShare(plain) >= 0.5 || isGeneric(plain));
   return row.length > 2 && row.every(isLabelOnly) && wordy.length > 0.75 * row.length;
 }
 

@@ -84,6 +84,6 @@ export const DAY_FIRST_SIGNS: Wording = `
 
 /** Signs of the United States. */
 export const MONTH_FIRST_SIGNS: Wording = [
-  'mm ?[/-] ?dd|united states|usa|uscis|fdic|naic|dmv|cdc|drivers? license',
+  'mm ?[/-] ?dd|united states|usa|american(?! express)|uscis|fdic|naic|dmv|cdc|drivers? license',
   ...US_STATES.map(({ wording }) => wording),
 ].join('|');
