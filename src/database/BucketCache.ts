@@ -21,6 +21,7 @@ const stampsSchema = z.record(z.string(), z.number()).catch({});
 export class BucketCache {
   private readonly buckets = new Map<string, Bucket>();
   private stamps: Record<string, number> = {};
+  private stampsJson = '';
 
   constructor(private readonly storage: KeyValueStore) {}
 
@@ -44,7 +45,10 @@ export class BucketCache {
   async catchUp(): Promise<Table<unknown>[]> {
     const head = await this.storage.getMany([FORMAT_KEY, STAMPS_KEY]);
     assertReadableFormat(head[FORMAT_KEY]);
-    const stamps = stampsSchema.parse(parseJson(head[STAMPS_KEY] ?? ''));
+    const stampsJson = head[STAMPS_KEY] ?? '';
+    if (stampsJson === this.stampsJson) return [];
+
+    const stamps = stampsSchema.parse(parseJson(stampsJson));
     const stale = [...this.buckets].filter(([key]) => stamps[key] !== this.stamps[key]);
     const staleByTable = groupBy(stale, ([, bucket]) => bucket.table);
     for (const [table, entries] of staleByTable) {
@@ -54,6 +58,7 @@ export class BucketCache {
       );
     }
     this.stamps = stamps;
+    this.stampsJson = stampsJson;
     return [...staleByTable.keys()];
   }
 
@@ -83,13 +88,15 @@ export class BucketCache {
       }
     }
 
+    const stampsJson = JSON.stringify(stamps);
     await this.storage.setMany({
       ...Object.fromEntries(entries),
       [FORMAT_KEY]: String(FORMAT_VERSION),
-      [STAMPS_KEY]: JSON.stringify(stamps),
+      [STAMPS_KEY]: stampsJson,
     });
     written.forEach((bucket, key) => this.buckets.set(key, bucket));
     this.stamps = stamps;
+    this.stampsJson = stampsJson;
   }
 
   private async read(table: Table<unknown>, keys: string[]): Promise<void> {
