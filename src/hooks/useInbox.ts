@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { InboxItem, PileChoice, PilePerson } from '../types/filing';
 import { countOf } from '../utils/format';
@@ -16,6 +16,11 @@ export function useInbox() {
   const items = useStoreValue(inbox.items);
   const people = useStoreValue(inbox.people);
   const [chosen, setChosen] = useState<ReadonlyMap<string, PileChoice>>(new Map());
+
+  const open = useCallback(
+    (draftId: string) => navigation.navigate('Review', { draftId }),
+    [navigation],
+  );
 
   const choiceFor = ({ name, personId }: PilePerson): PileChoice =>
     chosen.get(name) ?? (personId ? { id: personId } : 'new');
@@ -37,7 +42,7 @@ export function useInbox() {
     failedCount: failedIds.length,
     stopReading: () => reader.stop(unreadIds),
     readAgain: () => reader.retry(failedIds),
-    open: (draftId: string) => navigation.navigate('Review', { draftId }),
+    open,
 
     choiceFor,
     choose: ({ name }: PilePerson, choice: PileChoice) =>

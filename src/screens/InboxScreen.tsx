@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../components/common/Button';
@@ -20,6 +20,15 @@ export function InboxScreen() {
   const [picked, setPicked] = useState<string[] | null>(null);
   const { items } = inbox;
 
+  const handlePick = useCallback(
+    (draftId: string) =>
+      setPicked(
+        (ids) =>
+          ids && (ids.includes(draftId) ? ids.filter((id) => id !== draftId) : [...ids, draftId]),
+      ),
+    [],
+  );
+
   if (items.length === 0) {
     return (
       <Screen title="Inbox">
@@ -32,14 +41,6 @@ export function InboxScreen() {
       </Screen>
     );
   }
-
-  const handlePress = (draftId: string) => {
-    if (!picked) inbox.open(draftId);
-    else
-      setPicked(
-        picked.includes(draftId) ? picked.filter((id) => id !== draftId) : [...picked, draftId],
-      );
-  };
 
   return (
     <Screen
@@ -62,11 +63,12 @@ export function InboxScreen() {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<InboxStatus inbox={inbox} />}
-        renderItem={({ item }) => (
+        renderItem={({ item: { reading, ...item } }) => (
           <InboxRow
-            item={item}
+            {...item}
+            isRead={reading.settled}
             selected={picked?.includes(item.draft.id)}
-            onPress={() => handlePress(item.draft.id)}
+            onPress={picked ? handlePick : inbox.open}
           />
         )}
       />

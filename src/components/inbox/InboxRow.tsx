@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/spacing';
@@ -7,23 +8,30 @@ import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
 import { DocumentThumbnail } from '../documents/DocumentThumbnail';
 
-interface Props {
-  item: InboxItem;
+interface Props extends Omit<InboxItem, 'reading'> {
+  isRead: boolean;
   selected: boolean | undefined;
-  onPress: () => void;
+  /** Keep it stable, or every row is drawn again for each page that is read. */
+  onPress: (draftId: string) => void;
 }
 
-export function InboxRow({ item: { draft, reading, filing, concern }, ...card }: Props) {
+export const InboxRow = memo(function InboxRow(props: Props) {
+  const { draft, filing, concern, isRead, selected, onPress } = props;
   const { form, edition } = filing;
   const facts = [
     draft.files.map(({ name }) => name).join(' + '),
     form.expiry && `Expiry ${form.expiry}`,
     edition && (edition.isReplaced ? 'Renewal' : 'Older copy'),
   ];
-  const tone = reading.settled ? 'warning' : 'neutral';
+  const tone = isRead ? 'warning' : 'neutral';
 
   return (
-    <Card {...card} style={styles.card} contentStyle={styles.content}>
+    <Card
+      selected={selected}
+      onPress={() => onPress(draft.id)}
+      style={styles.card}
+      contentStyle={styles.content}
+    >
       <DocumentThumbnail document={draft} />
       <View style={styles.words}>
         <AppText variant="label">{filing.name}</AppText>
@@ -34,7 +42,7 @@ export function InboxRow({ item: { draft, reading, filing, concern }, ...card }:
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { marginTop: spacing.sm },
