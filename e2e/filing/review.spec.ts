@@ -167,3 +167,12 @@ test('an open edit leaves the screen when its drawer is locked, and comes back a
   await button(page, 'Continue').click();
   await expect(field(page, 'Detail')).toHaveValue('Reprint');
 });
+
+test('a file that is dropped while a refusal shows opens once that is closed', async ({ page }) => {
+  const good = await panCard();
+  await dropFiles(page, { ...good, name: 'empty.pdf', buffer: Buffer.alloc(0) });
+  await expect(page.getByRole('alert')).toBeVisible();
+  await dropFiles(page, good);
+  await button(page, 'OK').click();
+  await expect(heading(page, /^PAN.* – Meera Nair$/)).toBeVisible();
+});

@@ -98,6 +98,7 @@ test('a PDF filed unread opens with its password later, and Share offers both co
   await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible();
   await waitForReview(page);
   await saveReview(page);
+  await expect(button(page, 'Copy Aadhaar number')).toBeVisible();
 
   await button(page, 'Share').click();
   expect(await downloadBy(page, /^Share the original/)).toEqual(paper.buffer);

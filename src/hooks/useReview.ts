@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import type { Draft, DraftReading } from '../types/draft';
@@ -17,7 +17,8 @@ export type Review = ReturnType<typeof useReview>;
 export function useReview(draft: Draft, reading: DraftReading) {
   const { filing: filingService, drafts } = useServices();
   const { attempt } = useFeedback();
-  const library = useLibrary();
+  // Deferred, so that a save leaves the screen before the draft is weighed against its own result.
+  const library = useDeferredValue(useLibrary());
   const { hints, error: helperError } = useNameHints(draft, reading);
   const { leaveSaved } = useLeaveDraft(draft);
   const saving = useTask();
