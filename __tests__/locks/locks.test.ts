@@ -68,6 +68,13 @@ test('nothing opens or changes without authentication', async () => {
   expect(shownCount()).toBe(0);
 });
 
+test('damaged settings leave the app locked', async () => {
+  const { locks, platform } = await launch(phone());
+  await locks.setAppLock(true);
+  platform.storage.values.set('settings/0', '1\n["value",{');
+  expect((await launch(phone(), platform)).locks.state.getState().isAppLocked).toBe(true);
+});
+
 test('wrong PINs slow the next try, across a restart too', async () => {
   const first = await launch(browser());
   await Promise.all([first.locks.setAppLock(true), first.choosePin('4826')]);

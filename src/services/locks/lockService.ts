@@ -37,6 +37,11 @@ function afterLongAbsence({ lifecycle, clock }: Core, callback: () => void): voi
 export async function createLockService(core: Core, authenticator: Authenticator) {
   const { database, settings, library, problems } = core;
   const stored = await openLockRepository(database);
+  const { enrolment, pin } = stored.getState();
+  // A key with no lock means that the settings were damaged, which must not open everything.
+  if ((enrolment ?? pin) && !hasAnyLock(settings.getState()))
+    await settings.update({ appLock: true });
+
   const dialog = createLockDialog();
   const checkOwner = createOwnerCheck(core, authenticator, stored, dialog);
   /** `timesShut` goes up whenever something open is shut, so that the screens can start afresh. */
