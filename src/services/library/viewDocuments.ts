@@ -58,13 +58,26 @@ export function viewDocuments(
   { person, folder, vehicle, memberId, locks }: Surroundings,
 ): LibraryDocument[] {
   const { seriesOf, successorOf } = traceEditions(records);
+  const contestedIds = new Set(records.map(({ conflictOf }) => conflictOf));
+  const winners = records.filter(({ id }) => contestedIds.has(id));
+
+  // The stored id counts too: a lock outlasts its person's removal on another device.
+  const drawerLockOf = ({ body: { personId } }: DocumentRecord) =>
+    lockStateOf(person(personId)?.recordIds ?? (personId ? [personId] : []), locks);
+
+  /** A conflict copy shows the pages of the document that it lost to, so both drawers guard it. */
+  function lockOn(record: DocumentRecord) {
+    const own = drawerLockOf(record);
+    const winner = record.conflictOf && winners.find(({ id }) => id === record.conflictOf);
+    if (!winner) return own;
+    const other = drawerLockOf(winner);
+    return { locked: own.locked || other.locked, concealed: own.concealed || other.concealed };
+  }
 
   function view(record: DocumentRecord, policy?: LibraryDocument): LibraryDocument {
     const { id, ownerId, body } = record;
     const holder = person(body.personId);
-    // The stored id counts too: a lock outlasts its person's removal on another device.
-    const drawerIds = holder?.recordIds ?? (body.personId ? [body.personId] : []);
-    const { locked, concealed } = lockStateOf(drawerIds, locks);
+    const { locked, concealed } = lockOn(record);
     return documentOf(record, {
       holderName: holder?.displayName,
       personId: holder?.id ?? null,
