@@ -8,6 +8,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { ScreenBoundary } from '../components/app/ScreenBoundary';
 import { useLayout } from '../hooks/useLayout';
 import { useSettings } from '../hooks/useSettings';
 import { useTheme } from '../hooks/useTheme';
@@ -56,6 +57,7 @@ export function AppNavigator({ children }: Props) {
         <Stack.Navigator
           // Keeps a link that arrives before onboarding, and opens it afterwards.
           UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+          screenLayout={(screen) => <ScreenBoundary>{screen.children}</ScreenBoundary>}
           screenOptions={{ headerShown: false, animation: isWide ? 'none' : 'slide_from_right' }}
           layout={({ state, children: screens }) => (
             <View style={styles.shell}>

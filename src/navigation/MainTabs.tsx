@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
+import { ScreenBoundary } from '../components/app/ScreenBoundary';
 import { useLayout } from '../hooks/useLayout';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
@@ -20,6 +21,7 @@ export function MainTabs() {
   return (
     <Tabs.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      screenLayout={(screen) => <ScreenBoundary>{screen.children}</ScreenBoundary>}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => !isWide && <TabBar {...props} />}
     >

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     gap: spacing.xs,
     minHeight: 64,
     paddingVertical: spacing.sm,
