@@ -40,7 +40,7 @@ function isArticle({ cells, plain }: Paper): boolean {
 function printedTitle(paper: Paper, wording: Wording, leastWeight: number): Reading | null {
   const title = bestTitle(paper, wording);
   const cell = title && title.weight >= leastWeight ? cellOf(paper, title) : undefined;
-  if (!cell || cell.words.length > 7 || /[:?!]/.test(cell.text)) return null;
+  if (!cell || cell.words.length > 7 || /[:?!]|(?: [a-z]+){5}/.test(cell.text)) return null;
   return { start: cell.start, end: cell.end, value: calmCapitals(cell.text), doubtful: true };
 }
 

@@ -16,8 +16,12 @@ const isAdvert = ({ plain }: Cell) => says(plain, ADVERTISES);
 
 function isHeading(cell: Cell): boolean {
   const speaks = says(cell.plain, SPEAKS) && (cell.size < 1.2 || cell.text.endsWith('?'));
+  const isList = /,.*,.* (?:or|and) /.test(cell.plain) && cell.size < 1.2;
   return (
-    cell.words.length <= 16 && !speaks && !(isInParagraph(cell) && /^[a-z]|\.$/.test(cell.text))
+    cell.words.length <= 16 &&
+    !speaks &&
+    !isList &&
+    !(isInParagraph(cell) && /^[a-z]|\.$/.test(cell.text))
   );
 }
 

@@ -56,6 +56,12 @@ function afterIssuer(paper: Paper, run: Run, { issuer }: Taken): Run {
       };
 }
 
+/** "Northgate Travel" is what Northgate Insurance trades as. */
+function isTradingName(plain: string, { issuer }: Taken): boolean {
+  const [brand, trade, more] = plain.split(' ');
+  return brand === issuer?.value.toLowerCase().split(' ')[0] && !more && isGeneric(trade ?? '');
+}
+
 function titleAt(paper: Paper, { start, end }: Run): Reading | null {
   const cell = cellOf(paper, { start });
   const [title = ''] =
@@ -80,6 +86,7 @@ function distinctiveTitle(paper: Paper, run: Run, taken: Taken): Reading | null 
     title &&
     !says(plainOf(paper, title), NO_TITLE) &&
     !isGeneric(plainOf(paper, title).replace(/\./g, '')) &&
+    !isTradingName(plainOf(paper, title), taken) &&
     !repeats(taken.issuer) &&
     !repeats(taken.holder);
   return isDistinct ? title : null;

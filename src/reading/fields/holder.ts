@@ -47,8 +47,10 @@ function printedName(paper: Paper, kind: Kind): Reading | null {
   const weak: Reading[] = [];
   const soundName = (source: Source) => {
     const name = readSource(paper, source);
-    if (name?.isWeak) weak.push(name);
-    return name?.isWeak ? null : name;
+    // An employer holds a group policy, but the paper is its member's.
+    if (!name || !(name.isWeak || (name.isBusiness && kind.isPersonal))) return name;
+    weak.push(name);
+    return null;
   };
   const sound = firstOf([...NAME_IN_PARTS, ...kind.holder], soundName);
   if (sound || kind.id === UNKNOWN_KIND.id) return sound;

@@ -68,9 +68,12 @@ function strongest<Name extends Reading>(
 
 function listedName(clues: IssuerClues, list: NameList): Reading | null {
   const { paper } = clues;
-  const names = NAME_LISTS[list].flatMap(({ name, wording }) =>
+  const found = NAME_LISTS[list].flatMap(({ name, wording }) =>
     mentions(paper.plain, wording).map((run) => ({ ...run, value: name })),
   );
+  // "SBI Card" is not also a mention of SBI.
+  const longestAt = new Map(found.sort((a, b) => a.end - b.end).map((name) => [name.start, name]));
+  const names = [...longestAt.values()];
   return strongest(clues, names, (name) => {
     const line = cellOf(paper, name)?.plain ?? '';
     const isPlace = list === 'states' || list === 'countries';

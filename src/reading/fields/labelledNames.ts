@@ -12,6 +12,7 @@ import { personAt } from './personAt';
 export interface HolderName extends Reading {
   /** It may only be a heading or the rest of a phrase, so any sound name is better. */
   isWeak?: boolean;
+  isBusiness?: boolean;
 }
 
 function isHolders(paper: Paper, { qualifier = '', labelCell }: Slot, label: Wording): boolean {

@@ -23,7 +23,8 @@ interface Dating {
   validity: Validity;
 }
 
-const QUOTED = 'act|rules?|notification|circular|order #|cheque|proposal|application|vide';
+const QUOTED =
+  '(?:act|rules?)(?![ ,\\d]+on\\b)|notification|circular|order #|cheque|proposal|application|vide';
 const YEAR = '(?<![\\d/.-])(?:19|20)\\d\\d(?!\\d)';
 
 const yearAt = (paper: Paper, run: Run | undefined): NamingDate | null =>

@@ -8,10 +8,15 @@ import type { PrintedDate } from './printedDates';
 
 const OF_TIME = '(?:period|expiry|expir(?:es|ation)|exp|end|ends|starts?|valid|validity)\\b';
 /** The words that a label starts with: "Fire NOC" in "Fire NOC expiry". */
-const LABEL_SUBJECT = new RegExp(`(?:^|[/.] ?)((?:[a-z]+[ .()-]+){1,5}?)${OF_TIME}`, 'gm');
+const LABEL_SUBJECT = new RegExp(
+  `(?:^|[/.] ?)((?:[a-z]+[ .()-]+){1,5}?)(?:${OF_TIME}|(?:tenure|term|duration|from)(?=\\W*$))`,
+  'gm',
+);
+/** The word that a label ends with: "training" in "Period of training". */
+const TRAILING_SUBJECT = /^(?:period|duration|tenure|term|validity|expiry) of (?:the )?([a-z]+)/gm;
 /** In a sentence, only the word that says which certificate or card it is. */
 const SENTENCE_SUBJECT = new RegExp(
-  `([a-z]+) (?:certificate|licen[cs]e|card|period|permit) (?:is |will )?${OF_TIME}`,
+  `([a-z-]+) (?:certificate|licen[cs]e|card|period|permit) (?:is |will )?(?:${OF_TIME}|runs)`,
   'g',
 );
 
@@ -21,9 +26,8 @@ function hasOtherSubject(plain: string, pattern: RegExp, kind: Kind): boolean {
     .join(' ')
     .toLowerCase();
   const isForeign = (word: string) =>
-    // Other words are a translation, a name or OCR noise. On a card, so are short ones.
-    (englishShare(word) === 1 ||
-      (kind.paperSize === 'sheet' && pattern === LABEL_SUBJECT && word.length <= 6)) &&
+    // On a card or in a sentence, other words are a translation, a name or OCR noise.
+    (englishShare(word) === 1 || (kind.paperSize === 'sheet' && pattern === LABEL_SUBJECT)) &&
     !JOINING_WORDS.has(word) &&
     !says(word, `${OWN_SUBJECTS}|${STARTS}|${ENDS}`) &&
     !says(ownNames, word);
@@ -40,11 +44,11 @@ export function isOwn(
   const isQuoted =
     kind.expiry !== null &&
     (says(isInSentence ? clause.slice(-45) : clause, kind.expiry.not) ||
-      hasOtherSubject(
-        isInSentence ? clause : context,
-        isInSentence ? SENTENCE_SUBJECT : LABEL_SUBJECT,
-        kind,
-      ));
+      (isInSentence
+        ? hasOtherSubject(clause, SENTENCE_SUBJECT, kind)
+        : [LABEL_SUBJECT, TRAILING_SUBJECT].some((pattern) =>
+            hasOtherSubject(context, pattern, kind),
+          )));
   return (
     !isQuoted &&
     !says(all, OFFERS) &&

@@ -75,14 +75,23 @@ function serialNumber(paper: Paper): Reading | null {
   });
 }
 
+/** The one long number on a short paper, on a line of its own. Ten digits are a phone. */
+function onlyNumber(paper: Paper): Reading | null {
+  const [cell, other] = paper.cells.filter(({ plain }) => /\d{7}/.test(plain));
+  if (!cell || other || paper.cells.length > 25 || rowOf(paper, cell).length > 1) return null;
+  const isBare =
+    /^\d{11,16}$/.test(cell.text) && !says(captionOf(paper, cell, cell), `#|${OTHER_NUMBERS}`);
+  return isBare ? numberAt(paper, cell) : null;
+}
+
 /** A bare "No." at the head of a paper, or on a card the one number that is nothing else. */
 function guessNumber(paper: Paper, isCard: boolean): Reading | null {
-  const label = isCard ? `^(?!${OTHER_NUMBERS})(?:[a-z]{1,8} )?#` : '^#';
+  const label = isCard ? `^(?!${OTHER_NUMBERS})(?:[a-z]{1,8} (?:/ )?)?#` : '^#';
   const number = labelledNumbers(paper, [label], 'this paper').find((found) => {
     const cell = cellOf(paper, found);
     return found.value.length > 5 && found.end === cell?.end && (isCard || cell.row < 6);
   });
-  const guess = number ?? (isCard ? serialNumber(paper) : null);
+  const guess = number ?? (isCard ? serialNumber(paper) : null) ?? onlyNumber(paper);
   return guess && doubted(guess);
 }
 

@@ -45,6 +45,9 @@ function isImpliedEnd(previous: PrintedDate, date: PrintedDate): boolean {
 function nearestStart(earlier: PrintedDate[], { cell }: PrintedDate): PrintedDate | undefined {
   const near = earlier
     .filter((date) => date.role === 'starts' && cell.row - date.cell.row <= 4)
+    .filter(
+      (date) => !earlier.some(({ opener, context }) => opener === date && context === date.context),
+    )
     .reverse();
   const isInLine = (date: PrintedDate) =>
     date.cell.row === cell.row || Math.abs(date.cell.left - cell.left) < 3 * heightOf(cell);
@@ -55,12 +58,14 @@ function nearestStart(earlier: PrintedDate[], { cell }: PrintedDate): PrintedDat
 function pairUp(paper: Paper, dates: PrintedDate[]) {
   dates.forEach((date, index) => {
     const previous = dates[index - 1];
-    const isRange = previous && !previous.opener && formsRange(paper, previous, date);
+    const isFree =
+      !previous?.opener || (previous.cell === date.cell && previous.opener.cell !== date.cell);
+    const isRange = previous && isFree && formsRange(paper, previous, date);
     if (isRange && previous.role === 'other') {
       date.role = 'other';
     } else if (isRange) {
       const { context, isInSentence, section } = previous;
-      previous.role = 'starts';
+      Object.assign(previous, { role: 'starts', opener: undefined });
       Object.assign(date, { role: 'closes', opener: previous, context, isInSentence, section });
     } else if (previous && date.role === 'none' && isImpliedEnd(previous, date)) {
       Object.assign(date, { role: 'ends', isGuess: true });

@@ -4,6 +4,7 @@ import { confidenceOf, doubted, type Reading } from '../layout/findings';
 import type { Paper } from '../layout/paper';
 import { withoutTimes } from './dateRoles';
 import { CLOSES, ITSELF, OFFERS, PERIOD } from '../lexicon/dateLabels';
+import { isGeneric } from '../lexicon/formWords';
 import type { MachineZone } from '../machineZone';
 import { says } from '../wording';
 import { isOwn } from './ownDates';
@@ -18,7 +19,7 @@ export interface Validity {
 type FullDate = PrintedDate & { date: CalendarDate };
 
 /** How plainly a date is said to be an end. Only the plainest on a paper count. */
-const STRENGTH = { none: 0, inSentence: 1, bareRange: 2, labelled: 3 };
+const STRENGTH = { none: 0, inSentence: 1, implied: 2, labelled: 3 };
 /** Under this, a digit is as likely wrong as right, and a blank beats a wrong expiry. */
 const LEAST_CONFIDENCE = 0.3;
 const PAYMENT_CARD =
@@ -35,14 +36,16 @@ function strengthOf(date: PrintedDate, rule: ExpiryRule): number {
     (opener.context === context ||
       opener.label.split(' ')[0] === label.split(' ')[0] ||
       says(withoutTimes(label), `^(?:\\W*(?:${PERIOD}|${CLOSES}|and|including|date))+\\W*$`));
+  if (role === 'other' && says(label, rule.dueLabels)) return STRENGTH.implied;
   const isBackwards = opener?.date && date.date && date.date <= opener.date;
   if (!(isEnd || closes) || isBackwards) return STRENGTH.none;
   if (!opener && says(cell.plain, OFFERS)) return STRENGTH.none;
   if (isInSentence)
     return says(context, ITSELF) && !rule.needsLabel ? STRENGTH.inSentence : STRENGTH.none;
-  return isEnd || says(`${context}\n${opener?.context}\n${section}`, PERIOD)
+  const heading = isGeneric(withoutTimes(opener?.label ?? '')) ? section : '';
+  return isEnd || says(`${context}\n${opener?.context}\n${heading}`, PERIOD)
     ? STRENGTH.labelled
-    : STRENGTH.bareRange;
+    : STRENGTH.implied;
 }
 
 /** A period that ended before another began is an earlier one, whatever its label. */
@@ -83,12 +86,13 @@ function printedValidity(paper: Paper, dates: PrintedDate[], kind: Kind): Validi
   const isCouponOrBankCard = rule?.needsLabel && says(paper.plain, `${PAYMENT_CARD}|${OFFERS}`);
   if (!rule || isCouponOrBankCard) return { start, ends: [] };
 
-  const strongest = own.reduce(
+  const later = own.filter(({ date, opener }) => opener || !date || date > (start?.date ?? ''));
+  const strongest = later.reduce(
     (most, date) => Math.max(most, strengthOf(date, rule)),
     STRENGTH.inSentence,
   );
   const found = current(
-    own.filter((date) => strengthOf(date, rule) === strongest),
+    later.filter((date) => strengthOf(date, rule) === strongest),
     start,
     rule,
   );
@@ -97,7 +101,7 @@ function printedValidity(paper: Paper, dates: PrintedDate[], kind: Kind): Validi
     .map((end) =>
       doubted(
         { start: end.start, end: end.end, value: end.date },
-        end.isGuess || strongest === STRENGTH.bareRange,
+        end.isGuess || strongest === STRENGTH.implied,
       ),
     );
   const isLegible = ends[0] && confidenceOf(paper, ends[0]) >= LEAST_CONFIDENCE;

@@ -20,7 +20,7 @@ const MODEL_WORDS =
   /^(?:[A-Z\d]|i\d|[ie][A-Z])[\w+-]*(?:[ \n](?:[A-Z\d]|i\d)[\w+.-]*(?![\w ]*:)){0,2}/;
 /** A chassis number, a date or the letter of a field. */
 const NO_MODEL = /\d{5}|^\d\d-|^[a-z]\.\d/;
-const NEXT_HEADING = `^(?:vin|seating|cubic|variant|${EARLIER})`;
+const NEXT_HEADING = `^(?:vin|seating|cubic|variant|fitness|permit|${EARLIER})`;
 /** The "i" of "i20" is printed as a capital, which OCR takes for a digit. */
 const MISREAD_I = /(?<=^Hyundai (?:Grand |Elite )?)[1Il](?=[123]0\b)/;
 

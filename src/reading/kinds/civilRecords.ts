@@ -31,7 +31,10 @@ export const CIVIL_RECORD_KINDS = family('identity', [
         consumer affairs, pds`,
     },
     issuer: GOVERNMENT,
-    holder: [...nameOf('head of (?:the )?(?:family|household)|family head|hof|card holder'), NAME],
+    holder: [
+      ...nameOf('head of (?:the )?(?:family|household)|family head|hof|card (?:holder|owner)'),
+      NAME,
+    ],
     expiry: {},
     numberLabels: ['(?:ration card|card|rc|fsc|ufc|nfsa)(?: id| ref)? (?:#|id)'],
   },

@@ -182,7 +182,8 @@ export const EDUCATION_KINDS = family('education', [
         `
           (?:successfully|has|for|satisfactorily) (?:completed|completing|attended|participated)|
           successful completion`,
-        'credential id|validation number',
+        'credential|validation number',
+        'bestowed|grant date|continuing education',
       ],
       topic: 'course|training',
       signs: `
@@ -210,7 +211,7 @@ export const EDUCATION_KINDS = family('education', [
       { label: '(?:course|programme|program)(?: name| title)?' },
       {
         after: `
-          achieved (?:their|the)|earned the|the (?:designation|title|credential)(?: of)?|
+          achieved (?:their|the)|earned the|the (?:designation|title|(?:[a-z]+ )?credential)(?: of)?|
           recogni[sz]ed as(?: an?)?`,
       },
       {

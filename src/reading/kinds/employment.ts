@@ -105,8 +105,8 @@ export const EMPLOYMENT_KINDS = family('employment', [
     renewable: true,
     evidence: {
       titles: `
-        (?:employee|staff|faculty|corporate|contractor) (?:(?:id|identity|identification|gate|
-        entry|access) )?(?:card|badge|pass)|^(?:identity|id) card$|^(?:staff|employee)$`,
+        (?:employee|staff|faculty|corporate|contractor|workman) (?:(?:id|identity|identification|
+        gate|entry|access) )?(?:card|badge|pass)|^(?:identity|id) card$|^(?:staff|employee)$`,
       proofs: [EMPLOYEE_NUMBER, 'if found|card is (?:the )?property of'],
       needs: [
         `

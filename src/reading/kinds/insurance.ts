@@ -44,6 +44,7 @@ export const INSURANCE_KINDS = family('insurance', [
       against: [RECEIPT],
     },
     holder: [...POLICY.holder, ...nameOf('beneficiary|employee')],
+    isPersonal: true,
   },
   {
     ...POLICY,

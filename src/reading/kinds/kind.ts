@@ -69,6 +69,8 @@ export interface Evidence {
 export interface ExpiryRule {
   /** Labels that mean the end of validity on this kind alone. */
   labels?: Wording;
+  /** Labels of a due date that is its end, where no end is printed. */
+  dueLabels?: Wording;
   /** Its parts may end on different days, as own-damage and third-party cover do. */
   hasParts?: boolean;
   /** A sentence that gives an end is not enough. */
@@ -81,6 +83,8 @@ export interface Kind extends KindFacts {
   evidence: Evidence;
   issuer: readonly Source[];
   holder: readonly Source[];
+  /** It is a person's paper, even where a business is printed as its holder. */
+  isPersonal?: boolean;
   detail: 'vehicle' | 'month' | readonly Source[];
   /** The date that gives the year in its name. */
   dated: readonly DateSource[];

@@ -109,7 +109,10 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
       'issue',
       'start',
     ],
-    expiry: { not: 'insurance|licence|license|calibration|calibrated|authori[sz]ation' },
+    expiry: {
+      dueLabels: 'next (?:test|check)',
+      not: 'insurance|licence|license|calibration|calibrated|authori[sz]ation',
+    },
     numberLabels: [CERTIFICATE_NUMBER, 'pucc? #'],
   },
   {

@@ -140,7 +140,8 @@ export const REGISTRATION_KINDS = family('registration', [
     issuer: [COUNCIL, ...GOVERNMENT, LETTERHEAD],
     holder: [
       ...LICENSEE,
-      ...nameOf('employer|establishment|enterprise|business|firm|company|trade|shop'),
+      ...nameOf('employer'),
+      ...nameOf('establishment|enterprise|business|firm|company|trade|shop'),
     ],
     numberLabels: [
       LICENCE_NUMBER,

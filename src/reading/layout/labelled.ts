@@ -34,7 +34,7 @@ function labelsIn(paper: Paper, first: Cell, wording: Wording): Label[] {
     first,
     last: first,
   }));
-  const last = isLabelOnly(first) ? lineBelow(paper, first) : undefined;
+  const last = isLabelOnly(first) ? lineBelow(paper, first) : first.runsInto;
   if (!last) return whole;
   const wrapped = mentions(`${first.plain}\n${last.plain}`, wording, first.start)
     .filter(({ start, end }) => start < first.end && end > first.end + 1)

@@ -1,7 +1,7 @@
 import type { PageText } from '../../types/page';
 import { MONTHS } from '../lexicon/calendarWords';
 import { JOINING_WORDS, wordsIn } from '../lexicon/formWords';
-import { hasValueBeside, lineBelow, rightOf, rowOf } from './neighbours';
+import { hasValueBeside, leftOf, lineBelow, rightOf, rowOf } from './neighbours';
 import { latinPart, OTHER_SCRIPT, withoutNoise } from './noise';
 import type { Cell, Grid, Paper } from './paper';
 import { heightOf, median, rowsOf, type WordGroup } from './rows';
@@ -84,6 +84,7 @@ function isFull(grid: Grid, cell: Cell, next: Cell, pageWidth: number): boolean 
 /** A line under a table that is wider than the column, or starts afresh after a number. */
 const isOwnLine = (grid: Grid, cell: Cell, next: Cell) =>
   next.right > (rightOf(grid, cell.runsFrom ?? cell)?.left ?? Infinity) ||
+  next.left < (leftOf(grid, cell)?.right ?? -Infinity) ||
   (/\d{4}$/.test(cell.text) && /^[A-Z][a-z]{3,} [a-z]/.test(next.text));
 
 function continuationOf(grid: Grid, cell: Cell, pageWidth: number): Cell | undefined {

@@ -42,6 +42,17 @@ function valueBeside(paper: Paper, label: Cell): Run[] {
   return cell ? [valueIn(isLastYears ? next : cell)] : [];
 }
 
+/** A value level with the first line of its label, which is in a script that is not read. */
+function raisedValue(paper: Paper, label: Cell): Run[] {
+  const cell = paper.rows[label.row - 1]?.find(({ right }) => right > label.left);
+  const isInGap =
+    cell &&
+    cell.left > label.right &&
+    cell.right < (rightOf(paper, label)?.left ?? Infinity) &&
+    cell.left - label.right < 12 * heightOf(label);
+  return isInGap && lineGap(cell, label) < 0.6 ? [valueIn(cell)] : [];
+}
+
 function valueUnder(paper: Paper, label: Label): Run[] {
   const { first, last } = label;
   const column = columnOf(paper, last, label);
@@ -111,5 +122,6 @@ export function valuesAround(paper: Paper, label: Label): Run[] {
   return [
     ...(isHeading ? [...under, ...beside] : [...beside, ...under]),
     ...valueOver(paper, first),
+    ...raisedValue(paper, first),
   ];
 }

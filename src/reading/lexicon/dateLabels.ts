@@ -5,7 +5,7 @@ const UNTIL = 'to|till|til|until|up to|thru|through';
 
 /** Says by itself that something ends on the date. */
 export const ENDS: Wording = `
-  expiry|expires?|expired|expiring|expiration|exp|valid (?:${UNTIL}|date)|validity|(?:valid|
+  expiry|expires?|expired|expiring|expiration|exp|vali[a-z]{1,4} (?:${UNTIL})|valid date|validity|(?:valid|
   in force|in effect|effective|good|covered|cover|coverage|insured|protected|active|renewed|
   warranted|guaranteed|runs)(?: [a-z]+){0,7}? (?:till|until|up to|thru|through)|
   (?:cover|coverage|effective|insured|period|policy|insurance) to|
@@ -75,7 +75,7 @@ export const OWN_SUBJECTS: Wording = `
   comprehensive|section|non|transport|nt|tr|trip|travel|journey|rental|rent|test|authori[sz]ation|
   enlistment|standard|extended|product|base|basic|main|benefit|current|new|renewed|renewal|
   original|final|fixed|total|date|dt|time|hrs|period|effective|operative|validity|valid|start|
-  issue|inception|end|expiry|exp`;
+  issue|inception|end|expiry|exp|pass|good|entry|covered|force|active|runs|effect|tenancy|lease`;
 
 /** Signs of a country that writes the day first. The last is an Indian postcode. */
 export const DAY_FIRST_SIGNS: Wording = `

@@ -5,7 +5,7 @@ export const OTHER_PEOPLE: Wording = `
   (?:father|mother|parent|guardian|spouse|husband|wife|nominee|appointee|beneficiary|agent|broker|
   intermediary|advis[eo]r|doctor|physician|consultant|officer|signatory|dealer|producer|sponsor|
   informant|representative|pcp|provider|attendant|dependant|dependent)s?|nomination|beneficiaries|
-  witness(?:es)?|posp|emergency|next of kin|co (?:applicant|borrower)|^co-|master policy|joint|
+  witness(?:es)?|posp|sales channel|emergency|next of kin|co (?:applicant|borrower)|^co-|master policy|joint|
   second|additional|[sdwc]/o|s/[dw]/[dw]`;
 
 /** What else a paper gives the name of. */
@@ -56,9 +56,9 @@ export const GIVEN_NAMES: Wording = `
 /** Titles of papers that share a known kind's words and are not one. */
 export const LOOKALIKE_TITLES: Wording = `
   (?:application|proposal|claim|request|enrolment|admission|nomination|consent) form|
-  application for|quotation|quote$|estimate$|brochure|prospectus|check list|documents required|
+  application for|quotation|quotes?$|estimate$|brochure|prospectus|check list|documents required|
   renewal (?:notice|reminder|invitation)|appointment (?:confirmation|receipt|slip)|how to|
-  admit card|hall ticket$|boarding pass|e ticket|itinerary|certificate of death|
+  admit card|hall ticket$|boarding pass|e ticket|reservation slip|itinerary|certificate of death|
   (?:death|bonafide|domicile|income|caste|share) certificate|power of attorney|last will|
   ^(?:notice|circular|menu|affidavit|curriculum vitae|resume|purchase order)$|minutes of|
   (?:rent|donation) receipt|(?:library|gift|loyalty) card|(?:price|rate) (?:list|card)`;

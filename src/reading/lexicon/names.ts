@@ -33,7 +33,7 @@ const INSURERS = list(`
 `);
 
 const BANKS = list(`
-  State Bank of India = state bank of india|sbin0\\d+; SBI Card; SBI;
+  State Bank of India = state bank of india|sbin0\\d+; SBI Card = sbi cards?; SBI;
   HDFC Bank = hdfc bank|hdfc0\\d+; ICICI Bank = icici bank|icic0\\d+;
   Axis Bank = axis bank|utib0\\d+; Kotak Mahindra Bank = kotak|kkbk0\\d+;
   Punjab National Bank = punjab national bank|punb0\\d+;
