@@ -7,7 +7,7 @@ import { toFramed } from '../imaging/framing';
 import type { Pixels } from '../imaging/pixels';
 import { distance, mapQuad } from '../imaging/quad';
 import type { NativeWord } from '../protocol';
-import { moveWords, type PlacedLine } from '../text/placedWords';
+import { moveWords, slopeBetween, type PlacedLine } from '../text/placedWords';
 import { weightedMedian } from '../text/weightedMedian';
 
 const TURNS: [turn: QuarterTurn, back: QuarterTurn][] = [
@@ -55,22 +55,19 @@ const endsOf = (line: NativeWord[]): [Point, Point] => [
   centreOf(line.at(-1)!.box),
 ];
 
-function slopeOf(line: NativeWord[]): number {
-  const [from, to] = endsOf(line);
-  return (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI;
-}
+const lineSlope = (line: NativeWord[]) => slopeBetween(...endsOf(line));
 
 function isUpright(line: NativeWord[]): boolean {
   const hasDirection = distance(...endsOf(line)) > 0;
   return hasDirection
-    ? Math.abs(slopeOf(line)) < STEEPEST_UPRIGHT
+    ? Math.abs(lineSlope(line)) < STEEPEST_UPRIGHT
     : line.every(({ box }) => box.width >= box.height);
 }
 
 /** The boxes are square to the image, so the page's slope is put back into each. */
 function place(lines: NativeWord[][], { width, height }: Size): PlacedLine[] {
   const slope =
-    weightedMedian(lines.filter(isUpright), slopeOf, (line) => distance(...endsOf(line))) ?? 0;
+    weightedMedian(lines.filter(isUpright), lineSlope, (line) => distance(...endsOf(line))) ?? 0;
   const rise = Math.abs(Math.tan((slope * Math.PI) / 180));
   return lines.map((line) =>
     line.map(({ text, box }) => {

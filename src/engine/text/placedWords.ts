@@ -19,3 +19,7 @@ export function lineQuad(line: PlacedLine): Quad {
   const [first, last] = [line[0]!.quad, line.at(-1)!.quad];
   return [first[0], last[1], last[2], first[3]];
 }
+
+/** Degrees clockwise from left-to-right, in -180 to 180. */
+export const slopeBetween = (from: Point, to: Point) =>
+  (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI;

@@ -4,17 +4,16 @@ import { rotateAbout } from '../../utils/boxes';
 import { framedSize, toFramed } from '../imaging/framing';
 import { median } from '../imaging/numbers';
 import { distance, inPixels } from '../imaging/quad';
-import { moveWords, type PlacedWord } from './placedWords';
+import { moveWords, slopeBetween, type PlacedWord } from './placedWords';
 import { weightedMedian } from './weightedMedian';
 
 const TURNS: QuarterTurn[] = [0, 90, 180, 270];
 /** Degrees. A smaller slope moves no word out of its row. */
 const SMALLEST_SKEW = 0.15;
 
-/** Degrees clockwise from left-to-right, in -180 to 180. */
 function slopeOf({ quad }: PlacedWord, size: Size): number {
   const [from, to] = inPixels(quad, size);
-  return (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI;
+  return slopeBetween(from, to);
 }
 
 const weightOf = ({ text, confidence }: PlacedWord) => text.length * confidence;
