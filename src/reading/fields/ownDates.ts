@@ -30,9 +30,14 @@ function hasOtherSubject(plain: string, pattern: RegExp, kind: Kind): boolean {
     (englishShare(word) === 1 || (kind.paperSize === 'sheet' && pattern === LABEL_SUBJECT)) &&
     !JOINING_WORDS.has(word) &&
     !says(word, `${OWN_SUBJECTS}|${STARTS}|${ENDS}`) &&
+    !says(word, kind.expiry?.subjects) &&
     !says(ownNames, word);
   return [...plain.matchAll(pattern)].some(([, subject = '']) => wordsIn(subject).some(isForeign));
 }
+
+/** Two dates labelled "Hotel booking" are a period, though no word says so, but not the paper's. */
+export const isOtherLabel = (plain: string, kind: Kind) =>
+  hasOtherSubject(`${plain} period`, LABEL_SUBJECT, kind);
 
 /** False for a date of the previous policy, an offer, a waiting period and the like. */
 export function isOwn(

@@ -1,13 +1,14 @@
 import type { CalendarDate } from '../../types/calendar';
 import type { ExpiryRule, Kind } from '../kinds/kind';
 import { confidenceOf, doubted, type Reading } from '../layout/findings';
+import { isLabelOnly, leftOf } from '../layout/neighbours';
 import type { Paper } from '../layout/paper';
 import { withoutTimes } from './dateRoles';
-import { CLOSES, ITSELF, OFFERS, PERIOD } from '../lexicon/dateLabels';
+import { CLOSES, ENDS, ITSELF, OFFERS, PERIOD } from '../lexicon/dateLabels';
 import { isGeneric } from '../lexicon/formWords';
 import type { MachineZone } from '../machineZone';
 import { says } from '../wording';
-import { isOwn } from './ownDates';
+import { isOtherLabel, isOwn } from './ownDates';
 import type { PrintedDate } from './printedDates';
 
 export interface Validity {
@@ -78,7 +79,16 @@ function current(
 
 function printedValidity(paper: Paper, dates: PrintedDate[], kind: Kind): Validity {
   const rule = kind.expiry;
-  const own = dates.filter((date) => isOwn(date, kind));
+  const isOtherRange = ({ opener, context }: PrintedDate) => {
+    const label = opener && leftOf(paper, opener.cell);
+    return (
+      label &&
+      isLabelOnly(label) &&
+      !says(context, `${PERIOD}|${ENDS}`) &&
+      isOtherLabel(label.plain, kind)
+    );
+  };
+  const own = dates.filter((date) => isOwn(date, kind) && !isOtherRange(date));
   const starts = own.filter(({ role }) => role === 'starts');
   const start =
     starts.find(({ isInSentence }) => !isInSentence) ??

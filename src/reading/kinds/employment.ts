@@ -127,7 +127,7 @@ export const EMPLOYMENT_KINDS = family('employment', [
     issuer: EMPLOYER,
     holder: [...EMPLOYEE, OWN_LINE],
     dated: ['issue', 'start'],
-    expiry: {},
+    expiry: { subjects: 'access', not: 'licence|license' },
     numberLabels: [EMPLOYEE_NUMBER, '(?:id|card) #|id|e (?:code|id)|code #'],
   },
 ]);

@@ -75,6 +75,8 @@ export interface ExpiryRule {
   hasParts?: boolean;
   /** A sentence that gives an end is not enough. */
   needsLabel?: boolean;
+  /** What else its own period is called, beyond the kind's label and aliases. */
+  subjects?: Wording;
   /** Other things whose end this kind of paper quotes. */
   not?: Wording;
 }

@@ -56,6 +56,7 @@ export const OTHER_KINDS = family('other', [
     ],
     expiry: {
       hasParts: true,
+      subjects: 'limited',
       labels: '(?:warranty|guarantee|guaranteed|warranted) (?:up to|till|until)',
     },
   },

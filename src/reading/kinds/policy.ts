@@ -85,7 +85,10 @@ export const POLICY = {
     { after: 'choosing|purchasing|buying|opting for|under (?:the|our)|your|our' },
   ],
   dated: ['start', { label: 'policy date|date of (?:policy|acceptance|risk)|risk date' }, 'issue'],
-  expiry: { not: 'licence|license|passport|puc|pucc|mot|fitness|permit|visa|registration valid' },
+  expiry: {
+    subjects: 'floater|death|fire|dwelling|contents|stay|holiday',
+    not: 'licence|license|passport|puc|pucc|mot|fitness|permit|visa|registration valid',
+  },
   numberField: 'policyNumber',
   numberLabels: [
     '(?:renewal|renewed|new|current) (?:endorsement|policy) #',

@@ -71,7 +71,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
       { label: '^\\W?[ib]\\W?$|registration|immatriculation' },
     ],
     expiry: {
-      labels: '(?:registration|regn|reg|fitness|rc) (?:up to|till)',
+      labels: '(?:registration|reg[nd]?|fitness|rc) (?:up to|till)',
       not: 'insurance|ins|policy|puc|pucc|tax|permit',
     },
   },
@@ -111,7 +111,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     ],
     expiry: {
       dueLabels: 'next (?:test|check)',
-      not: 'insurance|licence|license|calibration|calibrated|authori[sz]ation',
+      not: 'insurance|licence|license|(?:registration|regn) valid[a-z]*|calibration|calibrated|authori[sz]ation',
     },
     numberLabels: [CERTIFICATE_NUMBER, 'pucc? #'],
   },
@@ -165,7 +165,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     issuer: [],
     holder: [...party('tenant|lessee|licensee|second party'), { after: '^and$|between' }],
     dated: [EXECUTED, 'start', 'issue'],
-    expiry: { not: 'lock in|notice' },
+    expiry: { subjects: 'tenancy|lease|occupancy|letting', not: 'lock in|notice' },
   },
   {
     id: 'property_tax_receipt',

@@ -33,7 +33,7 @@ const LICENCE = {
   numberLabel: 'Licence number',
   renewable: true,
   dated: ['issue', 'start'],
-  expiry: {},
+  expiry: { subjects: 'practi[cs](?:e|ing)|sanction' },
 } satisfies Partial<KindEntry>;
 
 export const REGISTRATION_KINDS = family('registration', [

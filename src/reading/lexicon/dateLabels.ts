@@ -37,7 +37,7 @@ export const PRINTED: Wording = 'printed|print|generated|downloaded|download|dig
 export const PERIOD: Wording = `
   period|term|tenure|tenancy|duration|valid|validity|cover|coverage|covered|effective|in force|
   insurance|policy|risk|(?:travel|trip) dates|own damage|od|third party|tp|liability|warranty|
-  lease`;
+  lease|plan year`;
 
 /** Dates that are neither a paper's issue nor its end, however the rest of the label reads. */
 export const OTHER_DATES: Wording = `
@@ -75,7 +75,8 @@ export const OWN_SUBJECTS: Wording = `
   comprehensive|section|non|transport|nt|tr|trip|travel|journey|rental|rent|test|authori[sz]ation|
   enlistment|standard|extended|product|base|basic|main|benefit|current|new|renewed|renewal|
   original|final|fixed|total|date|dt|time|hrs|period|effective|operative|validity|valid|start|
-  issue|inception|end|expiry|exp|pass|good|entry|covered|force|active|runs|effect|tenancy|lease`;
+  issue|inception|end|expiry|exp|pass|good|entry|covered|force|active|runs|effect|live|annual|
+  year|dates|long|indemnity|scheme|enroll?ment|licen[cs]ing|authori[sz]ed`;
 
 /** Signs of a country that writes the day first. The last is an Indian postcode. */
 export const DAY_FIRST_SIGNS: Wording = `
