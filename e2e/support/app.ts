@@ -41,7 +41,7 @@ export async function dropFiles(page: Page, files: FileSource | FileSource[]) {
   }, encoded);
 }
 
-const saveButton = (page: Page) => page.getByRole('button', { name: 'Save', exact: true });
+const saveButton = (page: Page) => page.getByRole('button', { name: /^Save( unread)?$/ });
 
 /** Waits until Review is open and has read its document. */
 export async function waitForReview(page: Page) {

@@ -47,6 +47,10 @@ export function useInbox() {
     choiceFor,
     choose: ({ name }: PilePerson, choice: PileChoice) =>
       setChosen(new Map(chosen).set(name, choice)),
+    chooseForNewcomers: (choice: 'new' | 'none') => {
+      const newcomers = people.filter((person) => typeof choiceFor(person) === 'string');
+      setChosen(new Map([...chosen, ...newcomers.map(({ name }) => [name, choice] as const)]));
+    },
     confirmPeople: () =>
       attempt(() =>
         inbox.confirmPeople(people, new Map(people.map((each) => [each.name, choiceFor(each)]))),

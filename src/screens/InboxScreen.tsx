@@ -63,11 +63,13 @@ export function InboxScreen() {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<InboxStatus inbox={inbox} />}
-        renderItem={({ item: { reading, ...item } }) => (
+        renderItem={({ item: { draft, filing, concern } }) => (
           <InboxRow
-            {...item}
-            isRead={reading.settled}
-            selected={picked?.includes(item.draft.id)}
+            draft={draft}
+            filing={filing}
+            concern={concern}
+            isPileRead={inbox.unreadCount === 0}
+            selected={picked?.includes(draft.id)}
             onPress={picked ? handlePick : inbox.open}
           />
         )}

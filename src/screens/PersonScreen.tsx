@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../components/common/EmptyState';
@@ -8,6 +8,7 @@ import { Screen } from '../components/common/Screen';
 import { TwoPane } from '../components/common/TwoPane';
 import { DocumentBrowser } from '../components/library/DocumentBrowser';
 import { DrawerLock } from '../components/locks/DrawerLock';
+import { DrawerFolders } from '../components/people/DrawerFolders';
 import { DrawerSummary } from '../components/people/DrawerSummary';
 import { PersonMenu } from '../components/people/PersonMenu';
 import { useGoBack } from '../hooks/useGoBack';
@@ -27,6 +28,10 @@ export function PersonScreen({ navigation, route }: ScreenProps<'Person'>) {
   const person = useLibrary().person(route.params.personId);
   const personId = person?.id ?? route.params.personId;
   const documents = useShelf({ personId });
+  const [chosenId, setChosenId] = useState<string>();
+  // Falls back to the whole drawer when a folder's last document leaves it.
+  const folderId = documents.find((each) => each.folderId === chosenId)?.folderId;
+  const shown = useShelf({ personId, folderId });
   const oldShelf = { personId, shelf: 'old' } as const;
   const oldCount = useShelf(oldShelf).length;
   const handleOpen = useCallback(
@@ -72,9 +77,16 @@ export function PersonScreen({ navigation, route }: ScreenProps<'Person'>) {
   const summary = <DrawerSummary person={person} documents={documents} />;
   const list = (
     <DocumentBrowser
-      documents={documents}
+      documents={shown}
       onOpen={handleOpen}
-      header={!isWide && summary}
+      header={
+        <View style={isWide && styles.folders}>
+          {!isWide && summary}
+          {documents.length > 1 && (
+            <DrawerFolders documents={documents} folderId={folderId} onChange={setChosenId} />
+          )}
+        </View>
+      }
       footer={oldCount > 0 ? oldPolicies : null}
       empty={
         <EmptyState
@@ -105,5 +117,6 @@ export function PersonScreen({ navigation, route }: ScreenProps<'Person'>) {
 }
 
 const styles = StyleSheet.create({
+  folders: { paddingTop: spacing.md },
   old: { paddingTop: spacing.lg },
 });

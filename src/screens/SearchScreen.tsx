@@ -29,7 +29,7 @@ export function SearchScreen() {
         </>
       }
     >
-      <SearchResults typed={typed} />
+      <SearchResults typed={typed} onSearch={setTyped} />
     </Screen>
   );
 }

@@ -46,7 +46,7 @@ export function Banner({ message, tone = 'accent', title, icon, action, onDismis
         </View>
         {action && (
           <Touchable borderRadius={radius.md} onPress={action.onPress} style={styles.action}>
-            <AppText variant="label" color={tone}>
+            <AppText variant="label" color={tone === 'neutral' ? 'accent' : tone}>
               {action.label}
             </AppText>
           </Touchable>

@@ -51,7 +51,7 @@ export function Card({
         <Touchable
           aria-label={label}
           {...(selected && { 'aria-current': true, accessibilityState: { selected } })}
-          borderRadius={trailing ? undefined : radius.card}
+          borderRadius={radius.card}
           onPress={onPress}
           onLongPress={onLongPress}
           style={inner}

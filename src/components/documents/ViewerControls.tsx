@@ -21,9 +21,11 @@ const ZOOM_STEP = 1.5;
 export function ViewerControls({ page, pageCount, zoom, onZoom, children }: Props) {
   return (
     <View style={styles.controls}>
-      <AppText variant="captionStrong" style={styles.counter}>
-        Page {page} of {pageCount}
-      </AppText>
+      {pageCount > 1 && (
+        <AppText variant="captionStrong" style={styles.counter}>
+          Page {page} of {pageCount}
+        </AppText>
+      )}
       <IconButton
         variant="stage"
         icon="remove"
@@ -47,8 +49,8 @@ const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
     bottom: spacing.sm,
-    alignSelf: 'center',
-    maxWidth: '100%',
+    alignSelf: 'flex-end',
+    marginHorizontal: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,

@@ -30,7 +30,9 @@ export function PasswordCard({ draftId, file }: Props) {
       <TextField
         label="Password"
         value={password}
+        hint="For an e-Aadhaar: the name’s first four letters in capitals, then the year of birth."
         error={error}
+        autoFocus
         secureTextEntry
         autoCapitalize="none"
         autoComplete="off"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDrafts } from '../../hooks/useDrafts';
 import { useLayout } from '../../hooks/useLayout';
 import { useLeaveDraft } from '../../hooks/useLeaveDraft';
 import { useReview } from '../../hooks/useReview';
@@ -10,6 +11,7 @@ import type { Draft, DraftReading } from '../../types/draft';
 import type { PrintedField } from '../../types/filing';
 import { needsPassword } from '../../utils/documents';
 import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
 import { FormScroll } from '../common/FormScroll';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
@@ -35,10 +37,12 @@ export function ReviewView({ draft, reading, onStopReading, onReadAgain }: Props
   const { discard } = useLeaveDraft(draft);
   const { isWide } = useLayout();
   const navigation = useNavigation();
+  const othersWaiting = useDrafts().length - 1;
   const [focused, setFocused] = useState<PrintedField>();
 
   const { filing, helperError } = review;
   const span = focused && filing.proposal?.[focused]?.span;
+  const lockedFiles = draft.files.filter(needsPassword);
   const hasPages = draft.pages.length > 0;
   const isBeside = isWide && hasPages;
   const isNamed = reading.settled || reading.proposal !== null || draft.purpose.type === 'edit';
@@ -56,7 +60,7 @@ export function ReviewView({ draft, reading, onStopReading, onReadAgain }: Props
 
   const form = (
     <>
-      {draft.files.filter(needsPassword).map((file) => (
+      {lockedFiles.map((file) => (
         <PasswordCard key={file.mediaId} draftId={draft.id} file={file} />
       ))}
       <ReadingStatus reading={reading} onStop={onStopReading} onRetry={onReadAgain} />
@@ -70,6 +74,11 @@ export function ReviewView({ draft, reading, onStopReading, onReadAgain }: Props
   return (
     <Screen
       title={TITLES[draft.purpose.type]}
+      caption={
+        draft.stage === 'inbox' && othersWaiting > 0
+          ? `${othersWaiting} more in the inbox`
+          : undefined
+      }
       width={isBeside ? 'full' : 'narrow'}
       scroll={!isBeside}
       actions={
@@ -77,10 +86,21 @@ export function ReviewView({ draft, reading, onStopReading, onReadAgain }: Props
           {hasPages && (
             <IconButton icon="crop-outline" label="Edit pages" onPress={handleEditPages} />
           )}
-          <IconButton icon="trash-outline" label="Discard" color="danger" onPress={discard} />
+          {draft.purpose.type === 'edit' ? (
+            <Button label="Discard" variant="text" size="small" onPress={discard} />
+          ) : (
+            <IconButton icon="trash-outline" label="Discard" color="danger" onPress={discard} />
+          )}
         </>
       }
-      footer={<SaveBar review={review} disabled={!isNamed} />}
+      footer={
+        <SaveBar
+          review={review}
+          disabled={!isNamed}
+          isUnread={lockedFiles.length > 0}
+          isBeside={isBeside}
+        />
+      }
     >
       {isBeside ? (
         <View style={styles.panes}>

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useLayout } from '../../hooks/useLayout';
 import type { Review } from '../../hooks/useReview';
 import { spacing } from '../../theme/spacing';
 import { Banner } from '../common/Banner';
@@ -10,14 +9,17 @@ import { ProgressCard } from '../common/ProgressCard';
 interface Props {
   review: Review;
   disabled: boolean;
+  /** A file still wants its password, which is then the thing to do first. */
+  isUnread: boolean;
+  /** The form is beside the pages, and Save stays under it. */
+  isBeside: boolean;
 }
 
-export function SaveBar({ review: { saving, errors, save }, disabled }: Props) {
-  const { isWide } = useLayout();
+export function SaveBar({ review: { saving, errors, save }, disabled, isUnread, isBeside }: Props) {
   const [mistake] = Object.values(errors);
 
   return (
-    <View style={[styles.bar, isWide && styles.underForm]}>
+    <View style={[styles.bar, isBeside && styles.underForm]}>
       {mistake && <Banner tone="danger" message={mistake} />}
       {saving.error !== null && (
         <Banner
@@ -30,7 +32,14 @@ export function SaveBar({ review: { saving, errors, save }, disabled }: Props) {
       {saving.busy ? (
         <ProgressCard label="Saving" progress={saving.progress} onCancel={saving.cancel} />
       ) : (
-        <Button label="Save" icon="checkmark" size="large" disabled={disabled} onPress={save} />
+        <Button
+          label={isUnread ? 'Save unread' : 'Save'}
+          variant={isUnread ? 'grey' : 'filled'}
+          icon="checkmark"
+          size="large"
+          disabled={disabled}
+          onPress={save}
+        />
       )}
     </View>
   );

@@ -15,6 +15,8 @@ import { shortName } from '../people/shortName';
 import { Grid } from './Grid';
 import { HomeSection } from './HomeSection';
 
+const MOST_SHOWN = 12;
+
 const wideColumnsFor = (peopleCount: number) => Math.min(Math.max(peopleCount, 4), 6);
 
 export function Drawers() {
@@ -38,7 +40,7 @@ export function Drawers() {
     );
   }
 
-  const tiles = people.map((person) => (
+  const tiles = people.slice(0, MOST_SHOWN).map((person) => (
     <Card
       key={person.id}
       label={`${person.displayName} ${describeDrawer(person, countIn(person.id))}`}
@@ -61,6 +63,7 @@ export function Drawers() {
   return (
     <HomeSection
       title="Family"
+      caption={people.length > MOST_SHOWN ? `${MOST_SHOWN} of ${people.length} people` : undefined}
       action={{
         label: 'Manage',
         accessibilityLabel: 'Manage people',

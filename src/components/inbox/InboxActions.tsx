@@ -56,6 +56,7 @@ export function InboxActions({ inbox, picked, onUsePicked }: Props) {
   }
 
   const next = items.find(({ reading }) => reading.settled);
+  const variant = inbox.unreadCount > 0 ? 'grey' : 'filled';
   return (
     <>
       {saving.error !== null && (
@@ -65,13 +66,14 @@ export function InboxActions({ inbox, picked, onUsePicked }: Props) {
         <Button
           label={`Save ${countOf(sureCount, 'ready document')}`}
           icon="checkmark-done"
+          variant={variant}
           size="large"
           onPress={inbox.saveSure}
         />
       ) : (
         <Button
           label="Review one by one"
-          variant="grey"
+          variant={variant}
           size="large"
           disabled={!next}
           onPress={() => next && inbox.open(next.draft.id)}

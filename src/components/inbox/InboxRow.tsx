@@ -9,21 +9,23 @@ import { Pill } from '../common/Pill';
 import { DocumentThumbnail } from '../documents/DocumentThumbnail';
 
 interface Props extends Omit<InboxItem, 'reading'> {
-  isRead: boolean;
+  /** Until the whole pile is read, a concern asks nothing of the user. */
+  isPileRead: boolean;
   selected: boolean | undefined;
   /** Keep it stable, or every row is drawn again for each page that is read. */
   onPress: (draftId: string) => void;
 }
 
 export const InboxRow = memo(function InboxRow(props: Props) {
-  const { draft, filing, concern, isRead, selected, onPress } = props;
+  const { draft, filing, concern, isPileRead, selected, onPress } = props;
   const { form, edition } = filing;
+  const fileNames = draft.files.map(({ name }) => name).join(' + ');
   const facts = [
-    draft.files.map(({ name }) => name).join(' + '),
+    fileNames !== filing.name && fileNames,
     form.expiry && `Expiry ${form.expiry}`,
     edition && (edition.isReplaced ? 'Renewal' : 'Older copy'),
-  ];
-  const tone = isRead ? 'warning' : 'neutral';
+  ].filter(Boolean);
+  const tone = isPileRead ? 'warning' : 'neutral';
 
   return (
     <Card
@@ -35,9 +37,11 @@ export const InboxRow = memo(function InboxRow(props: Props) {
       <DocumentThumbnail document={draft} />
       <View style={styles.words}>
         <AppText variant="label">{filing.name}</AppText>
-        <AppText variant="caption" color="secondary" numberOfLines={2}>
-          {facts.filter(Boolean).join(' · ')}
-        </AppText>
+        {facts.length > 0 && (
+          <AppText variant="caption" color="secondary" numberOfLines={2}>
+            {facts.join(' · ')}
+          </AppText>
+        )}
         <Pill label={concern ?? 'Ready to save'} tone={concern === null ? 'success' : tone} />
       </View>
     </Card>

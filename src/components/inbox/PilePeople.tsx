@@ -8,13 +8,15 @@ import { Avatar } from '../common/Avatar';
 import { ListRow } from '../common/ListRow';
 import { PickerSheet } from '../common/PickerSheet';
 import { RowGroup } from '../common/RowGroup';
+import { SectionHeader } from '../common/SectionHeader';
 
 interface Props {
   inbox: Inbox;
 }
 
 /** Everybody whom the pile names, to be confirmed once for all of their papers. */
-export function PilePeople({ inbox: { people: pile, choiceFor, choose } }: Props) {
+export function PilePeople({ inbox }: Props) {
+  const { people: pile, choiceFor, choose, chooseForNewcomers } = inbox;
   const { people } = useLibrary();
   const [asked, setAsked] = useState<PilePerson>();
 
@@ -44,13 +46,20 @@ export function PilePeople({ inbox: { people: pile, choiceFor, choose } }: Props
   }
 
   const picker = asked && pickerFor(asked);
+  const choices = pile.map(choiceFor);
+  const forAll = choices.includes('new')
+    ? { label: 'Add none', onPress: () => chooseForNewcomers('none') }
+    : { label: 'Add all', onPress: () => chooseForNewcomers('new') };
+  const newcomerCount = choices.filter((choice) => typeof choice === 'string').length;
 
   return (
     <>
-      <RowGroup
-        label="People in these documents"
-        footnote="Tap a name if two are one person, or if somebody is not family."
-      >
+      <SectionHeader
+        title="People in these documents"
+        caption="Tap a name if two are one person, or if somebody is not family."
+        action={newcomerCount > 1 ? forAll : undefined}
+      />
+      <RowGroup>
         {pile.map((person) => (
           <ListRow
             key={person.name}

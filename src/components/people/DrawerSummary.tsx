@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCaptureSheet } from '../../hooks/useCaptureSheet';
 import { useLibrary } from '../../hooks/useLibrary';
+import { useDeadlines } from '../../hooks/useReminders';
 import { spacing } from '../../theme/spacing';
 import type { LibraryDocument, Person } from '../../types/library';
-import { groupBy } from '../../utils/collections';
 import { AppText } from '../common/AppText';
 import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
-import { folderLook } from '../documents/folderLook';
 import { DrawerLock } from '../locks/DrawerLock';
 import { PersonAvatar } from './PersonAvatar';
+import { shortName } from './shortName';
 
 interface Props {
   person: Person;
@@ -23,20 +22,35 @@ interface Props {
 export function DrawerSummary({ person, documents }: Props) {
   const navigation = useNavigation();
   const captureSheet = useCaptureSheet();
-  const { folders } = useLibrary();
-  const byFolder = useMemo(() => groupBy(documents, ({ folderId }) => folderId), [documents]);
+  const { people } = useLibrary();
+  const due = useDeadlines().groups.flatMap((group) => {
+    const count = group.documents.filter(({ personId }) => personId === person.id).length;
+    return count > 0 ? { ...group, count } : [];
+  });
 
   return (
     <View style={styles.summary}>
       <Card contentStyle={styles.card}>
         <View style={styles.identity}>
           <PersonAvatar person={person} size={56} />
-          <View style={styles.folders}>
-            {folders.map(({ id, name }) => {
-              const count = byFolder.get(id)?.length;
-              return count && <Pill key={id} {...folderLook(id)} label={`${name} ${count}`} />;
-            })}
-            {documents.length === 0 && <AppText color="secondary">Nothing filed yet</AppText>}
+          <View style={styles.words}>
+            <AppText variant="subtitle" numberOfLines={2}>
+              {shortName(person, people)}’s drawer
+            </AppText>
+            {documents.length === 0 ? (
+              <AppText color="secondary">Nothing filed yet</AppText>
+            ) : (
+              <View style={styles.due}>
+                {due.map(({ id, title, tone, count }) => (
+                  <Pill
+                    key={id}
+                    label={`${count} ${id === 'overdue' ? '' : 'due '}${title.toLowerCase()}`}
+                    tone={tone}
+                  />
+                ))}
+                {due.length === 0 && <Pill label="Nothing is due" tone="success" />}
+              </View>
+            )}
           </View>
         </View>
         <ButtonRow
@@ -64,5 +78,6 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.sm, paddingTop: spacing.lg, paddingBottom: spacing.sm },
   card: { gap: spacing.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  folders: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  words: { flex: 1, gap: spacing.xs },
+  due: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

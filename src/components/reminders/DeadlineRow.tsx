@@ -14,6 +14,7 @@ import { IconTile } from '../common/IconTile';
 import { Pill } from '../common/Pill';
 import { Touchable } from '../common/Touchable';
 import { deadlineIcon } from './deadlineIcon';
+import { shortTitle } from './shortTitle';
 import { standingOf } from './standingOf';
 
 interface Props {
@@ -32,7 +33,8 @@ export function DeadlineRow({ document, note, compact = false }: Props) {
   const isOneLine = useLayout().width >= ONE_LINE_FROM || compact;
   const { id, displayName, docType, expiryDate } = document;
   const { label, term, tone } = standingOf(document, useToday());
-  const facts = compact ? [note, expiryDate && formatDate(expiryDate)] : [term, note];
+  const title = isOneLine ? (compact && docType) || displayName : shortTitle(document);
+  const facts = [note, compact ? expiryDate && formatDate(expiryDate) : term];
   const pill = <Pill label={label} tone={tone} />;
 
   return (
@@ -45,9 +47,9 @@ export function DeadlineRow({ document, note, compact = false }: Props) {
         <IconTile icon={deadlineIcon(document)} tone={tone} />
         <View style={[styles.words, !isOneLine && styles.stacked]}>
           <AppText variant="label" numberOfLines={compact ? 1 : 2}>
-            {(compact && docType) || displayName}
+            {title}
           </AppText>
-          <AppText variant="caption" color="secondary" numberOfLines={1}>
+          <AppText variant="caption" color="secondary" numberOfLines={compact ? 1 : 2}>
             {facts.filter(Boolean).join(' · ')}
           </AppText>
           {!isOneLine && pill}

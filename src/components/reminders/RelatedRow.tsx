@@ -6,6 +6,7 @@ import { fieldValue } from '../../utils/documents';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
 import { deadlineIcon } from './deadlineIcon';
+import { shortTitle } from './shortTitle';
 
 interface Props {
   document: LibraryDocument;
@@ -21,15 +22,14 @@ function periodOf(document: LibraryDocument) {
 /** A document beside its kin, where only its year, dates and issuer tell it apart. */
 export function RelatedRow({ document, current = false }: Props) {
   const navigation = useNavigation();
-  const { id, docType, year, issuer, displayName, useOriginalName, conflictOf } = document;
-  const needsWholeName = !docType || useOriginalName || conflictOf;
+  const { id, issuer } = document;
 
   return (
     <ListRow
       icon={deadlineIcon(document)}
       tone={current ? 'accent' : 'neutral'}
-      title={needsWholeName ? displayName : [docType, year].filter(Boolean).join(' ')}
-      caption={[periodOf(document), issuer].filter(Boolean).join(' · ')}
+      title={shortTitle(document)}
+      caption={[issuer, periodOf(document)].filter(Boolean).join(' · ')}
       badge={current && <Pill label="Current" />}
       chevron={!current}
       // Pushed, so that Back returns to the document that it was opened from.

@@ -12,26 +12,20 @@ import { ErrorState } from '../common/ErrorState';
 import { LoadingState } from '../common/LoadingState';
 import { LongList } from '../common/LongList';
 import { SearchResult } from './SearchResult';
+import { SearchStart } from './SearchStart';
 
 interface Props {
   typed: string;
+  onSearch: (query: string) => void;
 }
 
-export function SearchResults({ typed }: Props) {
+export function SearchResults({ typed, onSearch }: Props) {
   const { query, searcher, documents, error, retry } = useSearch(typed);
   const list = useRef<FlashListRef<LibraryDocument>>(null);
   useEffect(() => list.current?.scrollToTop(), [query]);
 
   if (error !== null) return <ErrorState message={error} onRetry={retry} />;
-  if (!query) {
-    return (
-      <EmptyState
-        icon="search-outline"
-        title="Find any printed word"
-        message="Try a name, a number plate or a word from the small print. Type “Aadhaar” or “PAN” to copy a number."
-      />
-    );
-  }
+  if (!query) return <SearchStart onSearch={onSearch} />;
   if (!searcher) return <LoadingState label="Searching" />;
   if (documents.length === 0) {
     return (
