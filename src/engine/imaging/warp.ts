@@ -1,7 +1,6 @@
 import type { Size } from '../../types/geometry';
 import { UNCROPPED } from '../../utils/cropping';
 import { type Homography, project } from './homography';
-import { clamp } from './numbers';
 import { createPixels, type Pixels } from './pixels';
 import { distance, inPixels, mapQuad } from './quad';
 
