@@ -61,3 +61,17 @@ test('two files are joined as front and back', async ({ page }) => {
   await button(page, /^PAN.*front\.pdf \+ back\.pdf/).click();
   await expect(page.getByText('Page 1 of 2')).toBeVisible();
 });
+
+test('a double tap on Save does not file the next document unseen', async ({ page }) => {
+  await dropFiles(page, [letter(), panCard(), passport()]);
+  await button(page, /^Separate documents/).click();
+  await button(page, 'Confirm people').click();
+  await button(page, /^PAN/).click();
+
+  await button(page, 'Save').dblclick({ delay: 150 });
+  await expect(page.getByText('1 more in the inbox')).toBeVisible();
+  await expect(button(page, 'Save')).toBeEnabled();
+
+  await button(page, 'Back').click();
+  await expect(page.getByText('2 documents to file')).toBeVisible();
+});

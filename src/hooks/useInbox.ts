@@ -52,7 +52,7 @@ export function useInbox() {
       setChosen(new Map([...chosen, ...newcomers.map(({ name }) => [name, choice] as const)]));
     },
     confirmPeople: () =>
-      attempt(() =>
+      saving.run(() =>
         inbox.confirmPeople(people, new Map(people.map((each) => [each.name, choiceFor(each)]))),
       ),
 

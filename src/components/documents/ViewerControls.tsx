@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: spacing.sm,
     alignSelf: 'flex-end',
-    marginHorizontal: spacing.sm,
+    marginHorizontal: spacing.lg + spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,

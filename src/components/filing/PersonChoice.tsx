@@ -8,10 +8,14 @@ import { Banner } from '../common/Banner';
 import { CheckRow } from '../common/CheckRow';
 import { ChipRow } from '../common/ChipRow';
 import { RowGroup } from '../common/RowGroup';
+import { ChoiceField } from './ChoiceField';
 
 interface Props {
   review: Review;
 }
+
+/** A larger family is chosen from a list, so that it does not bury the form. */
+const MOST_CHIPS = 8;
 
 export function PersonChoice({ review: { filing, change } }: Props) {
   const { people } = useLibrary();
@@ -22,6 +26,12 @@ export function PersonChoice({ review: { filing, change } }: Props) {
     ...people.map(({ id, displayName }) => ({ value: id, label: displayName })),
     { value: 'none', label: 'Nobody' },
   ];
+  const choice = {
+    label: 'Person',
+    options,
+    value: errors.person ? '' : choiceKey(form.person),
+    onChange: (key: string) => change({ person: choiceFromKey(key) }),
+  };
   const offersNew = (owner !== '' && !isOwnerKnown) || form.person === 'new';
   if (people.length === 0 && !offersNew) return null;
 
@@ -35,15 +45,10 @@ export function PersonChoice({ review: { filing, change } }: Props) {
           message={`This document prints the name ${owner}.`}
         />
       )}
-      {people.length > 0 && (
-        <ChipRow
-          label="Person"
-          showLabel
-          wrap
-          options={options}
-          value={errors.person ? '' : choiceKey(form.person)}
-          onChange={(key) => change({ person: choiceFromKey(key) })}
-        />
+      {people.length > MOST_CHIPS ? (
+        <ChoiceField {...choice} />
+      ) : (
+        people.length > 0 && <ChipRow {...choice} showLabel wrap />
       )}
       {offersNew && (
         <RowGroup>

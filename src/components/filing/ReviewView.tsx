@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDrafts } from '../../hooks/useDrafts';
+import { useJustAppeared } from '../../hooks/useJustAppeared';
 import { useLayout } from '../../hooks/useLayout';
 import { useLeaveDraft } from '../../hooks/useLeaveDraft';
 import { useReview } from '../../hooks/useReview';
@@ -37,6 +38,8 @@ export function ReviewView({ draft, reading, onStopReading, onReadAgain }: Props
   const { discard } = useLeaveDraft(draft);
   const { isWide } = useLayout();
   const navigation = useNavigation();
+  const isFromPile = draft.stage === 'inbox';
+  const isUnseen = useJustAppeared(draft.id) && isFromPile;
   const othersWaiting = useDrafts().length - 1;
   const [focused, setFocused] = useState<PrintedField>();
 
@@ -74,11 +77,7 @@ export function ReviewView({ draft, reading, onStopReading, onReadAgain }: Props
   return (
     <Screen
       title={TITLES[draft.purpose.type]}
-      caption={
-        draft.stage === 'inbox' && othersWaiting > 0
-          ? `${othersWaiting} more in the inbox`
-          : undefined
-      }
+      caption={isFromPile && othersWaiting > 0 ? `${othersWaiting} more in the inbox` : undefined}
       width={isBeside ? 'full' : 'narrow'}
       scroll={!isBeside}
       actions={
@@ -96,7 +95,7 @@ export function ReviewView({ draft, reading, onStopReading, onReadAgain }: Props
       footer={
         <SaveBar
           review={review}
-          disabled={!isNamed}
+          disabled={!isNamed || isUnseen}
           isUnread={lockedFiles.length > 0}
           isBeside={isBeside}
         />

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Inbox } from '../../hooks/useInbox';
+import { useJustAppeared } from '../../hooks/useJustAppeared';
 import { spacing } from '../../theme/spacing';
+import type { Action } from '../../types/feedback';
 import { countOf } from '../../utils/format';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import type { IconName } from '../common/Icon';
 import { ProgressCard } from '../common/ProgressCard';
 
 interface Props {
@@ -14,8 +17,32 @@ interface Props {
   onUsePicked: () => void;
 }
 
+function nextStepOf({
+  people,
+  sureCount,
+  items,
+  confirmPeople,
+  saveSure,
+  open,
+}: Inbox): Action & { icon: IconName } {
+  if (people.length > 0)
+    return { label: 'Confirm people', icon: 'people-outline', onPress: confirmPeople };
+  if (sureCount > 0) {
+    const label = `Save ${countOf(sureCount, 'ready document')}`;
+    return { label, icon: 'checkmark-done', onPress: saveSure };
+  }
+  const next = items.find(({ reading }) => reading.settled);
+  return {
+    label: 'Review one by one',
+    icon: 'reader-outline',
+    onPress: () => next && open(next.draft.id),
+  };
+}
+
 export function InboxActions({ inbox, picked, onUsePicked }: Props) {
-  const { saving, sureCount, items } = inbox;
+  const { saving, unreadCount, items } = inbox;
+  const step = nextStepOf(inbox);
+  const isUnseen = useJustAppeared(step.icon);
 
   if (picked) {
     const withPicked = (act: (draftIds: string[]) => void) => () => {
@@ -44,41 +71,17 @@ export function InboxActions({ inbox, picked, onUsePicked }: Props) {
   if (saving.busy)
     return <ProgressCard label="Saving" progress={saving.progress} onCancel={saving.cancel} />;
 
-  if (inbox.people.length > 0) {
-    return (
-      <Button
-        label="Confirm people"
-        icon="people-outline"
-        size="large"
-        onPress={inbox.confirmPeople}
-      />
-    );
-  }
-
-  const next = items.find(({ reading }) => reading.settled);
-  const variant = inbox.unreadCount > 0 ? 'grey' : 'filled';
   return (
     <>
       {saving.error !== null && (
         <Banner tone="danger" title="Not all were saved" message={saving.error} />
       )}
-      {sureCount > 0 ? (
-        <Button
-          label={`Save ${countOf(sureCount, 'ready document')}`}
-          icon="checkmark-done"
-          variant={variant}
-          size="large"
-          onPress={inbox.saveSure}
-        />
-      ) : (
-        <Button
-          label="Review one by one"
-          variant={variant}
-          size="large"
-          disabled={!next}
-          onPress={() => next && inbox.open(next.draft.id)}
-        />
-      )}
+      <Button
+        {...step}
+        variant={unreadCount > 0 ? 'grey' : 'filled'}
+        size="large"
+        disabled={isUnseen || unreadCount === items.length}
+      />
     </>
   );
 }

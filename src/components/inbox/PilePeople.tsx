@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Inbox } from '../../hooks/useInbox';
 import { useLibrary } from '../../hooks/useLibrary';
+import { spacing } from '../../theme/spacing';
 import type { PileChoice, PilePerson } from '../../types/filing';
 import { countOf } from '../../utils/format';
 import { Avatar } from '../common/Avatar';
@@ -54,11 +56,13 @@ export function PilePeople({ inbox }: Props) {
 
   return (
     <>
-      <SectionHeader
-        title="People in these documents"
-        caption="Tap a name if two are one person, or if somebody is not family."
-        action={newcomerCount > 1 ? forAll : undefined}
-      />
+      <View style={styles.header}>
+        <SectionHeader
+          title="People in these documents"
+          caption="Tap a name if two are one person, or if somebody is not family."
+          action={newcomerCount > 1 ? forAll : undefined}
+        />
+      </View>
       <RowGroup>
         {pile.map((person) => (
           <ListRow
@@ -83,3 +87,8 @@ export function PilePeople({ inbox }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The list would clip the link, which reaches past its header.
+  header: { paddingEnd: spacing.md },
+});
