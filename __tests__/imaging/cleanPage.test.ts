@@ -1,5 +1,5 @@
 import { applyRecipe } from '../../src/engine/imaging/applyRecipe';
-import { ramp } from '../../src/engine/imaging/numbers';
+import { ramp } from '../../src/utils/numbers';
 import { box, draw, INK, layers, levelsIn, oval, PAPER, plain, shaded, text } from './drawing';
 
 const RECIPE = { crop: null, rotation: 0, filter: 'bw' };

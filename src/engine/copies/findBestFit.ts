@@ -1,4 +1,4 @@
-import { clamp } from '../imaging/numbers';
+import { clamp } from '../../utils/numbers';
 
 interface Search {
   topLevel: number;

@@ -1,4 +1,4 @@
-import { median } from './numbers';
+import { median } from '../../utils/numbers';
 import { luma } from './pixels';
 import { createPlane, type Plane } from './plane';
 

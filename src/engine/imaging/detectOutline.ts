@@ -1,5 +1,5 @@
 import type { Quad } from '../../types/geometry';
-import { clamp } from './numbers';
+import { clamp } from '../../utils/numbers';
 import { withoutBackdrop } from './outline/backdrop';
 import { findCandidates } from './outline/candidates';
 import { isPrintedFrame, looksLikePage } from './outline/doubts';

@@ -1,5 +1,5 @@
 import type { Point, Quad } from '../../types/geometry';
-import { spread } from './numbers';
+import { spread } from '../../utils/numbers';
 
 /** A perspective transform: a 3 by 3 matrix, row by row. */
 export type Homography = [number, number, number, number, number, number, number, number, number];

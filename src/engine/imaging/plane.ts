@@ -1,5 +1,5 @@
 import type { Size } from '../../types/geometry';
-import { clamp } from './numbers';
+import { clamp } from '../../utils/numbers';
 import type { Pixels } from './pixels';
 
 /** One number per pixel, row by row. */

@@ -1,6 +1,6 @@
 import type { Point, Size } from '../../types/geometry';
 import { boundsOf, centreOf, rotateAbout } from '../../utils/boxes';
-import { quantile } from '../imaging/numbers';
+import { quantile } from '../../utils/numbers';
 import { findLines } from './findLines';
 import { resample, type Grey } from './grey';
 import { mapText } from './mapText';

@@ -1,5 +1,5 @@
 import { chunk, range } from '../../utils/collections';
-import { mean, median } from '../imaging/numbers';
+import { mean, median } from '../../utils/numbers';
 import { pick } from './blankSpace';
 import { findBlobs, type Blob } from './blobs';
 import { evenOut, INK } from './cleanStrip';

@@ -1,4 +1,4 @@
-import { mean } from '../imaging/numbers';
+import { mean } from '../../utils/numbers';
 import { findBlobs } from './blobs';
 import type { Grey } from './grey';
 import type { TextLine } from './TextLine';

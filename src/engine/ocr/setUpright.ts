@@ -1,5 +1,5 @@
 import { sum } from '../../utils/collections';
-import { mean, shareOf } from '../imaging/numbers';
+import { mean, shareOf } from '../../utils/numbers';
 import { evenOut } from './cleanStrip';
 import { findHeadlines, readBothScripts } from './devanagari';
 import type { Grey } from './grey';

@@ -1,5 +1,5 @@
 import { range } from '../../utils/collections';
-import { median } from '../imaging/numbers';
+import { median } from '../../utils/numbers';
 import { INK } from './cleanStrip';
 import { columnsOf, type Grey } from './grey';
 import type { OcrModels, Piece } from './OcrModels';

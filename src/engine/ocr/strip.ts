@@ -1,5 +1,5 @@
 import type { Size } from '../../types/geometry';
-import { clamp } from '../imaging/numbers';
+import { clamp } from '../../utils/numbers';
 import { createGrey, type Grey } from './grey';
 import { pointOn, type TextLine } from './TextLine';
 

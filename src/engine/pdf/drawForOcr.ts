@@ -1,6 +1,6 @@
 import type { Box } from '../../types/geometry';
+import { clamp } from '../../utils/numbers';
 import { canvasSize } from '../files/canvas';
-import { clamp } from '../imaging/numbers';
 import type { Pixels } from '../imaging/pixels';
 import { FPDF_PAGEOBJ, objectsOf } from './pageObjects';
 import type { PdfPage } from './PdfPage';

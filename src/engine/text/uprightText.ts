@@ -1,8 +1,8 @@
 import type { Point, QuarterTurn, Size } from '../../types/geometry';
 import type { PageText } from '../../types/page';
 import { rotateAbout } from '../../utils/boxes';
+import { median } from '../../utils/numbers';
 import { framedSize, toFramed } from '../imaging/framing';
-import { median } from '../imaging/numbers';
 import { distance, inPixels } from '../imaging/quad';
 import { moveWords, slopeBetween, type PlacedWord } from './placedWords';
 import { weightedMedian } from './weightedMedian';

@@ -1,6 +1,6 @@
 import { createBirpc } from 'birpc';
 import { range } from '../../utils/collections';
-import { clamp } from '../imaging/numbers';
+import { clamp } from '../../utils/numbers';
 import { crash, lazy } from '../lazy';
 import { createGrey } from '../ocr/grey';
 import type { OcrModels } from '../ocr/OcrModels';

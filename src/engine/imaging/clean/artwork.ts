@@ -1,6 +1,6 @@
+import { quantile, shareOf, thinned } from '../../../utils/numbers';
 import { type Colour, colourAt, tintGap } from '../colour';
 import { close, dilate } from '../morphology';
-import { quantile, shareOf, thinned } from '../numbers';
 import { indexAt, type Plane, planeOf } from '../plane';
 import type { Scene } from '../scene';
 import { fillHollows } from './hollows';

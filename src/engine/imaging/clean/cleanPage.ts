@@ -1,4 +1,4 @@
-import { clamp, ramp } from '../numbers';
+import { clamp, ramp } from '../../../utils/numbers';
 import { fitWithin, luma, type Pixels } from '../pixels';
 import { type Plane, planeOf } from '../plane';
 import { readScene } from '../scene';

@@ -1,7 +1,7 @@
 import { UNCROPPED } from '../../../utils/cropping';
+import { median } from '../../../utils/numbers';
 import { type Colour, medianColour } from '../colour';
 import { pointsWithin } from '../homography';
-import { median } from '../numbers';
 import { inPixels } from '../quad';
 import { type Scene, surfaceAt } from '../scene';
 

@@ -1,5 +1,5 @@
 import type { Size } from '../../../types/geometry';
-import { shareOf } from '../numbers';
+import { shareOf } from '../../../utils/numbers';
 import { createPlane, type Plane } from '../plane';
 
 /** A connected patch of pixels, by their indexes. */

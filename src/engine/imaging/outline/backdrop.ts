@@ -1,7 +1,7 @@
 import type { Quad, Size } from '../../../types/geometry';
 import { UNCROPPED } from '../../../utils/cropping';
+import { shareOf } from '../../../utils/numbers';
 import { invert, project, squareToQuad } from '../homography';
-import { shareOf } from '../numbers';
 import { depthInside, inPixels } from '../quad';
 import { MARGIN } from './margins';
 import { type Mark, marksInside } from './print';

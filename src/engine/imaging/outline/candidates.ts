@@ -1,6 +1,6 @@
 import type { Point, Quad, Size } from '../../../types/geometry';
 import { UNCROPPED } from '../../../utils/cropping';
-import { clamp } from '../numbers';
+import { clamp } from '../../../utils/numbers';
 import {
   areaOf,
   crossing,

@@ -1,7 +1,7 @@
 import type { Quad } from '../../../types/geometry';
+import { mean, median, quantile, spread } from '../../../utils/numbers';
 import { trueShape } from '../camera';
 import { logLevel } from '../colour';
-import { mean, median, quantile, spread } from '../numbers';
 import { indexAt } from '../plane';
 import { areaOf, distance, pointAlong, type Side, sidesOf } from '../quad';
 import type { Edges } from './edges';

@@ -1,6 +1,6 @@
 import type { Quad } from '../../../types/geometry';
+import { shareOf } from '../../../utils/numbers';
 import type { Colour } from '../colour';
-import { shareOf } from '../numbers';
 import { areaOf, depthInside, distance, type Side } from '../quad';
 import type { Scene } from '../scene';
 import { likeness, MARGIN, paperColour, surroundOf } from './margins';

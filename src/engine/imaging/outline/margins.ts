@@ -1,7 +1,7 @@
 import type { Quad, Size } from '../../../types/geometry';
+import { mean, ramp, spread } from '../../../utils/numbers';
 import { type Colour, medianColour, tintGap } from '../colour';
 import { pointsWithin } from '../homography';
-import { mean, ramp, spread } from '../numbers';
 import { pointAlong, type Side, sidesOf } from '../quad';
 import { type Scene, surfaceAt } from '../scene';
 

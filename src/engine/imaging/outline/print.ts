@@ -1,6 +1,6 @@
 import type { Point, Quad } from '../../../types/geometry';
+import { spread, thinned } from '../../../utils/numbers';
 import type { Colour } from '../colour';
-import { spread, thinned } from '../numbers';
 import {
   depthInside,
   distance,

@@ -1,6 +1,6 @@
 import type { Quad } from '../../../types/geometry';
+import { mean, ramp } from '../../../utils/numbers';
 import { trueShape } from '../camera';
-import { mean, ramp } from '../numbers';
 import { areaOf, depthInside, distance, pointAlong, type Side, sidesOf } from '../quad';
 import { BORDER_SUPPORT } from './candidates';
 import { type Edges, supportAlong } from './edges';

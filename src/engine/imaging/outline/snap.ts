@@ -1,5 +1,5 @@
 import type { Quad } from '../../../types/geometry';
-import { spread } from '../numbers';
+import { spread } from '../../../utils/numbers';
 import { indexAt } from '../plane';
 import { crossing, distance, pointAlong, type Side, sidesOf } from '../quad';
 import type { Edges } from './edges';

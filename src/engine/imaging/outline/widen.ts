@@ -1,7 +1,7 @@
 import type { Point, Quad } from '../../../types/geometry';
+import { mean, shareOf } from '../../../utils/numbers';
 import { medianColour } from '../colour';
 import { pointsWithin } from '../homography';
-import { mean, shareOf } from '../numbers';
 import { indexAt } from '../plane';
 import { depthInside, distance, insetFrom, pointAlong, type Side, startingAt } from '../quad';
 import type { Scene } from '../scene';

@@ -1,4 +1,4 @@
-import { sum } from '../../utils/collections';
+import { sum } from './collections';
 
 export function clamp(value: number, low: number, high: number): number {
   return value < low ? low : value > high ? high : value;
