@@ -14,15 +14,13 @@ import { useCaptureSheet } from '../hooks/useCaptureSheet';
 import { useDrafts } from '../hooks/useDrafts';
 import { useOpenTab } from '../hooks/useOpenTab';
 import { useTheme } from '../hooks/useTheme';
-import { spacing } from '../theme/spacing';
+import { RAIL_WIDTH, spacing } from '../theme/spacing';
 import { SHORTCUTS, TABS } from './destinations';
 import { RailItem } from './RailItem';
 
 interface Props {
   routes: NavigationState['routes'];
 }
-
-const RAIL_WIDTH = 224;
 
 /** The place on the rail from which the screen in view was reached. */
 function activeNameOf(routes: Props['routes']): string | undefined {

@@ -11,18 +11,19 @@ import { ListRow } from '../components/common/ListRow';
 import { ProgressCard } from '../components/common/ProgressCard';
 import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
+import { LinkRow } from '../components/settings/LinkRow';
+import { LIBRARY_CHECK_LINK, RESTORE_LINK } from '../components/settings/repairLinks';
 import { useBackup } from '../hooks/useBackup';
 import { useFeedback } from '../hooks/useFeedback';
 import { useSettings } from '../hooks/useSettings';
 import { useTask } from '../hooks/useTask';
 import type { FoundBackup } from '../types/backup';
-import type { ScreenProps } from '../types/navigation';
 import { countOf } from '../utils/format';
 
 const OPEN_TO_ALL =
   'A backup is not encrypted, and it includes locked drawers. Keep it somewhere private, off this device.';
 
-export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
+export function BackupScreen() {
   const { lastBackupAt, backupFrequency, syncEnabled } = useSettings();
   const { attempt, notify } = useFeedback();
   const backup = useBackup();
@@ -108,7 +109,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
         <>
           <RowGroup footnote={OPEN_TO_ALL}>
             <ListRow
-              icon="folder-outline"
+              icon="folder"
               title="Backup folder"
               caption={backup.folderName ?? 'None chosen'}
               onPress={handleChoose}
@@ -126,7 +127,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
       <RowGroup label="More">
         {backup.canUseFolders && (
           <ListRow
-            icon="archive-outline"
+            icon="archive"
             tone="sky"
             title="Save as a ZIP"
             caption="The same backup in one file, for a move to a new device"
@@ -134,20 +135,8 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
             onPress={handleZip}
           />
         )}
-        <ListRow
-          icon="refresh-outline"
-          tone="green"
-          title="Restore"
-          caption="Bring documents back from a backup"
-          onPress={() => navigation.navigate('Restore')}
-        />
-        <ListRow
-          icon="pulse-outline"
-          tone="amber"
-          title="Check my library"
-          caption="Look for missing, damaged and stray files"
-          onPress={() => navigation.navigate('LibraryCheck')}
-        />
+        <LinkRow {...RESTORE_LINK} />
+        <LinkRow {...LIBRARY_CHECK_LINK} />
       </RowGroup>
     </Screen>
   );

@@ -1,6 +1,6 @@
-import { Button } from '../components/common/Button';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
+import { NewItemButton } from '../components/common/NewItemButton';
 import { Screen } from '../components/common/Screen';
 import { folderLook } from '../components/documents/folderLook';
 import { FolderMenu } from '../components/folders/FolderMenu';
@@ -30,10 +30,7 @@ export function FoldersScreen() {
   );
 
   return (
-    <Screen
-      title="Folders"
-      actions={<Button label="New folder" icon="add" size="small" onPress={add} />}
-    >
+    <Screen title="Folders" actions={<NewItemButton label="New folder" onPress={add} />}>
       {own.length > 0 && <RowGroup label="Your folders">{own.map(renderRow)}</RowGroup>}
       <RowGroup label="Built in" footnote="New documents are sorted into these by what they are.">
         {folders.filter(({ builtIn }) => builtIn).map(renderRow)}

@@ -1,7 +1,7 @@
-import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { ListRow } from '../components/common/ListRow';
 import { RowGroup } from '../components/common/RowGroup';
+import { NewItemButton } from '../components/common/NewItemButton';
 import { Screen } from '../components/common/Screen';
 import { describeDrawer } from '../components/people/describeDrawer';
 import { PersonAvatar } from '../components/people/PersonAvatar';
@@ -35,7 +35,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
     <Screen
       title="People"
       caption="One drawer each"
-      actions={<Button label="Add person" icon="add" size="small" onPress={add} />}
+      actions={<NewItemButton label="Add person" onPress={add} />}
     >
       <RowGroup footnote={HOW_DRAWERS_START}>
         {people.map((person) => (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
+import { NewItemButton } from '../components/common/NewItemButton';
 import { Screen } from '../components/common/Screen';
 import { Grid } from '../components/home/Grid';
 import { ShutDrawersNotice } from '../components/locks/ShutDrawersNotice';
@@ -20,11 +20,7 @@ export function VehiclesScreen() {
     <Screen
       title="Vehicles"
       width="wide"
-      actions={
-        vehicles.length > 0 && (
-          <Button {...add} size="small" variant={isWide ? 'outlined' : 'filled'} />
-        )
-      }
+      actions={vehicles.length > 0 && <NewItemButton {...add} />}
     >
       <ShutDrawersNotice />
       {vehicles.length > 0 ? (

@@ -5,6 +5,8 @@ export const MIN_TARGET = 44;
 
 export const FIELD_HEIGHT = 48;
 
+export const RAIL_WIDTH = 224;
+
 /** Without the home bar beneath it. */
 export const TAB_BAR_HEIGHT = 64;
 

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useEscapeKey } from '../../hooks/useEscapeKey';
 import { useGoBack } from '../../hooks/useGoBack';
 import { stage } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
@@ -21,6 +22,7 @@ interface Props {
 export function DarkScreen({ title, action, footer, children }: Props) {
   const navigation = useNavigation();
   const goBack = useGoBack();
+  useEscapeKey(goBack);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (

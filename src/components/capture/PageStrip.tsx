@@ -38,12 +38,14 @@ export function PageStrip({ draft, selectedIndex, onSelect, onMove }: Props) {
 
   return (
     <View role="group" aria-label="Page order" style={styles.strip}>
-      <IconButton
-        icon="arrow-back"
-        label="Move page earlier"
-        disabled={selectedIndex === 0}
-        onPress={moveBy(-1)}
-      />
+      {pages.length > 1 && (
+        <IconButton
+          icon="arrow-back"
+          label="Move page earlier"
+          disabled={selectedIndex === 0}
+          onPress={moveBy(-1)}
+        />
+      )}
       <ScrollView
         ref={scroller}
         horizontal
@@ -68,12 +70,14 @@ export function PageStrip({ draft, selectedIndex, onSelect, onMove }: Props) {
           />
         ))}
       </ScrollView>
-      <IconButton
-        icon="arrow-forward"
-        label="Move page later"
-        disabled={selectedIndex === pages.length - 1}
-        onPress={moveBy(1)}
-      />
+      {pages.length > 1 && (
+        <IconButton
+          icon="arrow-forward"
+          label="Move page later"
+          disabled={selectedIndex === pages.length - 1}
+          onPress={moveBy(1)}
+        />
+      )}
     </View>
   );
 }

@@ -28,11 +28,11 @@ export function Chip({
   accessibilityLabel,
   disabled,
 }: Props) {
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const ink = selected ? colors.onAccent : colors.text;
   const paint = selected
     ? { backgroundColor: colors.accent, borderColor: colors.accent }
-    : { backgroundColor: colors.card, borderColor: colors.border };
+    : { backgroundColor: colors.card, borderColor: dark ? colors.borderStrong : colors.border };
 
   return (
     <Touchable

@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { useBottomClearance } from '../../hooks/useBottomClearance';
-import { MIN_TARGET, spacing } from '../../theme/spacing';
+import { useLayout } from '../../hooks/useLayout';
+import { MIN_TARGET, RAIL_WIDTH, spacing } from '../../theme/spacing';
 import { typography } from '../../theme/typography';
 import type { NoticeOptions } from '../../types/feedback';
 import { TopLayer } from './TopLayer';
@@ -18,6 +19,7 @@ interface Props extends Notice {
 
 export function NoticeBar({ message, action, isError = false, durationMs, onDismiss }: Props) {
   const bottom = useBottomClearance();
+  const { isWide } = useLayout();
   return (
     <TopLayer>
       <Snackbar
@@ -29,7 +31,7 @@ export function NoticeBar({ message, action, isError = false, durationMs, onDism
         iconAccessibilityLabel="Dismiss"
         onIconPress={isError ? onDismiss : undefined}
         onDismiss={onDismiss}
-        wrapperStyle={[styles.wrapper, { bottom }]}
+        wrapperStyle={[styles.wrapper, isWide && styles.besideRail, { bottom }]}
         style={styles.bar}
       >
         {message}
@@ -40,6 +42,7 @@ export function NoticeBar({ message, action, isError = false, durationMs, onDism
 
 const styles = StyleSheet.create({
   wrapper: { alignSelf: 'center', maxWidth: 560, paddingHorizontal: spacing.sm },
+  besideRail: { transform: [{ translateX: RAIL_WIDTH / 2 }] },
   bar: { marginBottom: spacing.md },
   action: { minHeight: MIN_TARGET },
 });

@@ -1,23 +1,13 @@
 import { useCaptureSheet } from '../../hooks/useCaptureSheet';
-import { useLayout } from '../../hooks/useLayout';
 import type { CaptureTarget } from '../../types/navigation';
-import { Button } from '../common/Button';
+import { NewItemButton } from '../common/NewItemButton';
 
 interface Props {
   target?: CaptureTarget;
 }
 
-/** Adds to the place that the screen shows. Beside the side rail's own button it is the quieter. */
+/** Adds a document to the place that the screen shows. */
 export function AddButton({ target }: Props) {
   const captureSheet = useCaptureSheet();
-  const { isWide } = useLayout();
-  return (
-    <Button
-      variant={isWide ? 'outlined' : 'filled'}
-      label="Add"
-      icon="add"
-      size="small"
-      onPress={() => captureSheet.open(target)}
-    />
-  );
+  return <NewItemButton label="Add" onPress={() => captureSheet.open(target)} />;
 }

@@ -30,7 +30,7 @@ export function HomeShortcuts() {
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', gap: spacing.sm },
+  shortcuts: { flexDirection: 'row', gap: spacing.sm, marginBottom: spacing.xs },
   field: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   rest: { flex: 1 },
 });

@@ -30,11 +30,14 @@ const ONE_LINE_FROM = 1200;
 export function DeadlineRow({ document, note, compact = false }: Props) {
   const navigation = useNavigation();
   const captureSheet = useCaptureSheet();
-  const isOneLine = useLayout().width >= ONE_LINE_FROM || compact;
+  const { width, isWide } = useLayout();
+  const isOneLine = width >= ONE_LINE_FROM || compact;
   const { id, displayName, docType, expiryDate } = document;
   const { label, term, tone } = standingOf(document, useToday());
   const title = isOneLine ? (compact && docType) || displayName : shortTitle(document);
-  const facts = [note, compact ? expiryDate && formatDate(expiryDate) : term];
+  // On a phone, one line has no room for both the note and the date.
+  const date = (isWide || !note) && expiryDate && formatDate(expiryDate);
+  const facts = [note, compact ? date : term];
   const pill = <Pill label={label} tone={tone} />;
 
   return (

@@ -2,6 +2,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { dateOf, formatDate } from '../../utils/calendar';
 import { RowGroup } from '../common/RowGroup';
 import { LinkRow } from './LinkRow';
+import { LIBRARY_CHECK_LINK, RESTORE_LINK } from './repairLinks';
 
 const onOrOff = (on: boolean) => (on ? 'On' : 'Off');
 
@@ -37,20 +38,8 @@ export function SafetyRows() {
         icon="save"
         tone="green"
       />
-      <LinkRow
-        to="Restore"
-        title="Restore"
-        caption="Bring documents back from a saved copy"
-        icon="arrow-undo"
-        tone="amber"
-      />
-      <LinkRow
-        to="LibraryCheck"
-        title="Check library"
-        caption="Look for missing or damaged files"
-        icon="pulse"
-        tone="cyan"
-      />
+      <LinkRow {...RESTORE_LINK} />
+      <LinkRow {...LIBRARY_CHECK_LINK} />
     </RowGroup>
   );
 }
