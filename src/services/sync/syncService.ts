@@ -74,7 +74,7 @@ export async function createSyncService(
 
     createCode: (kind: InviteKind) => thenSync(createCode(context, kind)),
     recoverySheet: async (code: ShareCode) =>
-      (await import('./recoverySheet')).makeRecoverySheet(code, core.today.getState()),
+      (await import('../pdfMakers')).makeRecoverySheet(code, core.today.getState()),
     previewCode: (code: string) => previewCode(context, code),
     join: (code: string, memberName: string | null = null, options: WorkOptions = {}) =>
       joinByCode(context, { code, memberName }, options),
