@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../components/common/EmptyState';
 import { ListRow } from '../components/common/ListRow';
@@ -74,19 +74,19 @@ export function PersonScreen({ navigation, route }: ScreenProps<'Person'>) {
     </View>
   );
 
-  const summary = <DrawerSummary person={person} documents={documents} />;
+  const summary = (
+    <View>
+      <DrawerSummary person={person} documents={documents} />
+      {documents.length > 1 && (
+        <DrawerFolders documents={documents} folderId={folderId} onChange={setChosenId} />
+      )}
+    </View>
+  );
   const list = (
     <DocumentBrowser
       documents={shown}
       onOpen={handleOpen}
-      header={
-        <View style={isWide && styles.folders}>
-          {!isWide && summary}
-          {documents.length > 1 && (
-            <DrawerFolders documents={documents} folderId={folderId} onChange={setChosenId} />
-          )}
-        </View>
-      }
+      header={!isWide && summary}
       footer={oldCount > 0 ? oldPolicies : null}
       empty={
         <EmptyState
@@ -109,7 +109,7 @@ export function PersonScreen({ navigation, route }: ScreenProps<'Person'>) {
       <TwoPane
         compact="primary"
         primary={list}
-        secondary={summary}
+        secondary={<ScrollView>{summary}</ScrollView>}
         secondaryWidth={SUMMARY_WIDTH}
       />
     </Screen>
@@ -117,6 +117,5 @@ export function PersonScreen({ navigation, route }: ScreenProps<'Person'>) {
 }
 
 const styles = StyleSheet.create({
-  folders: { paddingTop: spacing.md },
   old: { paddingTop: spacing.lg },
 });

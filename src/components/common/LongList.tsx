@@ -3,6 +3,7 @@ import { Activity, type ComponentProps, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { useIsCovered } from '../../hooks/useIsCovered';
+import { useTheme } from '../../hooks/useTheme';
 
 /**
  * A FlashList that rests while its screen is covered. In a browser its rows then measure nothing,
@@ -10,6 +11,8 @@ import { useIsCovered } from '../../hooks/useIsCovered';
  */
 export function LongList<Item>(props: ComponentProps<typeof FlashList<Item>>) {
   const isHidden = useIsCovered() && Platform.OS === 'web';
+  // React does not tell memoised rows at rest that the theme has changed.
+  const { dark } = useTheme();
 
   // A resting list keeps its row indexes, so one that has lost rows meanwhile starts afresh.
   const count = props.data?.length ?? 0;
@@ -21,7 +24,7 @@ export function LongList<Item>(props: ComponentProps<typeof FlashList<Item>>) {
 
   return (
     <Activity mode={isHidden ? 'hidden' : 'visible'}>
-      <FlashList key={seen.life} {...props} />
+      <FlashList key={`${seen.life} ${dark}`} {...props} />
     </Activity>
   );
 }

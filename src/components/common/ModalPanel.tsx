@@ -4,6 +4,7 @@ import { useTheme as usePaperTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsCovered } from '../../hooks/useIsCovered';
+import { useJustAppeared } from '../../hooks/useJustAppeared';
 import { useTheme } from '../../hooks/useTheme';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
@@ -35,6 +36,7 @@ export function ModalPanel({
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
+  const isUnseen = useJustAppeared(label);
   // Paper sets the scale to 0 when the system asks for reduced motion.
   const duration = ENTRANCE_MS * usePaperTheme().animation.scale;
   const [rise] = useState(() => new Animated.Value(docked ? spacing.xxxl : spacing.md));
@@ -57,7 +59,7 @@ export function ModalPanel({
           { paddingTop: insets.top + spacing.lg, backgroundColor: colors.scrim },
         ]}
       >
-        <Backdrop onPress={onPressOutside} />
+        <Backdrop onPress={isUnseen ? undefined : onPressOutside} />
         <Animated.View
           style={[
             styles.panel,
