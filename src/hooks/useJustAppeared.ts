@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 /** True for a moment at each new step, so that a double tap does not also answer the next one. */
 export function useJustAppeared(step: string): boolean {

@@ -2,17 +2,16 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../hooks/useLayout';
-import { stage } from '../../theme/colors';
+import { darkColors, stage } from '../../theme/colors';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import type { FinishedCopy } from '../../types/export';
 import { countOf } from '../../utils/format';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
 import { ZipContents } from './ZipContents';
 
 interface Props {
-  preview: FinishedCopy['preview'] | undefined;
+  preview: FinishedCopy['preview'];
 }
 
 /** Of the window, so that a whole page shows between the header and the footer. */
@@ -20,14 +19,6 @@ const PAGE_HEIGHT_SHARE = 0.74;
 
 export function CopyPreview({ preview }: Props) {
   const maxHeight = useLayout().height * PAGE_HEIGHT_SHARE;
-  if (!preview) {
-    return (
-      <View style={[styles.stage, styles.waiting]}>
-        <Icon name="document-outline" size={48} rawColor={stage.textSecondary} />
-        <AppText style={styles.remark}>The preview will appear here</AppText>
-      </View>
-    );
-  }
   if ('paths' in preview) return <ZipContents paths={preview.paths} />;
 
   const unseen = preview.pageCount - preview.pages.length;
@@ -57,9 +48,8 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.lg,
     borderRadius: radius.card,
-    backgroundColor: stage.bar,
+    backgroundColor: darkColors.inset,
   },
-  waiting: { minHeight: 420, justifyContent: 'center' },
   page: { width: '100%', backgroundColor: stage.paper },
   remark: { color: stage.textSecondary },
 });

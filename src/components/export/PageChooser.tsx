@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
   header: { minHeight: MIN_TARGET },
   strip: { gap: spacing.sm, paddingBottom: spacing.xs },
   page: { gap: spacing.xs, padding: spacing.sm, borderWidth: 1 },
-  picture: { width: 64, height: 64 },
+  picture: { width: 54, height: 64 },
 });

@@ -9,6 +9,8 @@ import { spacing } from '../../theme/spacing';
 import type { CopyChoices, ExportTool } from '../../types/export';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
 import { ProgressCard } from '../common/ProgressCard';
 import { Screen } from '../common/Screen';
 import { TwoPane } from '../common/TwoPane';
@@ -58,9 +60,16 @@ export function ToolFrame({ tool, source, choices, children }: Props) {
     <Button {...button} label="Make the copy" busy={busy} disabled={!choices} onPress={make} />
   );
 
+  const { title, purpose, icon, tone } = TOOLS[tool];
+  const outlook = (isWide || !children) && (
+    <Card dashed>
+      <EmptyState icon={icon} tone={tone} title="The preview will appear here" message={purpose} />
+    </Card>
+  );
+
   return (
     <Screen
-      title={TOOLS[tool].title}
+      title={title}
       width="wide"
       footer={<View style={[styles.actions, isWide && styles.underControls]}>{actions}</View>}
     >
@@ -75,7 +84,7 @@ export function ToolFrame({ tool, source, choices, children }: Props) {
             {outcome && <CopyResult outcome={outcome} />}
           </>
         }
-        secondary={(isWide || copy) && <CopyPreview preview={copy?.preview} />}
+        secondary={copy ? <CopyPreview preview={copy.preview} /> : outlook}
       />
     </Screen>
   );

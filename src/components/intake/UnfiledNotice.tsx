@@ -16,10 +16,14 @@ export function UnfiledNotice() {
       ? navigation.navigate(screenFor(first), { draftId: first.id })
       : navigation.navigate('Inbox');
 
+  const message = drafts.every(({ purpose }) => purpose.type === 'edit')
+    ? `${countOf(drafts.length, 'edit is', 'edits are')} unfinished.`
+    : `${countOf(drafts.length, 'document is', 'documents are')} waiting to be filed.`;
+
   return (
     <Banner
       icon="file-tray-outline"
-      message={`${countOf(drafts.length, 'document is', 'documents are')} waiting to be filed.`}
+      message={message}
       action={{ label: 'Resume', onPress: handleResume }}
     />
   );
