@@ -72,10 +72,12 @@ describe('the second opinion', () => {
     expect((await check([word('Meera', 0.6)], spelt('Nccra', 0.7))).texts).toEqual(['Meera']);
   });
 
-  it('keeps the accents that it cannot read', async () => {
-    expect((await check([word('Prénoms', 0.6)], spelt('Prenoms', 0.99))).texts).toEqual([
-      'Prénoms',
-    ]);
+  it.each([
+    ['Prénoms', 'Prenoms'],
+    ['Sex/Sexe', 'SexSexe'],
+    ['Om', 'om'],
+  ])('keeps what it misses in %s', async (first, second) => {
+    expect((await check([word(first, 0.6)], spelt(second, 0.99))).texts).toEqual([first]);
   });
 });
 

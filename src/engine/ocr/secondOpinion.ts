@@ -99,10 +99,10 @@ function settle(first: Piece[], characters: Piece[], strip: Grey): Piece[] {
   return confidenceOf(second) >= confidenceOf(first) ? second : first;
 }
 
-/** PP-OCR knows no accents, and misses capitals that look like their small letters. */
+/** PP-OCR misses accents, thin marks inside a word, and capitals shaped like small letters. */
 function agree(tesseract: string, paddle: string): boolean {
   const plain = foldAccents(tesseract);
-  return (
-    paddle === plain || paddle === plain.replace(/^[COSUVWXZ]/, (first) => first.toLowerCase())
-  );
+  const withoutThinMarks = plain.replace(/([a-z])[/'’](?=[a-z])/gi, '$1');
+  const uncapitalised = plain.replace(/^[COSUVWXZ]/, (first) => first.toLowerCase());
+  return [plain, withoutThinMarks, uncapitalised].includes(paddle);
 }
