@@ -19,6 +19,9 @@ interface Props {
   onSearch: (query: string) => void;
 }
 
+// Every query draws its rows afresh, so few are kept ready beyond the view.
+const DRAW_DISTANCE = 100;
+
 export function SearchResults({ typed, onSearch }: Props) {
   const { query, searcher, documents, error, retry } = useSearch(typed);
   const list = useRef<FlashListRef<LibraryDocument>>(null);
@@ -41,6 +44,7 @@ export function SearchResults({ typed, onSearch }: Props) {
     <LongList
       ref={list}
       data={documents}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
