@@ -46,6 +46,14 @@ test('a paper of no known kind is named by its printed title', () => {
   });
 });
 
+test('a foreign paper goes by its own name, under the kind that it matches', () => {
+  const proposal = propose(`
+# P60 End of Year Certificate
+Tax year to 5 April 2026
+In this employment | 31,200.00 | 3,726.00`);
+  expect([proposal.kind, proposal.docType.value]).toEqual(['form16', 'P60']);
+});
+
 test('a span is on the page as shown, though the text was turned to be read', () => {
   const [page] = typeset(POLICY);
   const upright = proposeDocument([page], 'IN').owner.span.box;

@@ -1,7 +1,7 @@
 import { bestTitle, rankKinds, type RankedKind } from './evidence';
 import type { Kind, Wording } from './kinds/kind';
 import { UNKNOWN_KIND } from './kinds/other';
-import type { Reading } from './layout/findings';
+import { firstOf, meaningOf, type Reading } from './layout/findings';
 import { cellOf, isInParagraph, type Paper } from './layout/paper';
 import { calmCapitals } from './letters';
 import { ADVERTISES, LOOKALIKE_TITLES } from './lexicon/labels';
@@ -82,5 +82,7 @@ export function classify(paper: Paper, zone: MachineZone | null): Classification
 
   const doubtful = best.score < LEAST_TO_BE_SURE || best.score - (rival?.score ?? 0) < CLEAR_LEAD;
   const { start, end } = best.cited;
-  return { kind: best.kind, docType: { start, end, value: best.kind.label, doubtful } };
+  const localName = firstOf(best.kind.localNames, (name) => meaningOf(paper, name));
+  const value = localName?.value ?? best.kind.label;
+  return { kind: best.kind, docType: { start, end, value, doubtful } };
 }

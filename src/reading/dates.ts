@@ -1,6 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 
 import type { CalendarDate } from '../types/calendar';
+import { sum } from '../utils/collections';
 import { foldAccents } from './letters';
 import { CARDINALS, MONTHS, ORDINALS, TENS } from './lexicon/calendarWords';
 
@@ -79,10 +80,7 @@ function toNumber(text = ''): number {
   const [century = ''] = new RegExp(CENTURY).exec(text) ?? [];
   const words: string[] = text.slice(century.length).match(NUMBER_WORD) ?? [];
   const base = century ? (century.startsWith('two') ? 2000 : 1900) : 0;
-  return (
-    MONTH_NUMBERS.get(text) ??
-    words.reduce((sum, word) => sum + (NUMBER_WORDS.get(word) ?? 0), base)
-  );
+  return MONTH_NUMBERS.get(text) ?? base + sum(words.map((word) => NUMBER_WORDS.get(word) ?? 0));
 }
 
 function partsOf(match: RegExpMatchArray) {

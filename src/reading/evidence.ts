@@ -1,3 +1,4 @@
+import { sum } from '../utils/collections';
 import type { Evidence, Kind, Wording } from './kinds/kind';
 import { KNOWN_KINDS } from './kinds/knownKinds';
 import { rowOf } from './layout/neighbours';
@@ -64,8 +65,6 @@ function waysPrinted(paper: Paper, wording: Wording, inProse: number): Map<strin
   }
   return ways;
 }
-
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 function presence(paper: Paper, wordings: readonly Wording[], inProse: number): number {
   const strongest = wordings.map((wording) =>

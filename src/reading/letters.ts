@@ -5,7 +5,7 @@ const SHORT_WORDS = wordSet('st dr mt pvt ltd shri smt');
 const SPOKEN_INITIALS = wordSet(`
   icici ergo aig sbi lic idfc idbi uco iit iiit iim nit aiims rto rta uk usa uae ibm aws itr mba
   bba mca bca ev xuv tuv kuv axa ii iii iv vi vii viii ix xi xii cbse icse dav bses cesc covid
-  nptel niit iffco it ai ho ies ctc
+  nptel niit iffco it ai ho ies ctc ppo hmo epo
 `);
 
 export const foldAccents = (text: string) => text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');

@@ -1,6 +1,7 @@
 import { parse } from 'mrz';
 
 import type { CalendarDate } from '../types/calendar';
+import { unique } from '../utils/collections';
 import { findDates } from './dates';
 import type { Reading } from './layout/findings';
 import type { Cell, Paper } from './layout/paper';
@@ -29,6 +30,7 @@ const DATES = `(?:${DIGIT}|<){7}[MFXHNEP<]${DIGIT}{7}`;
 const BOOKLET_DATA = new RegExp(
   `([A-Z\\d<]{9}${DIGIT})(?:[A-Z01<]{3}|(?<=^.{10}).{1,7})(${DATES})`,
 );
+const USUAL_NUMBER = /^(?:[A-Z]*|\d\d[A-Z]{2})\d+<*$/;
 const CARD_DATA = new RegExp(`(?<=^.{0,2})${DATES}`);
 
 const asLetters = (text: string) => text.replace(/\d/g, asLetter);
@@ -55,7 +57,7 @@ function linesOf(paper: Paper): Line[] {
       .replace(/«/g, '<<')
       .replace(/[‹([{]/g, '<')
       .replace(/[^A-Z\d<]/g, '');
-    return value.length >= 15
+    return value.length >= (value.includes('<<') ? 8 : 15)
       ? [{ start: cells[0]?.start ?? 0, end: cells.at(-1)?.end ?? 0, value }]
       : [];
   });
@@ -69,28 +71,33 @@ function checked(number: string, dates: string) {
   return parse(lines).fields;
 }
 
-/** The number as read, or with one lookalike swapped, whichever its check digit bears out. */
+/**
+ * The number as read, or with lookalikes swapped, whichever its check digit bears out.
+ * One wrong spelling in ten passes the check, so a swap must also give a usual shape or be on the face.
+ */
 function checkedNumber(paper: Paper, printed: string): string | undefined {
   const [number, check] = [printed.slice(0, 9), asDigit(printed.charAt(9))];
-  const swapAt = (at: number, swap: (character: string) => string) =>
-    number.slice(0, at) + swap(number.charAt(at)) + number.slice(at + 1);
-  const swaps = [asDigit, asLetter].flatMap((swap) =>
-    [...number]
-      .map((_, at) => swapAt(at, swap))
-      .filter((_, at) => swap === asDigit || at < 2 || /[A-Z]/.test(number.slice(3))),
+  const isOnFace = (spelling: string) =>
+    paper.cells.some(({ words }) => words.some(({ text }) => text === spelling.replace(/</g, '')));
+  const oneSwapped = [asDigit, asLetter].flatMap((swap) =>
+    [...number].map(
+      (character, at) => number.slice(0, at) + swap(character) + number.slice(at + 1),
+    ),
   );
-  const sound = [
-    ...new Set([number.replace(/(?<=.)O/g, '0'), number, number.replace(/O/g, '0'), ...swaps]),
-  ]
+  const swaps = [...oneSwapped, number.replace(/(?<=...)./g, asDigit)].filter(
+    (spelling) => USUAL_NUMBER.test(spelling) || isOnFace(spelling),
+  );
+  const sound = unique([
+    number.replace(/(?<=.)O/g, '0'),
+    number,
+    number.replace(/O/g, '0'),
+    ...swaps,
+  ])
     .map((spelling) => checked(spelling + check, ''))
     .flatMap((fields) =>
       fields.documentNumberCheckDigit && fields.documentNumber ? [fields.documentNumber] : [],
     );
-  return (
-    sound.find((spelling) =>
-      paper.cells.some(({ words }) => words.some(({ text }) => text === spelling)),
-    ) ?? sound[0]
-  );
+  return sound.find(isOnFace) ?? sound[0];
 }
 
 function checkedExpiry(dates: string): CalendarDate | null | undefined {

@@ -4,7 +4,7 @@ import { capitalised, foldAccents, isShouted, singleSpaced } from './letters';
 export const TITLES =
   'mr|mrs|ms|miss|mx|master|mast|mstr|baby|dr|prof|shri|shree|sri|sh|smt|shrimati|srimati|sau|' +
   'ku|kum|kumari|km|thiru|thirumathi|tmt|selvi|selvan|col|lt|maj|capt|brig|cdr|adv|er|ca|rev|sir|' +
-  'herr|frau|mme|mlle';
+  'herrn?|frau|mme|mlle|monsieur|madame|dhr|mevr';
 
 const LEADING_TITLES = new RegExp(`^(?:(?:${TITLES})(?:\\.? ?/ ?|\\. ?| )){1,4}(?=\\S)`, 'i');
 

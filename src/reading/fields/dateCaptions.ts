@@ -74,6 +74,8 @@ function headingOver(paper: Paper, cell: Cell, date: DatePlace): Cell | undefine
   let climbed = 0;
   for (; head && isEntry(head) && climbed < 6; climbed++) head = above(paper, head, column);
   if (!head || isEntry(head)) return undefined;
+  // "Change due" has its own value, an amount.
+  if (/\d\.\d\d$/.test(rightOf(paper, head)?.plain ?? '')) return undefined;
   const row = rowOf(paper, head);
   return climbed > 0 && (row.length < 2 || row.some(hasFigures)) ? undefined : head;
 }

@@ -1,7 +1,7 @@
 import type { Kind, NameList, Source, Wording } from '../kinds/kind';
 import { confidenceOf, doubted, firstOf, meaningOf, type Reading } from '../layout/findings';
 import { captionOf, slotsFor } from '../layout/labelled';
-import { rowOf } from '../layout/neighbours';
+import { isTransaction, rowOf } from '../layout/neighbours';
 import { type Cell, cellOf, type Paper, plainOf, textOf } from '../layout/paper';
 import { COUNTRIES } from '../lexicon/countries';
 import { englishShare } from '../lexicon/english';
@@ -25,8 +25,10 @@ const OFFICIAL =
   'government|govt|state|republic|kingdom|commonwealth|transport|issued by|authority|department|rto';
 /** "Secure Nest House Insurance" is more often a plan than an insurer. */
 const PRODUCT = '(?:house|home|car|motor|travel|term|bike|wheeler) (?:insurance|assurance)$';
+const AN_AGENT = '(?:insurance|ins) (?:agency|agcy)';
 const BRANDS = [...NAME_LISTS.insurers, ...NAME_LISTS.utilities];
-const NAME_ENDS = /,|\s[-–—|•·(]|\s(?!of|and|for|de)\p{Ll}{2}|\sand \p{Ll}|[\r\n]|$/u;
+const NAME_ENDS =
+  /,|(?<=\p{L}{5})\.\s|\sAll [Rr]ights|\s[-–—|•·(]|\s(?!of|and|for|de)\p{Ll}{2}|\sand \p{Ll}|[\r\n]|$/u;
 const STANDING = { someoneElses: -9, least: 0, sure: 2 };
 
 const overlaps = (a: Run, b: Run | null) => b !== null && a.start < b.end && b.start < a.end;
@@ -35,12 +37,10 @@ const overlaps = (a: Run, b: Run | null) => b !== null && a.start < b.end && b.s
 function standing(paper: Paper, run: Run): number {
   const cell = cellOf(paper, run);
   if (!cell) return STANDING.someoneElses;
-  const row = rowOf(paper, cell);
   const caption = cell.rowOnPage < 3 && run.start === cell.start ? '' : captionOf(paper, cell, run);
   const withSequel = paper.plain.slice(run.start, Math.min(cell.end, run.end + 12));
-  const isTransaction = row.length > 2 && /^\d\d?[ ./-]/.test(row[0]?.plain ?? '');
-  if (isTransaction || says(`${caption}\n${withSequel}`, OTHER_BODIES))
-    return STANDING.someoneElses;
+  const isOther = says(`${caption}\n${withSequel}`, OTHER_BODIES) || says(withSequel, AN_AGENT);
+  if (isOther || isTransaction(paper, cell)) return STANDING.someoneElses;
   const height = cell.rowOnPage < 5 && !cell.isProse ? 3 - 0.3 * cell.rowOnPage : 0;
   const signs = says(caption, '^for $|on behalf of|(?:underwritten|issued|insured) by|insurer');
   return (
@@ -76,10 +76,10 @@ function listedName(clues: IssuerClues, list: NameList): Reading | null {
   const names = [...longestAt.values()];
   return strongest(clues, names, (name) => {
     const line = cellOf(paper, name)?.plain ?? '';
-    const isPlace = list === 'states' || list === 'countries';
-    if (!isPlace) return 1;
+    const isState = list === 'states' || list === 'americanStates';
+    if (!isState && list !== 'countries') return 1;
     // A card's heading is often a logo, and its holder lives in the state that issued it.
-    const inAddress = list === 'states' && clues.kind.paperSize === 'card' ? STANDING.sure : -3;
+    const inAddress = isState && clues.kind.paperSize === 'card' ? STANDING.sure : -3;
     if (says(line, ADDRESS)) return inAddress;
     // "Gujarat Police" and "Haj Committee of India" are bodies, not the state itself.
     return says(line, OFFICIAL)
@@ -96,7 +96,7 @@ function nameAt(paper: Paper, run: Run): Organisation | null {
   });
   const isName =
     name &&
-    !/:|\d{3}|@|www|\/.*\/|^.[a-z]$/.test(name.value) &&
+    !/:|\d{3}|@|www|\.(?:com?|org|net)\b|\/.*\/|^.[a-z]$/.test(name.value) &&
     (!isGeneric(plainOf(paper, name)) ||
       (name.value.includes(' ') && says(plainOf(paper, name), 'company|(?:passport|post) office')));
   return isName && confidenceOf(paper, name) >= 0.4 ? name : null;

@@ -62,19 +62,18 @@ function nameOnNextLine(paper: Paper, name: Reading): Reading | null {
   return isNextField || englishShare(next.plain) === 1 ? null : rest;
 }
 
-function givenNamesFirst(paper: Paper, name: HolderName, isSurnameFirst: boolean): HolderName {
-  const [first = '', ...others] = name.value.split(' ');
-  const rest = nameOnNextLine(paper, name)?.value ?? others.join(' ');
-  const isReversed =
-    paper.text[name.start + first.length] === ',' || (isSurnameFirst && others.length === 0);
-  return { ...name, value: (isReversed ? `${rest} ${first}` : `${first} ${rest}`).trim() };
+function withNextLine(paper: Paper, name: HolderName, isSurnameFirst: boolean): HolderName {
+  const rest = nameOnNextLine(paper, name)?.value;
+  if (!rest) return name;
+  const isReversed = isSurnameFirst || paper.text[name.end] === ',';
+  return { ...name, value: isReversed ? `${rest} ${name.value}` : `${name.value} ${rest}` };
 }
 
 export function labelledName(paper: Paper, label: Wording): HolderName | null {
   // Papers for crossing borders put the surname on the upper line.
   const isSurnameFirst = says(paper.plain, 'nationality');
   const names = namesLabelled(paper, label).map((name) =>
-    givenNamesFirst(paper, name, isSurnameFirst),
+    withNextLine(paper, name, isSurnameFirst),
   );
   return names.find(({ isWeak }) => !isWeak) ?? names[0] ?? null;
 }
@@ -90,8 +89,7 @@ export function nameInParts(
     given &&
     namesLabelled(paper, surnameLabel).find((name) => Math.abs(rowAt(name) - rowAt(given)) <= 6);
   if (!given || !surname) return null;
-  if (given.start === surname.start)
-    return givenNamesFirst(paper, { ...given, isWeak: false }, true);
+  if (given.start === surname.start) return withNextLine(paper, { ...given, isWeak: false }, true);
   const [middle] = namesLabelled(paper, '(?:^|/) middle (?:names?|initial)|^m i$');
   const second = nameOnNextLine(paper, surname);
   const parts = [given, middle, surname, second?.end === given.end ? null : second];

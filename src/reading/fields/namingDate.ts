@@ -2,6 +2,7 @@ import type { DateSource, Kind, Wording } from '../kinds/kind';
 import { firstOf } from '../layout/findings';
 import { labelled } from '../layout/labelled';
 import { type Paper, plainOf } from '../layout/paper';
+import { MONTHS } from '../lexicon/calendarWords';
 import { OFFERS } from '../lexicon/dateLabels';
 import { EARLIER } from '../lexicon/labels';
 import { mentions, type Run, says } from '../wording';
@@ -111,15 +112,24 @@ function readSource(dating: Dating, source: DateSource): NamingDate | null | und
   }
 }
 
+/** A card lasts five or ten years, so a date that OCR spoilt may still show the year of issue. */
+function yearBeforeExpiry(paper: Paper, expiryYear: number): NamingDate | null {
+  return firstOf([expiryYear - 10, expiryYear - 5], (year) => {
+    const printed = `(?<![\\d<]{5})${year}$|(?<=(?:${MONTHS.join('|')})[a-z /]{0,7} )${String(year).slice(2)}$`;
+    const [run] = paper.plain.matchAll(new RegExp(printed, 'gm'));
+    return run && { start: run.index, end: run.index + run[0].length, year, date: null };
+  });
+}
+
 /** A card's small labels are the first thing that OCR loses. Its issue lies between birth and expiry. */
-function guessOnCard({ dates, validity }: Dating): NamingDate | undefined {
-  const expiry = validity.ends[0]?.value ?? '';
+function guessOnCard({ paper, dates, validity }: Dating): NamingDate | null {
+  const expiry = validity.ends[0]?.value;
+  if (!expiry) return null;
+  const expiryYear = Number(expiry.slice(0, 4));
   const earlier = dates.filter(({ date }) => date && date < expiry);
   const isRecent = ({ year, role }: PrintedDate) =>
-    role !== 'other' &&
-    role !== 'ends' &&
-    Number(expiry.slice(0, 4)) - year <= (earlier.length > 1 ? 20 : 10);
-  return latestOf(earlier.filter(isRecent));
+    role !== 'other' && role !== 'ends' && expiryYear - year <= (earlier.length > 1 ? 20 : 10);
+  return latestOf(earlier.filter(isRecent)) ?? yearBeforeExpiry(paper, expiryYear);
 }
 
 function guessOnSheet({ paper, dates, kind }: Dating): NamingDate | null {
@@ -137,10 +147,14 @@ function guessOnSheet({ paper, dates, kind }: Dating): NamingDate | null {
       says(cell.plain, YEAR) &&
       !says(cell.plain, QUOTED),
   );
+  const largeYear = paper.cells.find(
+    ({ page, size, plain }) => page === 0 && size > 1.3 && says(plain, `^${YEAR}$`),
+  );
   return (
     dates.find(isSomeDate) ??
     labelledYear(paper, '(?:tax|financial|fiscal|academic|calendar) year|f y') ??
     yearAt(paper, title && mentions(title.plain, YEAR, title.start)[0]) ??
+    yearAt(paper, kind.hasPlate ? undefined : largeYear) ??
     dates.find(
       ({ role, cell, label }) =>
         role === 'none' &&

@@ -17,7 +17,7 @@ const NEXT_GROUPS = [
 ];
 const NUMBER = new RegExp(`^${FIRST_GROUP}(?:${NEXT_GROUPS.join('|')})*`);
 /** A word, a masked number, an amount, an ordinal or a numbered label such as "15 SEX". */
-const NO_NUMBER = /[a-z]{3}|XXX|\d\.\d\d$|\d(?:st|nd|rd|th)$|^\d\d? ?[A-Z]{3,}$/;
+const NO_NUMBER = /[a-z]{3}|XXX|\d\.\d\d$|\d(?:st|nd|rd|th)$|^\d\d? ?[A-Z]{3,}$|^\d[a-d] [A-Z]{3}/;
 
 /** Between digits, O and I can only be 0 and 1. */
 const mendDigits = (number: string) =>

@@ -1,3 +1,4 @@
+import { sum } from '../../utils/collections';
 import type { NumberFormat } from '../kinds/kind';
 import { squashed } from '../letters';
 import { asDigit, asLetter, withoutDouble } from '../lookalikes';
@@ -26,7 +27,7 @@ const luhn = (base: number) => (characters: string) => {
     const product = parseInt(character, base) * (1 + (place % 2));
     return Math.floor(product / base) + (product % base);
   });
-  return addends.reduce((sum, addend) => sum + addend, 0) % base === 0;
+  return sum(addends) % base === 0;
 };
 
 const CHECKS = { verhoeff, luhn: luhn(10), gstin: luhn(36) };

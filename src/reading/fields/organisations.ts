@@ -20,12 +20,14 @@ const PAPER_WORDS = wordSet(`
   policy schedule certificate statement receipt invoice bill report summary slip payslip plan form
   name no number date details page welcome dear issued branch office trustees regents senate
   chancellor members registrar licence license period cum account code id address gstin cin tel
-  phone email regd registered warranty
+  phone email regd registered warranty po box copyright emergency emergencies charges usage
+  customer evidence proof confirmation declarations
 `);
 
-/** Laws and officials borrow an organisation's words: "Insurance Act", "Municipal Commissioner". */
-const NOT_A_BODY =
-  'act|rules|regulations|law|commissioner|officer|in charge|technician|dir|director|manager|ombudsman|premium|assured|insured';
+/** Laws, officials and streets borrow an organisation's words: "Insurance Act", "Bank St". */
+const NOT_A_BODY = `
+  act|rules|regulations|law|commissioner|officer|in charge|technician|dir|director|manager|
+  ombudsman|premium|assured|insured|^ (?:st|rd|ave|avenue|lane)\\W*$`;
 
 const bare = (paper: Paper, word: PlacedWord) => plainOf(paper, word).replace(/[^a-z&\d]/g, '');
 

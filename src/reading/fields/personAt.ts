@@ -2,7 +2,7 @@ import type { Reading } from '../layout/findings';
 import { cellOf, isInParagraph, type Paper, plainOf } from '../layout/paper';
 import { wordSet } from '../letters';
 import { englishShare, hasCommonName } from '../lexicon/english';
-import { isFormWord, JOINING_WORDS, ORGANISATION_WORDS } from '../lexicon/formWords';
+import { isFormWord, JOINING_WORDS, ORGANISATION_WORDS, wordsIn } from '../lexicon/formWords';
 import { LEGAL_FORM } from '../lexicon/labels';
 import { asLetter } from '../lookalikes';
 import { tidyName, TITLES } from '../personNames';
@@ -18,7 +18,7 @@ interface NameWord extends Run {
 }
 
 const MOST_WORDS = 7;
-const FIELD_NUMBER = '\\d[.)] ?|[1-9] ?(?:[lf]n)? |\\(?[a-z][)\\]] |\\(name\\) ';
+const FIELD_NUMBER = '\\d[.)] ?|0?[1-9] ?(?:[lf]n)? |\\(?[a-z][)\\]] |\\(name\\) ';
 const LEAD_IN = new RegExp(
   `^(?:${FIELD_NUMBER})?((?:(?:${TITLES}|m/s)(?:\\.? ?[/:] ?|\\.\\s?|\\s)){0,4})`,
 );
@@ -32,6 +32,7 @@ const KIN = /^[sdwc] ?\/ ?[odw]\b/;
 const NEXT_FIELD = `
   ^(?:son|daughter|wife|father|mother|aged?|dob|sex|gender|male|female|date|pan|has|have|having|is|
   was|who|and|of|for|on|in|with|bearing|resid[a-z]+|[a-z .'/]{2,28}:|[a-z ]{2,20}[ ](?:#|id))`;
+const PLACEHOLDER = /^(?:(?:x+|xyz|abcd?|name|lorem|ipsum)\b ?)+$/i;
 const NAMES_A_PRODUCT = '^(?:policy|plan|scheme|insurance)(?! holder)';
 /** Form words that are also common names. */
 const ALSO_GIVEN_NAMES = wordSet('will mark bill do he an');
@@ -42,7 +43,8 @@ function isNameHere(formWord: string, before: string, after: string): boolean {
   const endsLine = /^ *(?:[\r\n,]|$)/.test(after);
   if (!before) return ALSO_GIVEN_NAMES.has(formWord) && !endsLine;
   const followsGivenName =
-    /^[a-z]+ $/.test(before) && (hasCommonName(before) || /^s(?:ample|pecimen)/.test(before));
+    /^[a-z]+ (?:[a-z]\.? )?$/.test(before) &&
+    (hasCommonName(before) || /^s(?:ample|pecimen)/.test(before));
   return (
     endsLine && (ALSO_SURNAMES.has(formWord) || (followsGivenName && !JOINING_WORDS.has(formWord)))
   );
@@ -81,7 +83,9 @@ function nextStart(paper: Paper, word: Run, isFirst: boolean): number | null {
   if (fullStop.test(paper.text.slice(word.start, word.end))) return null;
   // "SMITH, JOHN" is one name, but a comma after a full name ends it.
   const isSurnameFirst =
-    isFirst && word.end - word.start > 1 && /^, ?[a-z-]+(?: [a-z]+\.?)? *(?:[\r\n(]|$)/.test(after);
+    isFirst &&
+    word.end - word.start > 1 &&
+    /^, ?[a-z-]+(?: [a-z]+\.?)? *(?:[\r\n(&]|and |$)/.test(after);
   // In a table, a next line with digits or commas is the address.
   const wraps = cell?.runsInto && (isInParagraph(cell) || !/[\d,]./.test(cell.runsInto.plain));
   const gap = isSurnameFirst ? /^, ?/ : wraps ? /^ *\n?/ : /^ */;
@@ -119,8 +123,23 @@ function runsOn(paper: Paper, name: Run, count: number, limit: number): boolean 
     : !rest.includes(':');
 }
 
-/** The name that a run starts with, if it starts with one. */
-export function personAt(paper: Paper, run: Run): PrintedName | null {
+/** "SMITH, JOHN" as John Smith. */
+const givenNamesFirst = (printed: string) => printed.replace(/^([^\s,]+),\s?(.+)/, '$2 $1');
+
+/** "Alden and Marcy Pruitt" prints the surname of both once. */
+function withSharedSurname(paper: Paper, name: PrintedName, limit: number): PrintedName {
+  const [and] = /^ +(?:&|and|or) /.exec(paper.plain.slice(name.end, name.end + 8)) ?? [];
+  const plain = plainOf(paper, name);
+  if (!and || wordsIn(plain).length > 1 || /^[a-z]\b/.test(plain) || englishShare(plain) > 0)
+    return name;
+  const partner = onePersonAt(paper, { start: name.end + and.length, end: limit });
+  const [surname] = partner?.value.match(/ \p{L}{3,}$/u) ?? [];
+  return partner && surname && !partner.isBusiness && !name.isBusiness
+    ? { ...name, end: partner.end, value: name.value + surname }
+    : name;
+}
+
+function onePersonAt(paper: Paper, run: Run): PrintedName | null {
   const [leadIn = '', titles = ''] = LEAD_IN.exec(paper.plain.slice(run.start, run.end)) ?? [];
   const start = run.start + leadIn.length;
   const isFirm = titles.startsWith('m/s');
@@ -132,14 +151,11 @@ export function personAt(paper: Paper, run: Run): PrintedName | null {
   }
   const name = { start, end: words.at(-1)?.end ?? start };
   const [legalForm] = mentions(plainOf(paper, name), `(?<= )(?:${LEGAL_FORM})`, start);
-  const value = tidyName(
-    mendLetters(paper.text.slice(start, legalForm?.start ?? name.end)).replace(
-      /(\p{L}{3})\.$/u,
-      '$1',
-    ),
-  );
+  const printed = mendLetters(paper.text.slice(start, legalForm?.start ?? name.end));
+  const value = tidyName(givenNamesFirst(printed.replace(/(\p{L}{3})\.$/u, '$1')));
   const isName =
     words.length <= MOST_WORDS &&
+    !PLACEHOLDER.test(value) &&
     /\p{L}{3}|\p{L}{2} \p{L}{2}/u.test(value) &&
     (titles || !runsOn(paper, name, words.length, run.end));
   return isName
@@ -150,4 +166,10 @@ export function personAt(paper: Paper, run: Run): PrintedName | null {
         isBusiness: isFirm || legalForm !== undefined || words.some((word) => word.isBusiness),
       }
     : null;
+}
+
+/** The name that a run starts with, if it starts with one. Of joint holders, the first. */
+export function personAt(paper: Paper, run: Run): PrintedName | null {
+  const name = onePersonAt(paper, run);
+  return name && withSharedSurname(paper, name, run.end);
 }

@@ -11,7 +11,7 @@ import { fitMask } from './numberFormats';
 const PLATE_LABEL =
   '(?:registration|regn|regd|reg) (?:#|mark|plate)(?: of (?:the )?(?:insured )?vehicle)?|' +
   '(?:vehicle|veh|car|bike|plate|tag) #|^license(?: #|(?=:))|(?:licence|license|number) plate|' +
-  '(?:vehicle |car )?(?:registration|reg)|plate|vrm|vehicle|^\\(?a(?=[.)]|$)';
+  '(?:vehicle |car )?(?:registration|reg)|plate|vrm|(?:description of )?vehicle|^\\(?a(?=[.)]|$)';
 const OTHER_REGISTRATIONS = 'irdai?|gst|vat|company|tax|date|year|old|previous|temporary';
 const INDIAN_MASKS = ['AA99AA9999', 'AA99A9999', 'AA99AAA9999', '99AA9999A', '99AA9999AA'];
 

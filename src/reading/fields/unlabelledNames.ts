@@ -1,7 +1,7 @@
 import type { Place, Wording } from '../kinds/kind';
 import { confidenceOf, doubted, firstOf, type Reading } from '../layout/findings';
 import { captionOf } from '../layout/labelled';
-import { above, below, lineAbove } from '../layout/neighbours';
+import { above, below, isTransaction, lineAbove } from '../layout/neighbours';
 import { type Cell, cellOf, type Paper, plainOf, reachOf, wordsOf } from '../layout/paper';
 import { isShouted } from '../letters';
 import { englishShare, hasCommonName } from '../lexicon/english';
@@ -22,7 +22,7 @@ const PLACES = [...NAME_LISTS.states, ...NAME_LISTS.countries]
   .map(({ wording }) => wording)
   .join('|');
 /** What may follow a name on a line that is otherwise its own. */
-const AFTER_LONE_NAME = /^[ ,.]*(?:\(.*|[sdw]\/o.*|(?:&|and) .*|(?<=, )[bm][a-z. ]{1,6})?$/;
+const AFTER_LONE_NAME = /^[ ,.]*(?:\(.*|[sdw]\/o.*|(?:&|and|or)(?: .*)?|(?<=, )[bm][a-z. ]{1,6})?$/;
 
 const isFamiliar = (paper: Paper, name: Run) => hasCommonName(plainOf(paper, name));
 
@@ -193,7 +193,8 @@ function firstPersonNamed(paper: Paper): Reading | null {
     return isPerson && !isOthers ? name : null;
   };
   const cells = paper.cells.filter(
-    ({ page, rowOnPage }) => page < 2 && rowOnPage > 0 && rowOnPage < 25,
+    (cell) =>
+      cell.page < 2 && cell.rowOnPage > 0 && cell.rowOnPage < 25 && !isTransaction(paper, cell),
   );
   return firstOf(cells, (cell) => {
     const openers = cell.words.filter(
@@ -237,13 +238,16 @@ const NEXT_PARTY =
 
 /** A deed names a party first and gives their role last, after their kin and address. */
 export function partyCalled(paper: Paper, roles: Wording): Reading | null {
-  const role = `["']?(?:the )?["']?(?:${roles})s?`;
+  const role = `["']?(?:the )?["']?(?:${roles})(?:s|\\(s\\))?`;
   const wording = `(?:called|referred to as|known as|termed)[ a-z]{0,8}\\s?${role}|\\((?:hereinafter )?${role}"?\\)|, (?:as )?${role}(?=[,.;])`;
   return firstOf(mentions(paper.plain, wording), ({ start: end }) => {
     const from = Math.max(0, end - 360);
     const start = mentions(paper.plain.slice(from, end), NEXT_PARTY, from).at(-1)?.end ?? from;
     const isLetterhead = (name: PrintedName) =>
       name.isBusiness && (cellOf(paper, name)?.rowOnPage ?? 0) < 2;
-    return namesWithin(paper, { start, end }).find((name) => !isLetterhead(name));
+    const isTownAndState = (name: Run) => plainOf(paper, name).includes(',');
+    return namesWithin(paper, { start, end }).find(
+      (name) => !isLetterhead(name) && !isTownAndState(name),
+    );
   });
 }

@@ -1,6 +1,6 @@
 import { doubted, firstOf, type Reading } from '../layout/findings';
 import { labelled, type Slot } from '../layout/labelled';
-import { lineBelow } from '../layout/neighbours';
+import { lineBelow, rightOf } from '../layout/neighbours';
 import { cellOf, cellsOf, type Paper, plainOf, reachOf, textOf } from '../layout/paper';
 import { valueIn } from '../layout/valuesAround';
 import { calmCapitals } from '../letters';
@@ -58,7 +58,9 @@ function modelAfterMake(paper: Paper, run: Run): Run | null {
   const make = mentions(plainOf(paper, run).slice(0, 50), MAKES, run.start).at(-1);
   const rest = make ? skipMaker({ start: make.end, end: run.end }) : run;
   const cell = cellsOf(paper, run).at(-1);
-  const next = cell && rest.start >= rest.end ? lineBelow(paper, cell) : undefined;
+  // "2019 FORD" starts a row of a table, and a make alone may wrap in its column.
+  const sequel = /^\d{4} /.test(cell?.plain ?? '') ? rightOf : lineBelow;
+  const next = cell && rest.start >= rest.end ? sequel(paper, cell) : undefined;
   return modelAt(paper, next && !says(next.plain, MAKES) ? skipMaker(valueIn(next)) : rest);
 }
 

@@ -1,9 +1,10 @@
 import { doubted, type Reading } from '../layout/findings';
 import { type Paper, textOf } from '../layout/paper';
 import { calmCapitals, capitalised } from '../letters';
+import type { Run } from '../wording';
 
 const WEBSITE =
-  /(?<=www\.|@|^|\s)(?!www)[a-z][a-z-]{2,30}(?=\.(?:com|in|org|net|co|coop|bank)\b)/gm;
+  /(?<=www\.|@|^|\s)(?!www)[a-z][a-z-]{2,30}(?=\.(?:com|in|org|net|co|ca|coop|bank)\b)/gm;
 const SHARED_HOSTS =
   /^(?:gmail|yahoo|hotmail|outlook|rediffmail|example|facebook|twitter|instagram)$/;
 
@@ -37,7 +38,14 @@ export function websiteOwner(paper: Paper): Reading | null {
       /^\p{Lu}/u.test(text) ? words.slice(index, index + 3).map(({ end }) => ({ start, end })) : [],
     ),
   );
-  const spelt = phrases.find((phrase) => lettersOf(textOf(paper, phrase)) === site.value);
+  // The address may add a word to the name: "Hillside Gas" in hillsidegasdelivery.com.
+  const shareSpelt = (phrase: Run) => {
+    const letters = lettersOf(textOf(paper, phrase));
+    return site.value.startsWith(letters) ? letters.length / site.value.length : 0;
+  };
+  const [spelt] = phrases
+    .filter((phrase) => shareSpelt(phrase) > 0.5)
+    .sort((a, b) => shareSpelt(b) - shareSpelt(a));
   const name = spelt ? calmCapitals(textOf(paper, spelt)) : capitalised(textOf(paper, site));
   return doubted({ ...(spelt ?? site), value: name.replace(/\P{L}+$/u, '') });
 }

@@ -2,9 +2,11 @@ import type { Source, Wording } from './kind';
 
 /** "Patient's Name", "Name and address of the Patient", then plain "Patient". */
 export function nameOf(roles: Wording): Source[] {
-  const and = '(?: (?:and|&|/) (?:[a-z]+ )?address)?';
+  const and = '(?: (?:and|&|/) (?:[a-z]+ )?address|, (?:street )?address[a-z ,]*)?';
   return [
-    { label: `(?:${roles})s? (?:full )?names?${and}|name${and} of (?:the )?(?:${roles})s?` },
+    {
+      label: `(?:${roles})s? (?:full )?names?${and}|name${and} (?:of|for) (?:the )?(?:${roles})s?`,
+    },
     { label: `(?:${roles})s?(?: details| information)?` },
   ];
 }
@@ -24,8 +26,19 @@ export const ADDRESSED: readonly Source[] = [{ place: 'addressee' }, { after: 'd
 export const OWN_LINE: Source = { place: 'ownLine' };
 /** "Asha Rao, daughter of …" */
 export const CHILD_OF: Source = { before: '(?:son|daughter|wife) of|[sdw]/o' };
+/** Licences the world over number their fields, as do the ID cards of the same offices. */
+export const NUMBERED_NAME: Source = {
+  surname: '^1(?!\\d)(?: ln)?|ln',
+  given: '^2(?!\\d)(?: fn)?|fn',
+};
 
 export const LETTERHEAD: Source = { place: 'letterhead' };
+/** Where the logo is a picture, the small print or the payment slip may still give the name. */
+export const SMALL_PRINT: Source = {
+  after: `
+    (?:copyright ©?|©)(?: \\d{4}(?:-\\d{4})?)?|(?:checks?|cheques?|made) payable to|
+    thanks? (?:you )?for (?:choosing|(?:banking|shopping|dining) (?:with|at))`,
+};
 export const COMPANY: Source = {
   named: 'limited|ltd|llp|l l c|inc|plc|gmbh|pvt|pty|corp|corporation|fze|fzco',
 };
@@ -36,6 +49,7 @@ export const BANK: readonly Source[] = [
       nidhi|credit society`,
   },
   { listed: 'banks' },
+  SMALL_PRINT,
   LETTERHEAD,
 ];
 export const SCHOOL: Source = {
@@ -73,5 +87,5 @@ export const PAID_ON = {
     (?:paid|received) on|date paid`,
 };
 export const STATEMENT_DATE = {
-  label: '(?:statement|closing) date|date of statement|as (?:on|of|at)|statement for',
+  label: '(?:statement|closing|close) date|date of statement|as (?:on|of|at)|statement for',
 };

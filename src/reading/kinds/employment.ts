@@ -14,8 +14,12 @@ export const EMPLOYMENT_KINDS = family('employment', [
     evidence: {
       titles: `
         (?:pay|payroll|salary|wages?) (?:slip|advice|stub|statement)|earnings statement|
-        statement of earnings`,
-      proofs: ['net (?:pay|payable|salary|wages)|take home'],
+        statement of earnings|(?:check|cheque) stub|direct deposit (?:advice|voucher)|
+        advice of deposit|bulletin de (?:paie|salaire)|(?:gehalts|lohn|entgelt)abrechnung`,
+      proofs: [
+        'net (?:pay|payable|salary|wages|check|earnings)|take home',
+        'fica|fitw?|oasdi|fed(?:eral)? withholding|ytd (?:gross|earnings)',
+      ],
       topic: 'salary|payroll|wages?',
       signs: `
         earnings, gross, deduction, basic, hra, allowance, overtime, provident fund, pf, esi, uan,

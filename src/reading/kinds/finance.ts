@@ -10,6 +10,7 @@ import {
   nameOf,
   OWN_LINE,
   RECEIVED_FROM,
+  SMALL_PRINT,
   STATEMENT_DATE,
 } from './common';
 import { family } from './kind';
@@ -23,7 +24,8 @@ const CUSTOMER = [
 ];
 const STATEMENT =
   '(?:account|monthly|annual) statement|statement of accounts?|^(?:your )?statement$';
-const ASSESSMENT_YEAR = { label: 'assessment year|tax year' };
+const ASSESSMENT_YEAR = { label: '(?:assessment|tax|calendar) year' };
+const FORM_1099 = 'form (?:ssa )?1099|1099-(?:int|div|misc|nec|[bgkr])';
 
 export const FINANCE_KINDS = family('finance', [
   {
@@ -34,8 +36,11 @@ export const FINANCE_KINDS = family('finance', [
     evidence: {
       titles: `
         (?:bank|checking|savings|transaction) statement|statement of transactions|pass book|
+        (?:checking|chequing|savings) (?:account )?summary|(?:checking|chequing)$|
         ${STATEMENT}`,
-      proofs: ['withdrawals?|(?:paid|money) out'],
+      proofs: [
+        'withdrawals?|(?:paid|money) out|deposits (?:and|&) (?:other )?(?:additions|credits)',
+      ],
       topic: 'statement',
       signs: `
         (?:opening|closing|beginning|ending|available) balance, (?:brought|carried) forward,
@@ -46,7 +51,8 @@ export const FINANCE_KINDS = family('finance', [
       against: [
         'minimum (?:amount|payment)|credit limit',
         '(?:basic|net) pay',
-        'loan (?:account|a/c|amount|#)|amount financed',
+        'loan (?:account|a/c|amount|#)|amount financed|principal balance',
+        '(?:amount|balance|total) due|please pay',
       ],
     },
     issuer: BANK,
@@ -123,7 +129,8 @@ export const FINANCE_KINDS = family('finance', [
     numberLabel: 'Loan account number',
     evidence: {
       titles: `
-        (?:loan|mortgage) (?:account )?(?:statement|summary)|statement of loan|
+        (?:loan|mortgage) (?:account |billing |interest )?(?:statement|summary)|statement of loan|
+        (?:payoff|escrow(?: account| analysis)?) statement|loan (?:payment )?history|
         (?:repayment|amorti[sz]ation) schedule|interest certificate|
         statement for claiming deductions?|${STATEMENT}`,
       needs: ['loan|mortgage|principal balance|borrower|amount financed'],
@@ -146,7 +153,7 @@ export const FINANCE_KINDS = family('finance', [
       ...CUSTOMER,
     ],
     detail: [{ phrase: '(?:home|housing|car|auto|vehicle|personal|education|gold|student) loan' }],
-    dated: ['end', STATEMENT_DATE, 'issue'],
+    dated: ['end', STATEMENT_DATE, { label: 'calendar year' }, 'issue'],
     numberLabels: ['(?:loan|agreement|mortgage) (?:account |a/c )?#|lan', ACCOUNT_NUMBER],
   },
   {
@@ -177,24 +184,38 @@ export const FINANCE_KINDS = family('finance', [
       LETTERHEAD,
     ],
     holder: [...nameOf('assessee|tax payer'), NAME, { after: 'verified by' }, ...ADDRESSED],
-    detail: [{ label: 'form(?: #| type)?' }],
+    detail: [{ phrase: 'itr \\d' }],
     dated: [{ label: 'filing|filed|submitted|submission' }, 'issue', ASSESSMENT_YEAR, 'latest'],
     numberLabels: ['(?:acknowledgement|acknowledgment|ack) #'],
   },
   {
     id: 'form16',
     label: 'Form 16',
-    aliases: ['form 16', 'form16', 'tds certificate', 'tds'],
+    aliases: ['form 16', 'form16', 'tds certificate', 'tds', 'w-2', 'p60'],
+    localNames: [
+      { printed: 'w-2|wage and tax', means: 'W-2' },
+      { printed: 'p60', means: 'P60' },
+      { printed: 'statement of remuneration', means: 'T4' },
+      { printed: FORM_1099, means: 'Form 1099' },
+    ],
     numberLabel: 'Certificate number',
     evidence: {
-      titles: 'form (?:# )?16 ?a?(?!\\d)|tds certificate',
-      proofs: ['under section 203', 'deductor'],
+      titles: `
+        form (?:# )?16 ?a?(?!\\d)|tds certificate|^(?:form )?w-2$|wage and tax|p60|
+        end of year certificate|statement of remuneration paid|^(?:${FORM_1099})`,
+      proofs: [
+        'under section 203',
+        'deductor',
+        'wages, tips, other|social security wages',
+        '(?:payer|recipient) tin|in this employment',
+      ],
       signs: `
         tax deducted, tds, assessment year, tan, employer, employee, traces, chapter vi a,
-        standard deduction, gross salary, perquisite, quarter, challan, deposited, income tax`,
+        standard deduction, gross salary, perquisite, quarter, challan, deposited, income tax,
+        tax withheld, medicare wages, allocated tips, control #, paye reference`,
     },
-    issuer: [...nameOf('employer|deductor'), COMPANY],
-    holder: [...nameOf('employee|deductee'), NAME],
+    issuer: [...nameOf('employer|deductor|payer'), COMPANY],
+    holder: [...nameOf('employee|deductee|recipient'), NAME],
     dated: [ASSESSMENT_YEAR, 'end', 'issue'],
     numberLabels: [CERTIFICATE_NUMBER],
   },
@@ -206,14 +227,21 @@ export const FINANCE_KINDS = family('finance', [
     evidence: {
       titles: `
         (?:tax |retail |sales |commercial |gst )?invoice|cash (?:memo|bill)|
-        bill of (?:supply|sale)|sales receipt|rechnung|facture|factura`,
+        bill of (?:supply|sale)|sales receipt|guest folio|rechnung|facture|factura|factuur|fattura`,
+      proofs: [
+        `
+          ^sub total|change due|(?:cash|visa|debit|amount) tend(?:ered)?|items sold|^server|
+          for (?:shopping|dining|your business)`,
+      ],
       topic: 'invoice|bill|receipt',
       signs: `
         invoice, (?:inv|bill) (?:#|date), (?:bill|billed|ship|sold) to,
         (?:billing|shipping|delivery) address, buyer, seller, sold by, qty, quantity, hsn, sac,
         sku, unit price, price, rate, mrp, sub total, grand total, order, item, description,
         discount, vat, sales tax, cgst, gstin, amount due, balance due, payment terms, goods,
-        shipping, purchase order, total, cashier, thank you, please pay, customer, labou?r`,
+        shipping, purchase order, total, cashier, thank you, please pay, customer, labou?r,
+        folio, guest, room (?:charge|rate), (?:occupancy|city) tax, tip, gratuity, remit to, net 30,
+        btw, tva, mwst, iva, ttc, totaal, gesamtbetrag`,
       against: [
         'premium(?= (?:receipt|paid|amount))|policy #',
         'meter|consumption|units consumed|(?:bill|billing) period',
@@ -223,6 +251,7 @@ export const FINANCE_KINDS = family('finance', [
       { label: 'sold by|seller|supplier|vendor|(?:bill|billed) (?:from|by)|from' },
       LETTERHEAD,
       COMPANY,
+      SMALL_PRINT,
     ],
     holder: [
       { label: '(?:bill|billed|sold|invoice|invoiced|issued) to|billing (?:address|details)' },
@@ -230,7 +259,10 @@ export const FINANCE_KINDS = family('finance', [
       NAME,
       ...ADDRESSED,
     ],
-    dated: [{ label: '(?:invoice|bill) date|date of invoice' }, 'issue'],
+    dated: [
+      { label: '(?:invoice|bill) date|date of invoice|(?:rechnungs|factuur) datum' },
+      'issue',
+    ],
     numberLabels: ['(?:invoice|inv|bill|memo) #'],
   },
 ]);

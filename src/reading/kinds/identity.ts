@@ -1,4 +1,4 @@
-import { ADDRESSED, GOVERNMENT, LETTERHEAD, NAME, nameOf, OWN_LINE } from './common';
+import { ADDRESSED, GOVERNMENT, LETTERHEAD, NAME, nameOf, NUMBERED_NAME, OWN_LINE } from './common';
 import { family, type Source } from './kind';
 
 const PERSONAL_DETAILS = `
@@ -135,7 +135,7 @@ export const IDENTITY_KINDS = family('identity', [
         identiteitskaart|carta d[i ] identita|documento nacional de identidad|
         cedula de (?:identidad|ciudadania)|cartao de cidadao|dowod osobisty|obcansky prukaz|
         carte de identitate|osobna iskaznica|kad pengenalan|overseas citizen of india|
-        social security`,
+        social security|karta ta l identita|identitetskort|henkilokortti|official travel document`,
       topic: 'identity|identification',
       signs: `
         ${PERSONAL_DETAILS}, identity, identification, id #, personal #, document #, citizen,
@@ -150,8 +150,14 @@ export const IDENTITY_KINDS = family('identity', [
       ],
       machineCodes: 'IAC',
     },
-    issuer: NATION,
-    holder: [...HOLDER, { place: 'twoLines' }, OWN_LINE],
+    localNames: [{ printed: '^social security$', means: 'Social Security Card' }],
+    issuer: [
+      { place: 'machineZone' },
+      { listed: 'americanStates' },
+      { printed: '^social security$', means: 'United States' },
+      ...NATION,
+    ],
+    holder: [...HOLDER, NUMBERED_NAME, { place: 'twoLines' }, OWN_LINE],
     expiry: {},
     numberLabels: [
       '(?:id|identity(?: card)?|nric) #|dni|idn',
@@ -195,7 +201,7 @@ export const IDENTITY_KINDS = family('identity', [
     numberLabels: [
       'permit #',
       DOCUMENT_NUMBER,
-      'uscis(?: #)?|a #|(?:file|id|registration) #|^file|fin|residence permit',
+      'uscis(?: #)?|(?:ins a|alien|a) #|(?:file|id|registration) #|^file|fin|residence permit',
     ],
   },
   {
@@ -208,13 +214,16 @@ export const IDENTITY_KINDS = family('identity', [
     evidence: {
       titles: `
         (?:e |tourist |visitor |visit |business |student |schengen )?visa(?: grant notice)?|visum|
-        visado|entry (?:permit|clearance)|electronic travel authori[sz]ation`,
+        visado|entry (?:permit|clearance)|electronic travel authori[sz]ation|
+        border crossing card`,
       proofs: [
         NAMES_A_STATE,
         '(?:visa|eta) (?:grant )?(?:#|type|class|category|conditions)|type of visa',
         '(?:#|multiple|single) (?:of )?(?:entries|entry)|^entries',
         '(?:duration|length|period) of stay',
       ],
+      // A receipt may say no more than that it was paid by Visa.
+      needs: ['passport|nationality|entry|entries|valid|expiry|stay|immigration|schengen|<<'],
       topic: 'visa',
       signs: `
         visa, passport, nationality, issuing post, embassy, consulate, consular, immigration,

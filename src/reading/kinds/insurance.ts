@@ -18,7 +18,10 @@ const LIFE_WORDS = `
   commencement, age at entry`;
 const LIFE_POLICY =
   'life (?:insurance|assurance) (?:savings )?(?:policy|plan)|policy (?:bond|document)';
-const INSURES = `${A_CONTRACT}|insurance|assurance|mediclaim`;
+const INSURES = `${A_CONTRACT}|insurance|assurance|mediclaim|health plan|rx bin|ppo|hmo`;
+const MEMBER_NUMBER = `
+  (?:member|mbr|subscriber|enrollee|identification|medicare(?: claim)?|medicaid|
+  medical record) (?:#|id)|^id(?: #)?`;
 
 export const INSURANCE_KINDS = family('insurance', [
   {
@@ -29,10 +32,13 @@ export const INSURANCE_KINDS = family('insurance', [
     evidence: {
       titles: `
         (?:health|medical|hospitali[sz]ation|critical illness|top up)(?: [a-z]+)?? (?:insurance|
-        policy|plan|cover)|mediclaim|family floater|arogya sanjeevani|health (?:e )?card`,
+        policy|plan|cover)|mediclaim|family floater|arogya sanjeevani|health (?:e )?card|
+        (?:dental|vision) (?:insurance|plan|ppo)|^medica(?:re|id)$`,
       proofs: [
         SCHEDULE,
         'floater|mediclaim|room rent|cumulative bonus|ayush|tpa|rx bin|copays?|network hospitals?',
+        // 80840 starts the issuer's number on every American health card.
+        '(?:subscriber|enrollee) id|rx (?:pcn|grp|group)|ppo|hmo|\\(80840\\)',
       ],
       needs: [INSURES],
       topic: 'health',
@@ -40,10 +46,16 @@ export const INSURANCE_KINDS = family('insurance', [
         ${POLICY_WORDS}, sum insured, pre existing, hospital, hospitali[sz]ation, in patient,
         out patient, cashless, co pay, co payment, co insurance, day care, health, medical,
         waiting period, maternity, ambulance, dental, self, spouse, member, dependant, group #,
-        subscriber, portability, ppo, hmo, 80 d`,
+        subscriber, portability, ppo, hmo, 80 d, pcp, grp, specialist, urgent care, office visit,
+        payer id`,
       against: [RECEIPT],
     },
-    holder: [...POLICY.holder, ...nameOf('beneficiary|employee')],
+    holder: [
+      ...POLICY.holder,
+      ...nameOf('beneficiary|employee|enrollee|card holder'),
+      { before: MEMBER_NUMBER },
+    ],
+    numberLabels: [...POLICY.numberLabels, MEMBER_NUMBER],
     isPersonal: true,
   },
   {

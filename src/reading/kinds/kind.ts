@@ -8,7 +8,14 @@ import type { BuiltInFolderKind, KindFacts } from '../../types/kind';
 export type Wording = string;
 
 /** The lists of names in `lexicon/`. */
-export type NameList = 'agencies' | 'banks' | 'countries' | 'insurers' | 'states' | 'utilities';
+export type NameList =
+  'agencies' | 'americanStates' | 'banks' | 'countries' | 'insurers' | 'states' | 'utilities';
+
+/** A fixed spelling for these printed words. */
+export interface FixedSpelling {
+  printed: Wording;
+  means: string;
+}
 
 /** A place where a value may be printed. A field tries its sources in order. */
 export type Source =
@@ -28,8 +35,7 @@ export type Source =
   | { named: Wording }
   /** A name from a list, given in the list's spelling. */
   | { listed: NameList }
-  /** A fixed spelling for these printed words. */
-  | { printed: Wording; means: string }
+  | FixedSpelling
   | { place: Place };
 
 /** Where a value is known by its position alone. */
@@ -83,6 +89,8 @@ export interface ExpiryRule {
 
 export interface Kind extends KindFacts {
   evidence: Evidence;
+  /** What another country calls it, which goes in the name in place of its label. */
+  localNames: readonly FixedSpelling[];
   issuer: readonly Source[];
   holder: readonly Source[];
   /** It is a person's paper, even where a business is printed as its holder. */
@@ -117,6 +125,7 @@ export function defineKind(folder: BuiltInFolderKind, entry: KindEntry): Kind {
     renewable: false,
     vehicleSlot: null,
     paperSize: 'sheet',
+    localNames: [],
     detail: [],
     dated: ['issue'],
     expiry: null,

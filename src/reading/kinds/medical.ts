@@ -6,6 +6,7 @@ import {
   LETTERHEAD,
   NAME,
   nameOf,
+  SMALL_PRINT,
 } from './common';
 import { family } from './kind';
 
@@ -43,7 +44,7 @@ export const MEDICAL_KINDS = family('medical', [
         syrup, ointment, drops, pharmacy, prescriber, prescribed, consultation, bp, age`,
       against: ['discharged?', 'invoice|mrp'],
     },
-    issuer: [HOSPITAL, LETTERHEAD],
+    issuer: [HOSPITAL, LETTERHEAD, { named: 'pharmacy|chemists?' }],
     holder: PATIENT,
     dated: ['issue', { label: 'visit|consultation|prescribed|prescription' }],
   },
@@ -53,8 +54,8 @@ export const MEDICAL_KINDS = family('medical', [
     aliases: ['lab report', 'blood test', 'test report', 'pathology', 'lab'],
     evidence: {
       titles: `
-        (?:lab|laboratory|pathology|test|diagnostic|investigation|radiology|
-        patient) (?:test )?(?:report|results?)|complete blood count|ha?ematology|biochemistry`,
+        (?:lab|laboratory|pathology|test|diagnostic|investigation|radiology|imaging|e[ck]g|
+        echocardiogra[a-z]+|mri|x ray|ultrasound|patient) (?:test )?(?:report|results?)|complete blood count|ha?ematology|biochemistry`,
       proofs: [
         '(?:reference|ref|normal) (?:range|interval|values?)',
         'pathologist|radiologist|end of report',
@@ -75,6 +76,7 @@ export const MEDICAL_KINDS = family('medical', [
           'labs?|laboratory|laboratories|diagnostics?|path labs?|labcorp|pathology|imaging|scans',
       },
       HOSPITAL,
+      SMALL_PRINT,
       LETTERHEAD,
     ],
     holder: PATIENT,
@@ -97,7 +99,8 @@ export const MEDICAL_KINDS = family('medical', [
     label: 'Discharge Summary',
     aliases: ['discharge summary', 'discharge', 'hospital'],
     evidence: {
-      titles: 'discharge (?:summary|card|note|report|letter|certificate|instructions|ticket|slip)',
+      titles:
+        'discharge (?:summary|card|note|report|letter|certificate|instructions|ticket|slip)|after visit summary',
       proofs: [
         'date of discharge|discharge date|discharged|d o d',
         'hospital course|course in (?:the )?hospital|(?:on|at) discharge',

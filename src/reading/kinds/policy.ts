@@ -98,7 +98,7 @@ export const POLICY = {
     `
       (?:membership|agreement|cover|document) (?:#|ref|reference)|
       (?:our |your )?(?:reference|ref)(?: #)?`,
-    '(?:member|subscriber) (?:#|id)',
+    '(?:member|subscriber) (?:id #|#|id)',
     'master policy #',
   ],
 } satisfies Partial<KindEntry>;

@@ -12,6 +12,7 @@ import {
   PAID_ON,
   RECEIPT_NUMBER,
   RECEIVED_FROM,
+  SMALL_PRINT,
 } from './common';
 import { family, type Source, type Wording } from './kind';
 
@@ -122,7 +123,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     numberLabel: 'Document number',
     evidence: {
       titles: `
-        (?:sale|conveyance|warranty|grant|transfer) deed|
+        (?:sale|conveyance|warranty|grant|transfer|quit claim|gift) deed|
         deed of (?:absolute )?(?:sale|conveyance|transfer)|agreement (?:for|of|to) (?:sale|sell)`,
       proofs: [
         'vendee|grantee|sale consideration',
@@ -138,6 +139,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     issuer: [{ printed: 'sub registrar', means: 'Sub-Registrar' }],
     holder: [
       ...party('purchaser|vendee|buyer|grantee|transferee|allottee|claimant'),
+      { after: '(?:convey|quit claim|grant|warrant|release)(?:s|\\(s\\))? (?:to|unto)' },
       { after: 'in favou?r of|^and$' },
     ],
     dated: [EXECUTED, 'issue', 'latest'],
@@ -150,7 +152,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     renewable: true,
     evidence: {
       titles: `
-        (?:rent|rental|lease|tenancy) (?:agreement|deed|contract)|
+        (?:rent|rental|lease|sub lease|tenancy) (?:agreement|deed|contract)|
         leave (?:and|&) (?:licence|license)|(?:agreement|deed) of (?:lease|tenancy|rent)|
         residential lease`,
       proofs: ['landlord|lessor|licensor'],
@@ -163,7 +165,11 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
       against: ['rent receipt'],
     },
     issuer: [],
-    holder: [...party('tenant|lessee|licensee|second party'), { after: '^and$|between' }],
+    holder: [
+      ...party('tenant|lessee|licensee|second party'),
+      ...party('resident|renter'),
+      { after: '^and$|between' },
+    ],
     dated: [EXECUTED, 'start', 'issue'],
     expiry: { subjects: 'tenancy|lease|occupancy|letting', not: 'lock in|notice' },
   },
@@ -175,7 +181,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
     evidence: {
       titles: `
         (?:property|house|council|municipal|holding|building|
-        real estate) tax(?: payment)?(?: receipt| bill| statement)?`,
+        real estate|secured|ad valorem) tax(?: payment)?(?: receipt| bill| statement)?`,
       proofs: ['(?:property|house|council|general|holding) tax'],
       topic: 'property',
       signs: `
@@ -219,7 +225,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
           (?:consumer|service connection) #`,
         `
           kwh|units consumed|therms|scm|energy charges?|(?:monthly|plan) rentals?|data usage|
-          ^(?:internet|broadband)`,
+          ^(?:internet|broadband)|about your bill|service (?:address|at|from)|ccf|gallons`,
       ],
       topic: 'electricity|electric|power|energy|water|gas|lpg|broadband|telecom',
       signs: `
@@ -227,7 +233,8 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
         due date, pay by, tariff, (?:sanctioned|connected) load, electricity, electric, energy,
         water, sewer, gas, broadband, wi fi, postpaid, landline, (?:fixed|standing) charge,
         consumption, usage, meter, reading, unit, rental, arrears, disconnection, supply, bill,
-        cylinder, refill, internet, services? from, data, calls`,
+        cylinder, refill, internet, services? from, data, calls, wireless, auto pay,
+        (?:current|new|monthly|delivery) charges, your bill, previous balance`,
     },
     issuer: [
       { listed: 'utilities' },
@@ -236,6 +243,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
           electricity|electric|power|energy|gas|water|jal|vidyut|vitran|telecom|broadband|
           utilities|fibre|fiber|city of`,
       },
+      SMALL_PRINT,
       LETTERHEAD,
       COMPANY,
     ],

@@ -9,6 +9,7 @@ import {
   LICENCE_NUMBER,
   NAME,
   nameOf,
+  NUMBERED_NAME,
   OWN_LINE,
   REGISTRATION_NUMBER,
 } from './common';
@@ -64,9 +65,8 @@ export const REGISTRATION_KINDS = family('registration', [
       against: ['premium'],
     },
     issuer: [...GOVERNMENT, LETTERHEAD],
-    // Licences the world over number their fields: 1 and 2 are the name, and 5 the number.
     holder: [
-      { surname: '^1(?!\\d)(?: ln)?|ln', given: '^2(?!\\d)(?: fn)?|fn' },
+      NUMBERED_NAME,
       NAME,
       ...nameOf('(?:licence |license )?holder|driver'),
       { label: '^1(?:[ ,.]+2)?(?!\\d)' },
@@ -80,6 +80,7 @@ export const REGISTRATION_KINDS = family('registration', [
     },
     numberLabels: [
       `d l #|dln|${LICENCE_NUMBER}|driver #|customer (?:identifier|#)`,
+      // The number is field 5 in Europe, and 4d in America.
       '^5(?=[. ]|$)(?! dd)',
       'dl|lic',
       '4 ?d(?: [a-z]{1,3}(?=[ ]))?',

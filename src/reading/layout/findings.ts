@@ -1,6 +1,6 @@
 import type { Finding, Span } from '../../types/proposal';
 import { boundsOf, cornersOf, shownBox } from '../../utils/boxes';
-import type { Wording } from '../kinds/kind';
+import type { FixedSpelling } from '../kinds/kind';
 import { mentions, type Run } from '../wording';
 import { cellsOf, type Paper, wordsOf } from './paper';
 
@@ -40,10 +40,7 @@ export const doubted = <Value>(reading: Reading<Value>, isDoubtful = true): Read
   isDoubtful ? { ...reading, doubtful: true } : reading;
 
 /** A fixed spelling, cited where the words that it stands for are printed. */
-export function meaningOf(
-  paper: Paper,
-  source: { printed: Wording; means: string },
-): Reading | null {
+export function meaningOf(paper: Paper, source: FixedSpelling): Reading | null {
   const [run] = mentions(paper.plain, source.printed);
   return run ? { ...run, value: source.means, doubtful: false } : null;
 }

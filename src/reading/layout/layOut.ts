@@ -1,4 +1,4 @@
-import type { PageText } from '../../types/page';
+import type { PageText, Word } from '../../types/page';
 import { MONTHS } from '../lexicon/calendarWords';
 import { JOINING_WORDS, wordsIn } from '../lexicon/formWords';
 import { hasValueBeside, leftOf, lineBelow, rightOf, rowOf } from './neighbours';
@@ -35,14 +35,24 @@ function readsAsProse(text: string): boolean {
   );
 }
 
+/** "I N V O I C E". Wide letters may touch, and come as pairs. */
+function isSpacedOut(words: Word[]): boolean {
+  const letters = words.filter(({ text }) => text.length === 1);
+  return (
+    words.length > 5 &&
+    letters.length > 0.6 * words.length &&
+    words.every(({ text }) => /^[A-Z]{1,3}$/.test(text))
+  );
+}
+
 /** A cell's text, with its words' offsets counted from its own start. */
 function spellOut(group: WordGroup) {
   let text = '';
   let plain = '';
   const kept = group.words.slice(0, MAX_WORDS_A_CELL);
-  const isSpacedOut = kept.length > 5 && kept.every((word) => /^[A-Z]$/.test(word.text));
+  const gap = isSpacedOut(kept) ? '' : ' ';
   const words = kept.map((word) => {
-    const space = text && !isSpacedOut ? ' ' : '';
+    const space = text ? gap : '';
     const spelt = spell(word.text);
     text += space + spelt.text;
     plain += space + spelt.plain;
@@ -81,8 +91,9 @@ function isFull(grid: Grid, cell: Cell, next: Cell, pageWidth: number): boolean 
   return cell.right + (next.words[0]?.box.width ?? 0) + 2 * heightOf(cell) > edge;
 }
 
-/** A line under a table that is wider than the column, or starts afresh after a number. */
+/** A line that has its own label, is wider than the column, or starts afresh after a number. */
 const isOwnLine = (grid: Grid, cell: Cell, next: Cell) =>
+  leftOf(grid, next)?.plain.endsWith(':') ||
   next.right > (rightOf(grid, cell.runsFrom ?? cell)?.left ?? Infinity) ||
   next.left < (leftOf(grid, cell)?.right ?? -Infinity) ||
   (/\d{4}$/.test(cell.text) && /^[A-Z][a-z]{3,} [a-z]/.test(next.text));

@@ -19,6 +19,12 @@ export const rightOf = (grid: Grid, cell: Cell) => beside(grid, cell, 1);
 
 export const isLabelOnly = (cell: Cell) => !cell.isProse && !/\d{3}|:./.test(cell.plain);
 
+/** A row of a statement, whose names are those of payees. */
+export function isTransaction(grid: Grid, cell: Cell): boolean {
+  const row = rowOf(grid, cell);
+  return row.length > 2 && /^(?:\d\d?[ ./-]|[a-z]{3} \d\d?$)/.test(row[0]?.plain ?? '');
+}
+
 export function hasValueBeside(grid: Grid, cell: Cell): boolean {
   const next = rightOf(grid, cell);
   return next !== undefined && !(isLabelOnly(next) && wordsIn(next.plain).some(isFormWord));

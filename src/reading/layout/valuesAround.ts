@@ -86,7 +86,10 @@ function valueOver(paper: Paper, cell: Cell): Run[] {
   if (!upper || !cell.plain.includes('name') || row.length < 2 || !row.every(isLabelOnly))
     return [];
   const isNearer = !lower || lineGap(upper, cell) <= lineGap(cell, lower);
-  return isNearer && rowOf(paper, upper).length === row.length ? [valueIn(upper)] : [];
+  // The middle name may be left blank.
+  const filled = rowOf(paper, upper).length;
+  const isFilledIn = filled === row.length || (filled > 1 && filled === row.length - 1);
+  return isNearer && isFilledIn ? [valueIn(upper)] : [];
 }
 
 function isColumnHeading(paper: Paper, cell: Cell): boolean {

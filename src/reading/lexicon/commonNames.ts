@@ -1,54 +1,76 @@
 import { wordSet } from '../letters';
 
 /**
- * The commonest Indian and English names. One of them marks capitalised words with no label as a
+ * The commonest Indian and Western names. One of them marks capitalised words with no label as a
  * person's name. A labelled name never needs to be here.
  */
 export const COMMON_NAMES = wordSet(`
-  aarav aaron abdul abhay abhishek abraham acharya adam adams aditi aditya agarwal aggarwal
-  agnihotri agrawal ahmad ahmed ajay akash akhtar akshay alam alan alex alexander ali alice allen
-  alok aman amanda amar amit amol amrita amy anand anant ananya anderson andrew angela anil anita
-  anjali ankit ann anna anne ansari anthony anup anuradha anurag anusha aparna apte archana arif
-  arjun arora arthur arun arvind arya asha ashish ashok ashwin ashwini avinash ayesha babu bai
-  bailey bajaj baker balaji banerjee bano bansal barbara barman barua basu begum behera ben
-  benjamin bhandari bharat bhardwaj bhaskar bhat bhatia bhatt bhattacharya bhavna bhosale bibi
-  biswas bose brian brown campbell carl carlos carol carter catherine chakraborty chand chandra
-  chandran charles charlotte chatterjee chaudhary chauhan chavan chawla chen chetan chloe chopra
-  choudhary chowdhury chris christopher claire clark collins cooper daniel daniela das dash david
-  davies davis deepa deepak dennis desai deshmukh deshpande devi dey dhillon diana dilip dinesh
-  divya dixit doe donald donna dsouza dubey dutta dwivedi edward edwards elizabeth emily emma eric
-  ethan evans farooq fatima fernandes frank gaikwad gandhi ganesh garcia garg gary gaurav gautam
-  geeta george ghosh gill girish goel gokhale gonzalez gopal govind gowda goyal grace gregory
-  grover gupta hall hannah hari harish harpreet harris harry harsh hasan hassan hegde helen hema
-  hemant henry hernandez howard hughes hussain ian ibrahim imran iqbal irfan islam ismail iyengar
-  iyer jack jackson jacob jadhav jagdish jain jaiswal james jane jason jaya jayant jeffrey jena
-  jennifer jessica jha jitendra joan john johnson jonathan jones jose joseph joshi joshua juan
-  julia julie justin jyoti kadam kailash kalpana kamal kamala kamath kannan kapil kapoor karan
-  karen karthik kartik katherine kaur kaushik kavita kavya keith kelly kenneth kevin khan khanna
-  khatun kim kiran kishore kohli komal krishna krishnamurthy krishnan kulkarni kumar kumari kunal
-  lakshmi lal lalit larry lata latha laura lauren laxmi lee lewis liam linda lisa lopez lucy luis
-  madhu madhuri mahajan mahendra mahesh majumdar malhotra malik mamta mandal mani manish manisha
-  manju manoj margaret maria marie martin martinez mary mathew mathur matthew maurya meena
-  meenakshi meera megan megha mehra mehta melissa menon michael michelle miller mishra mitchell
-  mittal mohamed mohammad mohammed mohan mohanty mohd mohit mondal moore morgan morris muhammad
-  mukesh mukherjee murali murphy murthy murugan nagaraj naidu naik nair nambiar nancy nanda
-  nandini narayan narayanan narendra naresh nath nathan naveen nayak neeraj negi neha nelson
-  nguyen nicholas nicole nikhil nilesh nirmala nisha nitin noah oliver olivia padma pal pallavi
-  pandey pandit pankaj parekh parker parmar parveen patel pathak patil patricia patrick paul pawan
-  pawar perez peter philip phillips pillai pooja prabhu pradeep pradhan prakash pramod pranav
-  prasad prashant pratap praveen preeti prem priya priyanka pushpa qureshi rachel radha raghav
-  rahman rahul rai raj raja rajan rajendra rajesh rajiv rajput raju rakesh ram rama ramachandran
-  raman ramesh ramya rana rani ranjan rao rashid rashmi rathod rathore ravi ravindra rawat rebecca
-  reddy rekha richard ritu robert roberts robinson rodriguez rohan rohit ronald roy ruth ryan
-  sachin sagar saha sahoo sahu sai saini salim sam samantha sameer samuel sandeep sandhu sandhya
-  sandra sangeeta sanjay sanjeev santosh sara sarah sarita sarkar satish saurabh saxena scott sean
-  seema sen sengupta seth sethi shah shaikh shankar sharma sharon shashi sheikh shekhar shenoy
-  shetty shilpa shinde shiv shobha shruti shukla shweta shyam siddharth siddiqui simon simran
-  singh sinha smith sneha sofia solanki soni sophie sridhar srinivas srinivasan srivastava stephen
-  steven stewart subhash subramaniam subramanian sudha sudhir sultana suman sumit sundaram sunil
-  sunita suraj surendra suresh susan sushil swamy swati syed tandon tanvi tarun taylor thakur
-  thomas thompson timothy tiwari tom tran tripathi trivedi turner tyagi uma umesh usha vaibhav
-  vandana varghese varma varun venkat venkata venkatesh verma victor vidya vijay vikas vikram
-  vinod vishal vishnu vivek walker wang watson william williams wilson wong wright yadav yash
-  yogesh yusuf zhang
+  aarav aaron abdul abhay abhishek abigail abraham acharya adam adams aditi aditya adrian agarwal
+  aggarwal agnihotri agrawal ahmad ahmed ajay akash akhtar akshay alam alan albert alberto
+  alejandro alex alexander alexandra alexis alfred ali alice alicia alison allen allison alok
+  alvarez aman amanda amar amelia amit amol amrita amy ana anand anant ananya anderson andre
+  andrea andreas andrew angela angelica anil anita anjali ankit ann anna anne annie ansari anthony
+  antonio anup anuradha anurag anusha aparna apte archana arif arjun arora arthur arun arvind arya
+  asha ashish ashley ashok ashwin ashwini audrey avinash ayesha babu bai bailey bajaj baker balaji
+  banerjee bano bansal barbara barman barnes barry barua basu beatrice begum behera ben benjamin
+  bennett bernard beth betty beverly bhandari bharat bhardwaj bhaskar bhat bhatia bhatt
+  bhattacharya bhavna bhosale bibi biswas bob bobby bonnie bose bradley brandon brenda brian
+  brittany brown bruce bryan bryant caleb cameron campbell carl carla carlos carmen carol caroline
+  carolyn carrie carter castillo castro catherine cathy chad chakraborty chan chand chandra
+  chandran chang charles charlie charlotte chatterjee chaudhary chauhan chavan chavez chawla chen
+  cheryl chetan chloe chopra choudhary chowdhury chris christian christina christine christopher
+  cindy claire clara clark claudia coleman colin collins connie connor cooper cox craig cruz
+  curtis cynthia dale dana daniel daniela danielle danny darren das dash dave david davies davis
+  debbie deborah debra deepa deepak denise dennis derek desai deshmukh deshpande devi dey dhillon
+  diana diane diaz diego dilip dinesh divya dixit doe donald donna doris dorothy douglas dsouza
+  dubey dutta dwivedi dylan eduardo edward edwards edwin elaine eleanor elena elizabeth ella ellen
+  ellis emily emma emmanuel eric erica erik erika erin ernest esther ethan eugene eva evans evelyn
+  farooq fatima felix ferguson fernandes fernandez fernando fiona flores frances francis francisco
+  frank fred frederick gabriel gabriela gaikwad gandhi ganesh garcia garg gary gaurav gautam geeta
+  george gerald ghosh gibson gill girish glenn gloria goel gokhale gomez gonzales gonzalez gopal
+  gordon govind gowda goyal grace graham greg gregory grover gupta gutierrez hall hannah hans hari
+  harish harold harper harpreet harris harrison harry harsh hasan hassan hayes heather hegde helen
+  hema hemant henderson henry hernandez holly howard hughes hugo hussain ian ibrahim imran iqbal
+  irene irfan isaac isabel isabella islam ismail ivan iyengar iyer jack jackson jacob jacqueline
+  jadhav jagdish jain jaiswal jake james jamie jane janet janice jared jason javier jaya jayant
+  jean jeff jeffrey jena jenkins jennifer jenny jeremy jerry jesse jessica jha jill jim jimenez
+  jimmy jitendra joan joanna joanne joe joel john johnny johnson jon jonathan jones jorge jose
+  joseph josh joshi joshua joyce juan judith judy julia julian julie justin jyoti kadam kailash
+  kalpana kamal kamala kamath kannan kapil kapoor karan karen karthik kartik kate katherine
+  kathleen kathryn kathy katie kaur kaushik kavita kavya kayla keith kelly ken kennedy kenneth
+  kevin khan khanna khatun kim kimberly kiran kishore kohli komal krishna krishnamurthy krishnan
+  kristen kulkarni kumar kumari kunal kyle lakshmi lal lalit larry lata latha laura lauren
+  lawrence laxmi leah lee leo leonard leslie lewis liam lily linda lisa liu logan lopez lori louis
+  louise lucas lucy luis luke lynn madhu madhuri mahajan mahendra mahesh majumdar malhotra malik
+  mamta mandal mani manish manisha manju manoj manuel marc marco marcus margaret maria marie
+  marilyn mario marshall martha martin martinez mary mathew mathur matt matthew maureen maurya
+  mcdonald meena meenakshi meera megan megha mehra mehta melanie melissa mendoza menon meyer mia
+  michael michele michelle miguel mike miller mishra mitchell mittal mohamed mohammad mohammed
+  mohan mohanty mohd mohit mondal monica moore morales moreno morgan morris muhammad mukesh
+  mukherjee murali murphy murthy murugan myers nagaraj naidu naik nair nambiar nancy nanda nandini
+  narayan narayanan narendra naresh natalie nath nathan naveen nayak neeraj negi neha neil nelson
+  nguyen nicholas nick nicole nikhil nilesh nina nirmala nisha nitin noah nora norman olga oliver
+  olivia omar ortiz oscar owen pablo padma pal pallavi pamela pandey pandit pankaj parekh parker
+  parmar parveen patel pathak patil patricia patrick paul paula pawan pawar pedro peggy perez
+  perry peter peterson philip phillip phillips pierre pillai pooja powell prabhu pradeep pradhan
+  prakash pramod pranav prasad prashant pratap praveen preeti prem priya priyanka pushpa qureshi
+  rachel radha rafael raghav rahman rahul rai raj raja rajan rajendra rajesh rajiv rajput raju
+  rakesh ralph ram rama ramachandran raman ramesh ramirez ramos ramya rana randy rani ranjan rao
+  rashid rashmi rathod rathore ravi ravindra rawat raymond rebecca reddy rekha renee reyes
+  reynolds ricardo richard richardson rick rita ritu rivera robert roberto roberts robin robinson
+  rodney rodriguez roger rogers rohan rohit romero ronald rosa ross roy ruiz russell ruth ryan
+  sachin sagar saha sahoo sahu sai saini salim sally sam samantha sameer samuel sanchez sandeep
+  sanders sandhu sandhya sandra sangeeta sanjay sanjeev santosh sara sarah sarita sarkar satish
+  saurabh saxena schmidt scott sean seema sen sengupta seth sethi shah shaikh shankar shannon
+  sharma sharon shashi shawn sheikh sheila shekhar shenoy shetty shilpa shinde shirley shiv shobha
+  shruti shukla shweta shyam siddharth siddiqui simmons simon simran singh sinha smith sneha sofia
+  solanki soni sophia sophie sridhar srinivas srinivasan srivastava stacy stanley stephanie
+  stephen steve steven stevens stewart stuart subhash subramaniam subramanian sudha sudhir
+  sullivan sultana suman sumit sundaram sunil sunita suraj surendra suresh susan sushil suzanne
+  swamy swati syed sylvia tammy tandon tanvi tanya tara tarun taylor teresa terry thakur theodore
+  theresa thomas thompson tiffany tim timothy tina tiwari todd tom tony torres tracy tran travis
+  tripathi trivedi turner tyagi tyler uma umesh usha vaibhav valerie vandana vanessa vargas
+  varghese varma varun vasquez venkat venkata venkatesh verma veronica victor vidya vijay vikas
+  vikram vincent vinod vishal vishnu vivek walker wallace walter wanda wang warren watson wayne
+  wendy william williams wilson wong wright yadav yash yogesh yusuf yvonne zachary zhang zoe
 `);

@@ -43,14 +43,16 @@ export const ADVERTISES: Wording = `
 
 export const LEGAL_FORM: Wording = `
   (?:company|co|private|pvt|pty|pte|public|\\(p\\)) (?:limited|ltd)|limited|ltd|company|co(?=\\.)|
-  llp|l l c|inc|corp|incorporated|plc|gmbh|p j s c|p s c|n\\.a|s\\.a|b\\.v|fze|fzco|berhad`;
+  llp|l l c|inc|corp|incorporated|plc|gmbh|p j s c|p s c|n\\.a|s\\.a|b\\.v|fze|fzco|berhad|
+  sarl|srl`;
 
 export const SURNAME: Wording = `
   surnames?|primary identifier|(?:last|family) names?|nom|apellidos?|apelidos?|cognome|nachname|
   familienname|naam|nazwisko|efternamn|etternavn|efternavn|sukunimi|prijmeni`;
 
 export const GIVEN_NAMES: Wording = `
-  (?:given|first|fore|other|christian) (?:(?:and|&) middle )?names?|prenoms?|nombres?|nomes?|
+  (?:given|first|fore|other|christian) (?:(?:and|&) middle )?names?|secondary identifier|
+  prenoms?|nombres?|nomes?|
   vornamen?|voornamen|imiona|fornamn|fornavne?|etunimet|jmeno`;
 
 /** Titles of papers that share a known kind's words and are not one. */

@@ -15,6 +15,9 @@ function list(entries: string): ListedName[] {
   });
 }
 
+/** An everyday word is a brand only as a logo or a web address. */
+const asBrand = (word: string) => `^${word}$|${word}\\.(?:com|net)`;
+
 const INSURERS = list(`
   HDFC ERGO; ICICI Lombard; Bajaj Allianz Life; Bajaj Allianz; Tata AIG; Tata AIA;
   New India Assurance; Oriental Insurance; United India Insurance;
@@ -29,7 +32,12 @@ const INSURERS = list(`
   Axis Max Life; Max Life; Kotak Life = kotak (?:mahindra )?life; PNB MetLife; Canara HSBC Life;
   Reliance Nippon Life; IndiaFirst Life = india first life; Postal Life Insurance; GEICO;
   State Farm; Allstate; USAA; Aviva; Admiral; Direct Line; Legal & General; Allianz; AXA; Bupa;
-  Cigna; Aetna; United Healthcare; Blue Cross Blue Shield; Liberty Mutual
+  Cigna; Aetna; United Healthcare; Blue Cross Blue Shield; Liberty Mutual; Safeco; Amica; Esurance;
+  Progressive = ${asBrand('progressive')}; Travelers = ${asBrand('travelers')};
+  Nationwide = ${asBrand('nationwide')}; Farmers = ${asBrand('farmers')}; Lemonade; Chubb; MetLife;
+  The Hartford; American Family; Kaiser Permanente; Humana; Anthem; Molina Healthcare; Ambetter;
+  Highmark; CareFirst; Delta Dental; Tricare; Medicare = ^medicare(?: health insurance)?$; Manulife;
+  Northwestern Mutual; MassMutual; John Hancock; Hastings Direct; NRMA; AAMI; Medibank
 `);
 
 const BANKS = list(`
@@ -40,7 +48,9 @@ const BANKS = list(`
   Bank of Baroda = bank of baroda|barb0[a-z]+; Canara Bank = canara bank|cnrb0\\d+;
   India Post = india post|department of posts; American Express; HSBC; Citibank;
   Standard Chartered; Barclays; NatWest; Lloyds; Santander; Monzo; Revolut; Chase; Wells Fargo;
-  Capital One
+  Capital One; Bank of America; US Bank = u s bank; PNC Bank; Truist; USAA; Navy Federal;
+  TD Bank = td bank|td canada trust; Discover = ${asBrand('discover')}; Citi; Synchrony; RBC; BMO;
+  CIBC; Scotiabank; RBS; TSB; ANZ; Westpac; DBS; OCBC; Emirates NBD; Charles Schwab
 `);
 
 const UTILITIES = list(`
@@ -50,7 +60,10 @@ const UTILITIES = list(`
   KSEB = kseb|kerala state electricity board; TSSPDCL; TGSPDCL; APSPDCL; UPPCL; PSPCL; WBSEDCL;
   JVVNL; DHBVN; UHBVN; BWSSB; Delhi Jal Board; Mahanagar Gas; Indraprastha Gas; Gujarat Gas;
   Airtel; Jio = jio(?: fiber)?; BSNL = bsnl|bharat sanchar nigam; MTNL; Vodafone; ACT Fibernet;
-  British Gas; Thames Water; Xfinity; Verizon; AT&T; PG&E; DEWA
+  British Gas; Thames Water; Xfinity; Verizon; AT&T; PG&E = pg&e|pacific gas (?:and|&) electric; DEWA;
+  SDG&E = sdg&e|san diego gas; Con Edison; Southern California Edison; National Grid; Eversource;
+  PSE&G; ComEd; FPL; Comcast; Spectrum = ${asBrand('spectrum')}; T-Mobile = t[-· ]+mobile; EDF;
+  Virgin Media; Hydro One; BC Hydro; Telstra; Optus; Singtel; Etisalat
 `);
 
 const AGENCIES = list(`
@@ -58,6 +71,7 @@ const AGENCIES = list(`
   Home Office = home office|uk visas (?:and|&) immigration;
   DVSA = dvsa|driver (?:and|&) vehicle standards agency; CDC = cdc|centers for disease control;
   NHS; HMRC = hmrc|hm revenue; IRS = internal revenue service|u s individual income tax|irs\\.gov;
+  Canada Revenue Agency; Australian Taxation Office;
   RTA Dubai = rta dubai|roads (?:and|&) transport authority
 `);
 
@@ -90,6 +104,7 @@ const STATES = list(`
 /** A list gives a name its usual short form. An issuer need not be on one to be found. */
 export const NAME_LISTS: Record<NameList, readonly ListedName[]> = {
   agencies: AGENCIES,
+  americanStates: US_STATES,
   banks: BANKS,
   countries: COUNTRIES,
   insurers: INSURERS,

@@ -1,11 +1,15 @@
 import type { Wording } from '../kinds/kind';
 
+/** Words and insurers' short forms that are makes only after a model year: "2019 RAM". */
+const AFTER_YEAR = 'ram|lincoln|mini|genesis|mercury|saturn|toyt|hond|chev|niss|hyun|volk|suba';
+
 export const MAKES: Wording = `
   maruti(?: suzuki)?|suzuki|hyundai|tata(?! ai[ag])|mahindra|honda|toyota|kia|renault|nissan|
   skoda|volkswagen|vw|ford|chevrolet|fiat|jeep|mg|citroen|datsun|isuzu|bmw|audi|
-  mercedes(?: benz)?|volvo|jaguar|land rover|lexus|byd|tesla|mazda|subaru|mitsubishi|peugeot|
+  mercedes(?: benz)?|volvo|jaguar|land rover|lexus|byd|tesla|mazda(?!\\d)|subaru|mitsubishi|peugeot|
   vauxhall|opel|dodge|gmc|buick|dacia|hero|bajaj(?! allianz| general| fin)|tvs|royal enfield|
-  yamaha|ktm|ather|ola|vespa|piaggio|aprilia|jawa|kawasaki|triumph|ducati|harley davidson`;
+  yamaha|ktm|ather|ola|vespa|piaggio|aprilia|jawa|kawasaki|triumph|ducati|harley davidson|acura|
+  cadillac|chrysler|chevy|infiniti|porsche|pontiac|rivian|(?<=(?:19|20)\\d\\d[ ])(?:${AFTER_YEAR})`;
 
 /** What follows a model's name: its trim, engine, fuel and gearbox. */
 export const TRIMS: Wording = `
