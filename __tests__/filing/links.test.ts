@@ -1,5 +1,6 @@
 import { openFilingDesk } from '../support/filingDesk';
 import { changeDocument } from '../support/records';
+import { settle } from '../support/testCore';
 
 const cover = (year, more = {}) => ({
   kind: 'car_policy',
@@ -131,6 +132,16 @@ test.each([
   const { file, suggest } = await openFilingDesk();
   await file(saved);
   expect((await suggest(incoming)).duplicate?.sameBy).toBe(sameBy);
+});
+
+test('a PDF that is unlocked after filing is matched with its twin, not with itself', async () => {
+  const { drafts, file, review } = await openFilingDesk();
+  const twin = await file(cover(2026));
+  const { id, files } = await file(cover(2026, { password: 'x' }));
+  const draftId = await drafts.startEdit(id);
+  await drafts.unlock(draftId, files[0], 'x');
+  await settle();
+  expect(review(draftId).filing.duplicate.document.id).toBe(twin.id);
 });
 
 test('a twin is found in the bin, and never in a locked drawer', async () => {

@@ -3,7 +3,7 @@ import { addPerson, addVehicle } from '../support/records';
 import { DAY } from '../support/testCore';
 import { day, launchPhone, passport, policy } from './phone';
 
-const NEUTRAL = { title: 'A document needs attention', body: 'Open Paperkin to see which.' };
+const NEUTRAL = { title: 'A document is due for renewal', body: 'Open Paperkin to see which.' };
 
 async function household() {
   const phone = await launchPhone();

@@ -69,7 +69,7 @@ it('gives reminders that were already past as one notice, at the next launch', a
   expect(phone.notifier.fired).toMatchObject([
     {
       id: 'digest',
-      title: '4 documents need attention',
+      title: '4 documents are due for renewal',
       body: 'Passport, Car Insurance, Passport and 1 more',
     },
   ]);

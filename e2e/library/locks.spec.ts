@@ -11,6 +11,9 @@ import { inDays } from '../support/dates';
 import { carPolicy, panCard, passport, premiumReceipt, pucCertificate } from '../support/papers';
 import { expect, test } from '../support/test';
 
+// WebAuthn needs a host name.
+test.use({ baseURL: ({ baseURL }, provide) => provide(baseURL.replace('127.0.0.1', 'localhost')) });
+
 /** A fingerprint reader that Chromium simulates. Gives the switch for whose finger is on it. */
 async function addFingerprintReader(page) {
   const chromium = await page.context().newCDPSession(page);

@@ -86,7 +86,7 @@ test('what fell due while the tab was shut comes as one notice at launch', async
   await context.clock.install({ time: momentIn(40, '12:00') });
   await page.goto('/');
   await expect(mainNavigation(page)).toBeVisible();
-  await expect.poll(() => notices).toEqual(['2 documents need attention']);
+  await expect.poll(() => notices).toEqual(['2 documents are due for renewal']);
   await clickNotice(page);
   await expect(region(page, 'Overdue')).toContainText('5 days overdue');
   await expect(region(page, 'Within 30 days')).toContainText('25 days left');
@@ -108,7 +108,7 @@ for (const [kind, name] of [
 
     await context.clock.install({ time: momentIn(20, '12:00') });
     await page.goto('/');
-    await expect.poll(() => notices).toEqual(['A document needs attention']);
+    await expect.poll(() => notices).toEqual(['A document is due for renewal']);
     await clickNotice(page);
     await field(page, 'PIN').fill(PIN);
     await expect(page.getByText('Passport')).toHaveCount(0);

@@ -1,12 +1,11 @@
 import type { Point, Quad, Size } from '../types/geometry';
 import { centreOf, cornersOf, rotateAbout, WHOLE_PAGE } from './boxes';
+import { clamp } from './numbers';
 
 export const UNCROPPED = cornersOf(WHOLE_PAGE);
 
 // The least area between a corner's two sides, as a share of the picture.
 const MIN_CORNER_AREA = 0.004;
-
-const within = (fraction: number) => Math.min(1, Math.max(0, fraction));
 
 function isConvex([a, b, c, d]: Quad): boolean {
   const area = (from: Point, via: Point, to: Point) =>
@@ -17,7 +16,7 @@ function isConvex([a, b, c, d]: Quad): boolean {
 /** A move that would fold the crop over itself, or squash it flat, is not made. */
 export function moveCorner(quad: Quad, index: number, to: Point): Quad {
   const moved: Quad = [...quad];
-  moved[index] = { x: within(to.x), y: within(to.y) };
+  moved[index] = { x: clamp(to.x, 0, 1), y: clamp(to.y, 0, 1) };
   return isConvex(moved) ? moved : quad;
 }
 

@@ -32,7 +32,13 @@ const readsTheSame = (paper: Paper, other: Paper) =>
   (share(paper, other, [issueDate]) || share(paper, other, [detail])) &&
   !differ(paper, other, [ownNumberOf, quotedPolicy, vehicle, expiry, detail, issueDate]);
 
-export function findDuplicate(draft: Paged, paper: Paper, library: Library): Duplicate | null {
+/** `savedId` is the paper's own id, if it is already filed. */
+export function findDuplicate(
+  draft: Paged,
+  paper: Paper,
+  library: Library,
+  savedId?: string,
+): Duplicate | null {
   const index = indexOf(library);
   const peers = index.ofKind(paper.kind).filter(({ personId }) => personId === paper.personId);
   const matches = {
@@ -44,7 +50,7 @@ export function findDuplicate(draft: Paged, paper: Paper, library: Library): Dup
     details: peers.filter((other) => readsTheSame(paper, other)),
   };
   const found = (['file', 'pages', 'number', 'details'] as const).flatMap((sameBy) =>
-    matches[sameBy].map((document) => ({ document, sameBy })),
+    matches[sameBy].filter(({ id }) => id !== savedId).map((document) => ({ document, sameBy })),
   );
   return found.find(({ document }) => document.status !== 'binned') ?? found[0] ?? null;
 }

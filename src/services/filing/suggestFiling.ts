@@ -109,7 +109,7 @@ function suggestNew(renewed: LibraryDocument | undefined, sources: Sources): Sug
     person,
     vehicle,
   };
-  const duplicate = findDuplicate(draft, paper, library);
+  const duplicate = findDuplicate(draft, paper, library, placed.id);
   return {
     form,
     proposal,
@@ -127,10 +127,7 @@ function suggestLate(saved: LibraryDocument, sources: Sources): Suggestion {
     ([, value]) => !unset.includes(value),
   );
   const edits = { ...Object.fromEntries(typed), ...sources.draft.edits };
-  return {
-    ...suggestNew(undefined, { ...sources, draft: { ...sources.draft, edits } }),
-    duplicate: null,
-  };
+  return suggestNew(undefined, { ...sources, draft: { ...sources.draft, edits } });
 }
 
 /** Everything that Review shows for a draft. What the user set always wins over what was read. */

@@ -17,7 +17,7 @@ export interface Audience {
 
 function wordOne(document: DatedDocument, date: CalendarDate, { library, discreet }: Audience) {
   if (discreet || document.locked)
-    return { title: 'A document needs attention', body: NEUTRAL_BODY };
+    return { title: 'A document is due for renewal', body: NEUTRAL_BODY };
   const daysLeft = daysBetween(date, document.expiryDate);
   return {
     title: `${publicType(document)} ${daysLeft < 0 ? 'expired' : 'expires'} ${describeDistance(daysLeft)}`,
@@ -35,7 +35,7 @@ function wordDigest(documents: DatedDocument[], { library, discreet }: Audience)
   const unnamed = documents.length - names.length;
   const listed = names.join(', ') + (unnamed > 0 ? ` and ${unnamed} more` : '');
   return {
-    title: `${countOf(documents.length, 'document')} need attention`,
+    title: `${countOf(documents.length, 'document')} are due for renewal`,
     body: names.length > 0 ? listed : NEUTRAL_BODY,
   };
 }
