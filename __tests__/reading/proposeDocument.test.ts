@@ -54,6 +54,13 @@ In this employment | 31,200.00 | 3,726.00`);
   expect([proposal.kind, proposal.docType.value]).toEqual(['form16', 'P60']);
 });
 
+test('words drawn twice to look bold are read once', () => {
+  const [page] = typeset(POLICY);
+  const again = page.words.map((word) => ({ ...word, box: { ...word.box, x: word.box.x + 0.3 } }));
+  const bold = { ...page, words: [...page.words, ...again] };
+  expect(proposeDocument([bold], 'IN')).toEqual(propose(POLICY));
+});
+
 test('a span is on the page as shown, though the text was turned to be read', () => {
   const [page] = typeset(POLICY);
   const upright = proposeDocument([page], 'IN').owner.span.box;

@@ -3,6 +3,7 @@ import { confidenceOf, doubted, firstOf, meaningOf, type Reading } from '../layo
 import { captionOf, slotsFor } from '../layout/labelled';
 import { isTransaction, rowOf } from '../layout/neighbours';
 import { type Cell, cellOf, type Paper, plainOf, textOf } from '../layout/paper';
+import { MONTHS } from '../lexicon/calendarWords';
 import { COUNTRIES } from '../lexicon/countries';
 import { englishShare } from '../lexicon/english';
 import { isFormWord, isGeneric, ORGANISATION_WORDS, wordsIn } from '../lexicon/formWords';
@@ -17,7 +18,7 @@ import { ownsWebsite, websiteOwner } from './website';
 export interface IssuerClues {
   paper: Paper;
   kind: Kind;
-  holder: Run | null;
+  holder: Reading | null;
   zone: MachineZone | null;
 }
 
@@ -26,6 +27,12 @@ const OFFICIAL =
 /** "Secure Nest House Insurance" is more often a plan than an insurer. */
 const PRODUCT = '(?:house|home|car|motor|travel|term|bike|wheeler) (?:insurance|assurance)$';
 const AN_AGENT = '(?:insurance|ins) (?:agency|agcy)';
+const A_TITLE = `
+  of (?:coverage|cover|account)|summary|schedule|certificate|agreement|confirmation|report|
+  statement`;
+const NO_LETTERHEAD = `
+  ${ADDRESS}|specimen|sample|concern|your|dear|hi|customer (?:service|care|support)|
+  (?:${MONTHS.join('|')}) \\d+$`;
 const BRANDS = [...NAME_LISTS.insurers, ...NAME_LISTS.utilities];
 const NAME_ENDS =
   /,|(?<=\p{L}{5})\.\s|\sAll [Rr]ights|\s[-–—|•·(]|\s(?!of|and|for|de)\p{Ll}{2}|\sand \p{Ll}|[\r\n]|$/u;
@@ -56,7 +63,7 @@ function strongest<Name extends Reading>(
   bonus: (name: Name) => number,
   least = STANDING.least,
 ): Reading | null {
-  const names = all.filter((name) => !overlaps(name, holder));
+  const names = all.filter((name) => !overlaps(name, holder) && name.value !== holder?.value);
   const counts = new Map<string, number>();
   for (const { value } of names) counts.set(value, (counts.get(value) ?? 0) + 1);
   const repeats = ({ value }: Name) => Math.min(1, ((counts.get(value) ?? 1) - 1) / 2);
@@ -108,9 +115,7 @@ function letterhead(clues: IssuerClues): Reading | null {
     const [title] = mentions(cell.plain, kind.evidence.titles, cell.start);
     const name = nameAt(paper, { start: cell.start, end: title?.start ?? cell.end });
     const isOther =
-      !name ||
-      (title && !kind.evidence.signs) ||
-      says(plainOf(paper, name), `${ADDRESS}|specimen|sample|concern|your|dear|hi`);
+      !name || (title && !kind.evidence.signs) || says(plainOf(paper, name), NO_LETTERHEAD);
     return isOther ? [] : [name];
   };
   const names = paper.cells
@@ -124,9 +129,7 @@ function letterhead(clues: IssuerClues): Reading | null {
     if (!isField && words.some((word) => ORGANISATION_WORDS.has(word) && word !== 'department'))
       return 0.5;
     const isLabel =
-      words.filter(isFormWord).length > 0.7 * words.length ||
-      says(plain, 'of (?:coverage|cover|account)|summary|schedule|certificate') ||
-      isField;
+      words.filter(isFormWord).length > 0.7 * words.length || says(plain, A_TITLE) || isField;
     const cell = cellOf(paper, name);
     const isInAddress = says(cell?.plain ?? '', ADDRESS);
     const isInTable = cell !== undefined && cell.size < 1.15 && rowOf(paper, cell).length > 2;

@@ -147,9 +147,10 @@ function guessOnSheet({ paper, dates, kind }: Dating): NamingDate | null {
       says(cell.plain, YEAR) &&
       !says(cell.plain, QUOTED),
   );
-  const largeYear = paper.cells.find(
-    ({ page, size, plain }) => page === 0 && size > 1.3 && says(plain, `^${YEAR}$`),
-  );
+  // Tax forms print their year large, with no word beside it.
+  const [largeYear] = paper.cells
+    .filter(({ page, size, plain }) => page < 2 && size > 1.3 && !/[a-z]/.test(plain))
+    .flatMap(({ plain, start }) => mentions(plain, `(?<=^|[ ])${YEAR}$`, start));
   return (
     dates.find(isSomeDate) ??
     labelledYear(paper, '(?:tax|financial|fiscal|academic|calendar) year|f y') ??

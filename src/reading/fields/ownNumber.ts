@@ -67,11 +67,12 @@ function formattedNumber(
 function serialNumber(paper: Paper): Reading | null {
   const top = paper.cells.filter(({ rowOnPage }) => rowOnPage < 5);
   return firstOf(top, (cell) => {
-    const word = cell.words.at(-1);
-    if (!word || !/^(?=(?:\D*\d){4})[A-Z\d-]{7,19}$/.test(word.text)) return null;
-    return says(captionOf(paper, cell, word), '#|date|phone|tel|mobile|control')
+    const isInGroups = /^[A-Z](?: \d{3,4}){3,4}$/.test(cell.text);
+    const code = isInGroups ? cell : cell.words.at(-1);
+    if (!code || !/^(?=(?:\D*\d){4})[A-Z\d -]{7,19}$/.test(code.text)) return null;
+    return says(captionOf(paper, cell, code), '#|date|phone|tel|mobile|control')
       ? null
-      : numberAt(paper, word);
+      : numberAt(paper, code);
   });
 }
 

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../../types/calendar';
 import { type DateInText, type DateOrder, findDates, provenOrder, regionOrder } from '../dates';
 import { sectionOf } from '../layout/neighbours';
 import { type Cell, cellOf, cellsOf, type Paper, plainOf } from '../layout/paper';
@@ -16,6 +17,8 @@ export interface PrintedDate extends DateInText, DateCaption {
   /** The start of the period that this date ends. */
   opener?: PrintedDate;
 }
+
+export type FullDate = PrintedDate & { date: CalendarDate };
 
 function paperOrder({ plain }: Paper): DateOrder | null {
   const lead = mentions(plain, DAY_FIRST_SIGNS).length - mentions(plain, MONTH_FIRST_SIGNS).length;

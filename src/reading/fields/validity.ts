@@ -3,21 +3,20 @@ import type { ExpiryRule, Kind } from '../kinds/kind';
 import { confidenceOf, doubted, type Reading } from '../layout/findings';
 import { isLabelOnly, leftOf } from '../layout/neighbours';
 import type { Paper } from '../layout/paper';
-import { withoutTimes } from './dateRoles';
-import { CLOSES, ENDS, ITSELF, OFFERS, PERIOD } from '../lexicon/dateLabels';
+import { CLOSES, ENDS, ITSELF, OFFERS, PERIOD, VALIDITY } from '../lexicon/dateLabels';
 import { isGeneric } from '../lexicon/formWords';
 import type { MachineZone } from '../machineZone';
 import { says } from '../wording';
+import { unlabelledExpiry } from './cardTerm';
+import { withoutTimes } from './dateRoles';
 import { isOtherLabel, isOwn } from './ownDates';
-import type { PrintedDate } from './printedDates';
+import type { FullDate, PrintedDate } from './printedDates';
 
 export interface Validity {
   start: PrintedDate | undefined;
   /** The ends of the paper's own cover, earliest first. */
   ends: Reading<CalendarDate>[];
 }
-
-type FullDate = PrintedDate & { date: CalendarDate };
 
 /** How plainly a date is said to be an end. Only the plainest on a paper count. */
 const STRENGTH = { none: 0, inSentence: 1, implied: 2, labelled: 3 };
@@ -41,6 +40,8 @@ function strengthOf(date: PrintedDate, rule: ExpiryRule): number {
   const isBackwards = opener?.date && date.date && date.date <= opener.date;
   if (!(isEnd || closes) || isBackwards) return STRENGTH.none;
   if (!opener && says(cell.plain, OFFERS)) return STRENGTH.none;
+  if (rule.needsLabel && !says(`${context}\n${opener?.context}\n${section}`, VALIDITY))
+    return STRENGTH.none;
   if (isInSentence)
     return says(context, ITSELF) && !rule.needsLabel ? STRENGTH.inSentence : STRENGTH.none;
   const heading = isGeneric(withoutTimes(opener?.label ?? '')) ? section : '';
@@ -118,7 +119,7 @@ function printedValidity(paper: Paper, dates: PrintedDate[], kind: Kind): Validi
   return { start: found[0]?.opener ?? start, ends: isLegible ? ends : [] };
 }
 
-/** The paper's own period. Nothing is computed: every date returned is printed with its label. */
+/** The paper's own period. Nothing is computed: every date returned is printed. */
 export function readValidity(
   paper: Paper,
   dates: PrintedDate[],
@@ -128,7 +129,10 @@ export function readValidity(
   const printed = printedValidity(paper, dates, kind);
   const [end] = printed.ends;
   const machine = zone?.expiry;
-  if (!machine) return printed;
+  if (!machine) {
+    const guess = !end && kind.expiry?.hasFixedTerm ? unlabelledExpiry(paper, dates) : null;
+    return guess ? { ...printed, ends: [guess] } : printed;
+  }
   // Nothing on a card is later than its expiry, so a clear later date with no label casts doubt.
   const isPassed = dates.some(
     (date) =>

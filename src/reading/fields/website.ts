@@ -6,7 +6,7 @@ import type { Run } from '../wording';
 const WEBSITE =
   /(?<=www\.|@|^|\s)(?!www)[a-z][a-z-]{2,30}(?=\.(?:com|in|org|net|co|ca|coop|bank)\b)/gm;
 const SHARED_HOSTS =
-  /^(?:gmail|yahoo|hotmail|outlook|rediffmail|example|facebook|twitter|instagram)$/;
+  /^(?:gmail|yahoo|hotmail|outlook|rediffmail|e?mail|icloud|aol|example|facebook|twitter|instagram)$/;
 
 const lettersOf = (text: string) => text.toLowerCase().replace(/[^a-z]/g, '');
 

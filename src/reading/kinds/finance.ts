@@ -241,7 +241,8 @@ export const FINANCE_KINDS = family('finance', [
         discount, vat, sales tax, cgst, gstin, amount due, balance due, payment terms, goods,
         shipping, purchase order, total, cashier, thank you, please pay, customer, labou?r,
         folio, guest, room (?:charge|rate), (?:occupancy|city) tax, tip, gratuity, remit to, net 30,
-        btw, tva, mwst, iva, ttc, totaal, gesamtbetrag`,
+        btw, tva, mwst, iva, ttc, totaal, gesamtbetrag, (?:rechnungs|kunden|factuur) #, ust, menge,
+        quantite, montant, cantidad, importe`,
       against: [
         'premium(?= (?:receipt|paid|amount))|policy #',
         'meter|consumption|units consumed|(?:bill|billing) period',

@@ -86,7 +86,7 @@ export const IDENTITY_KINDS = family('identity', [
     },
     issuer: NATION,
     holder: HOLDER,
-    expiry: {},
+    expiry: { hasFixedTerm: true },
     numberLabels: [
       '(?:passport|passeport|pass|pasaporte) (?:card )?#|# (?:du|de) (?:passeport|pasaporte)',
       DOCUMENT_NUMBER,
@@ -135,7 +135,7 @@ export const IDENTITY_KINDS = family('identity', [
         identiteitskaart|carta d[i ] identita|documento nacional de identidad|
         cedula de (?:identidad|ciudadania)|cartao de cidadao|dowod osobisty|obcansky prukaz|
         carte de identitate|osobna iskaznica|kad pengenalan|overseas citizen of india|
-        social security|karta ta l identita|identitetskort|henkilokortti|official travel document`,
+        social security(?: card)?$|karta ta l identita|identitetskort|henkilokortti|official travel document`,
       topic: 'identity|identification',
       signs: `
         ${PERSONAL_DETAILS}, identity, identification, id #, personal #, document #, citizen,
@@ -146,7 +146,7 @@ export const IDENTITY_KINDS = family('identity', [
         `
           employee|emp|designation|desig|rank|staff|limited|ltd|student|member|membership|
           customer|elector|election`,
-        'policy #',
+        'policy #|benefits?',
       ],
       machineCodes: 'IAC',
     },
@@ -158,7 +158,7 @@ export const IDENTITY_KINDS = family('identity', [
       ...NATION,
     ],
     holder: [...HOLDER, NUMBERED_NAME, { place: 'twoLines' }, OWN_LINE],
-    expiry: {},
+    expiry: { hasFixedTerm: true },
     numberLabels: [
       '(?:id|identity(?: card)?|nric) #|dni|idn',
       DOCUMENT_NUMBER,

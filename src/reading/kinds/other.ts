@@ -71,7 +71,7 @@ export const UNKNOWN_KIND = defineKind('other', {
   evidence: {
     titles: `
       certificate|card|licence|license|permit|pass|agreement|receipt|ticket|report|statement|
-      affidavit|notice|policy|deed|letter`,
+      affidavit|notice|(?<!privacy |return |refund )policy|deed|letter`,
     signs: '',
   },
   issuer: [LETTERHEAD],

@@ -1,10 +1,11 @@
 import type { PageText, Word } from '../../types/page';
+import { median } from '../../utils/numbers';
 import { MONTHS } from '../lexicon/calendarWords';
 import { JOINING_WORDS, wordsIn } from '../lexicon/formWords';
 import { hasValueBeside, leftOf, lineBelow, rightOf, rowOf } from './neighbours';
 import { latinPart, OTHER_SCRIPT, withoutNoise } from './noise';
 import type { Cell, Grid, Paper } from './paper';
-import { heightOf, median, rowsOf, type WordGroup } from './rows';
+import { heightOf, rowsOf, type WordGroup } from './rows';
 import { spell } from './spelling';
 
 /** What names a paper is on its first pages. The limits also bound the time that any input takes. */

@@ -1,11 +1,15 @@
+import { MONTHS } from '../lexicon/calendarWords';
 import { isFormWord, wordsIn } from '../lexicon/formWords';
-import type { Run } from '../wording';
+import { type Run, says } from '../wording';
 import { type Cell, type Grid, type Paper, wordsOf } from './paper';
 import { type Bounds, heightOf, sharedWidth } from './rows';
 
 /** In text heights. A line in another script may lie between a label and its value. */
 const REACH = 4;
 const ROWS_IN_REACH = 5;
+
+const MONTH = MONTHS.join('|');
+const STARTS_WITH_DAY = `^(?:\\d\\d?(?:[./-]\\d| (?:${MONTH}))|(?:${MONTH}) \\d\\d?$)`;
 
 export const rowOf = (grid: Grid, cell: Cell) => grid.rows[cell.row] ?? [];
 
@@ -22,7 +26,7 @@ export const isLabelOnly = (cell: Cell) => !cell.isProse && !/\d{3}|:./.test(cel
 /** A row of a statement, whose names are those of payees. */
 export function isTransaction(grid: Grid, cell: Cell): boolean {
   const row = rowOf(grid, cell);
-  return row.length > 2 && /^(?:\d\d?[ ./-]|[a-z]{3} \d\d?$)/.test(row[0]?.plain ?? '');
+  return row.length > 2 && says(row[0]?.plain ?? '', STARTS_WITH_DAY);
 }
 
 export function hasValueBeside(grid: Grid, cell: Cell): boolean {

@@ -6,6 +6,8 @@ export const OTHER_SCRIPT = /[\u0370-\u1dff\u200b-\u200f\u2e80-\uffff]+/g;
 
 const MAX_WORD_LENGTH = 60;
 const LEGIBLE = 0.6;
+/** A licence sets its field numbers and short labels tight against what follows. */
+const TIGHT_LABEL = /^(?:4[abd](?=[A-Z]{2})|[LF]N(?=[A-Z]{3})|DL(?=[A-Z]\d{7}$))/;
 
 /** The Latin part of a word. One wholly in another script stays as a blank, to give its cell its width. */
 export function latinPart(word: Word): Word[] {
@@ -14,9 +16,8 @@ export function latinPart(word: Word): Word[] {
     .normalize('NFKC')
     .slice(0, MAX_WORD_LENGTH)
     .replace(OTHER_SCRIPT, '')
-    .replace(/\.{3,}|_+|^[|[]|\|$|®|^\*(?=\p{L})|\s+/gu, ' ')
-    // A licence's field number is set tight against its label.
-    .replace(/^(4[abd])(?=[A-Z]{2})/, '$1 ')
+    .replace(/\.{3,}|_+|^[|[]|\|$|®|^[*+«»](?=\p{L})|\s+/gu, ' ')
+    .replace(TIGHT_LABEL, '$& ')
     .trim();
   const { x, y, width, height } = word.box;
   const isPlaced = Number.isFinite(x + y + width + height) && width >= 0 && height > 0;

@@ -1,4 +1,5 @@
 import type { Word } from '../../types/page';
+import { median } from '../../utils/numbers';
 
 export interface Bounds {
   left: number;
@@ -25,9 +26,6 @@ const middleOf = ({ top, bottom }: Bounds) => (top + bottom) / 2;
 
 export const sharedWidth = (a: Bounds, b: Bounds) =>
   Math.min(a.right, b.right) - Math.max(a.left, b.left);
-
-export const median = (values: number[]) =>
-  [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
 
 /** 1 where the shorter lies wholly beside the taller, and 0 or less on different lines. */
 function levelness(a: Bounds, b: Bounds): number {
@@ -65,11 +63,21 @@ function extend(group: WordGroup, word: BoundedWord) {
   Object.assign(group, { right: word.right, top: tallest.top, bottom: tallest.bottom });
 }
 
+/** Some PDFs make bold type by drawing a word again, a hair to the side. */
+function isOverprint({ words }: WordGroup, word: BoundedWord): boolean {
+  const last = words.at(-1);
+  return (
+    last?.text === word.text &&
+    Math.hypot(word.left - last.left, word.top - last.top) < 0.15 * heightOf(word)
+  );
+}
+
 function groupWords(words: BoundedWord[]): WordGroup[] {
   const groups: WordGroup[] = [];
   let open: WordGroup[] = [];
   for (const word of [...words].sort((a, b) => a.left - b.left)) {
     open = open.filter((group) => word.left - group.right < 3 * heightOf(group)).slice(-200);
+    if (open.some((group) => isOverprint(group, word))) continue;
     const [best] = open
       .filter((group) => fit(group, word) > 0.55)
       .sort((a, b) => fit(b, word) - fit(a, word));

@@ -14,6 +14,11 @@ export const ENDS: Wording = `
   valable jusqu|validite|geldig tot|scadenza|caducidad|vencimiento|valid[oa] (?:hasta|ate)|
   validez|validade|expiracion|waznosci|platnost do|giltigt? (?:till|t o m)|gyldig til`;
 
+/** Says that a period is one of validity, where "period ending" may be a statement's. */
+export const VALIDITY: Wording = `
+  exp|expir[a-z]+|vali[a-z]+|valable|good (?:${UNTIL})|in force|cover|coverage|membership|gultig|
+  geldig|scadenza|caducidad|d o e`;
+
 /** An end only where a start goes with it. */
 export const CLOSES: Wording = `${UNTIL}|au|bis|hasta`;
 

@@ -27,7 +27,8 @@ export const OTHER_BODIES: Wording = `
   ${EARLIER}|brokers?|broking|agent|agency name|intermediary|producer|affiliated|affiliation|
   accredited|recogni[sz]ed|regulated|regulatory|ombudsman|hypothecat[a-z]+|financier|financed|
   mortgagee|lien holder|drawn on|(?:paid|payment|sourced) (?:by|through|via)|payer|tpa|referred|
-  qualifications?|insured with|nationality|birth|employer|corporate(?! office| identity)|sponsor`;
+  qualifications?|insured with|nationality|birth|employer|corporate(?! office| identity)|sponsor|
+  (?:bill|billed|ship|sold|deliver|invoice) to|(?:customer|client) name`;
 
 export const ADDRESS: Wording = `
   address|road|rd|street|lane|ln|avenue|ave|drive|marg|nagar|colony|sector|plot|flat|floor|apt|
@@ -59,8 +60,8 @@ export const GIVEN_NAMES: Wording = `
 export const LOOKALIKE_TITLES: Wording = `
   (?:application|proposal|claim|request|enrolment|admission|nomination|consent) form|
   application for|quotation|quotes?$|estimate$|brochure|prospectus|check list|documents required|
-  renewal (?:notice|reminder|invitation)|appointment (?:confirmation|receipt|slip)|how to|
-  admit card|hall ticket$|boarding pass|e ticket|reservation slip|itinerary|certificate of death|
+  renewal (?:notice|reminder|invitation)|appointment (?:confirmation|receipt|slip)|
+  how to(?! read| pay| reach| contact)|admit card|hall ticket$|boarding pass|e ticket|reservation slip|itinerary|certificate of death|
   (?:death|bonafide|domicile|income|caste|share) certificate|power of attorney|last will|
   ^(?:notice|circular|menu|affidavit|curriculum vitae|resume|purchase order)$|minutes of|
   (?:rent|donation) receipt|(?:library|gift|loyalty) card|(?:price|rate) (?:list|card)`;
