@@ -3,6 +3,7 @@ import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-
 
 import type { Box, Point, Size } from '../types/geometry';
 import { centreOf } from '../utils/boxes';
+import { clamp } from '../utils/numbers';
 import { followPoint, layOutPages, PAGE_GAP, pagesInView } from '../utils/pageLayout';
 
 export const MAX_ZOOM = 5;
@@ -16,8 +17,6 @@ export interface PageTarget {
 }
 
 const ORIGIN: Point = { x: 0, y: 0 };
-
-const within = (value: number, min: number, max: number) => Math.max(min, Math.min(value, max));
 
 /** Scroll and zoom of a stack of pages. A zoom or a resize keeps the reader's place. */
 export function usePageScroll(shapes: (Size | null)[], viewport: Size, target: PageTarget | null) {
@@ -43,8 +42,8 @@ export function usePageScroll(shapes: (Size | null)[], viewport: Size, target: P
   /** Puts a point of the pages under a point of the viewport. */
   function align(point: Point, under: Point) {
     follow({
-      x: within(point.x - under.x, 0, layout.width - viewport.width),
-      y: within(point.y - under.y, 0, layout.height - viewport.height),
+      x: clamp(point.x - under.x, 0, Math.max(0, layout.width - viewport.width)),
+      y: clamp(point.y - under.y, 0, Math.max(0, layout.height - viewport.height)),
     });
     restore();
   }
@@ -75,7 +74,7 @@ export function usePageScroll(shapes: (Size | null)[], viewport: Size, target: P
       follow({ x: nativeEvent.contentOffset.x }),
     handleScrollDown: ({ nativeEvent }: ScrollEvent) => follow({ y: nativeEvent.contentOffset.y }),
     zoomTo: (wanted: number, focus = middle) => {
-      const next = within(wanted, 1, MAX_ZOOM);
+      const next = clamp(wanted, 1, MAX_ZOOM);
       if (next !== zoom) place.current.focus = focus;
       setZoom(next);
     },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { BackupProblemBanner } from '../components/backup/BackupProblemBanner';
 import { BackupSchedule } from '../components/backup/BackupSchedule';
-import { formatMoment } from '../components/backup/formatMoment';
+import { formatMoment } from '../utils/calendar';
 import { RestoreOffer } from '../components/backup/RestoreOffer';
 import { StatusCard } from '../components/backup/StatusCard';
 import { Banner } from '../components/common/Banner';

@@ -5,6 +5,7 @@ import { RowGroup } from '../components/common/RowGroup';
 import { Screen } from '../components/common/Screen';
 import { TwoPane } from '../components/common/TwoPane';
 import { NamingHelperRow } from '../components/filing/NamingHelperRow';
+import { describeLead } from '../components/reminders/reminderWords';
 import { Disclaimer } from '../components/settings/Disclaimer';
 import { LibraryRows } from '../components/settings/LibraryRows';
 import { LinkRow } from '../components/settings/LinkRow';
@@ -12,9 +13,6 @@ import { SafetyRows } from '../components/settings/SafetyRows';
 import { StorageRow } from '../components/settings/StorageRow';
 import { ThemeRow } from '../components/settings/ThemeRow';
 import { useSettings } from '../hooks/useSettings';
-import { countOf } from '../utils/format';
-
-const describeLead = (days: number) => (days > 0 ? `${countOf(days, 'day')} before` : 'on the day');
 
 export function SettingsScreen() {
   const { policyLeadDays, otherLeadDays } = useSettings();
@@ -25,7 +23,7 @@ export function SettingsScreen() {
         <LinkRow
           to="Reminders"
           title="Reminders"
-          caption={`Policies ${describeLead(policyLeadDays)}, others ${describeLead(otherLeadDays)}`}
+          caption={`Policies ${describeLead(policyLeadDays).toLowerCase()}, others ${describeLead(otherLeadDays).toLowerCase()}`}
           icon="notifications"
           tone="amber"
         />

@@ -13,3 +13,7 @@ export const daysBetween = (from: CalendarDate, to: CalendarDate) =>
 
 /** "27 Jan 2027": with the month in words, nobody has to guess which number is the day. */
 export const formatDate = (date: CalendarDate) => format(parseISO(date), 'd MMM yyyy');
+
+/** "7 Jan 2027 at 9:05 pm". */
+export const formatMoment = (instant: Instant) =>
+  `${formatDate(dateOf(instant))} at ${format(instant, 'h:mm aaa')}`;

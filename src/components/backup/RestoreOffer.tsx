@@ -8,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ProgressCard } from '../common/ProgressCard';
-import { formatMoment } from './formatMoment';
+import { formatMoment } from '../../utils/calendar';
 import { StatusCard } from './StatusCard';
 
 interface Props {

@@ -7,7 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import type { ShareCode } from '../../types/sync';
-import { formatMoment } from '../backup/formatMoment';
+import { formatMoment } from '../../utils/calendar';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { ButtonRow } from '../common/ButtonRow';

@@ -1,6 +1,6 @@
 import type { FamilyChanges } from '../../hooks/useFamilyChanges';
 import type { FamilyView } from '../../hooks/useSync';
-import { formatMoment } from '../backup/formatMoment';
+import { formatMoment } from '../../utils/calendar';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';

@@ -3,7 +3,7 @@ import { useFamily, useSyncActions, useSyncStatus } from '../../hooks/useSync';
 import { useTask } from '../../hooks/useTask';
 import type { SyncStatus } from '../../types/sync';
 import { formatBytes } from '../../utils/format';
-import { formatMoment } from '../backup/formatMoment';
+import { formatMoment } from '../../utils/calendar';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { ListRow } from '../common/ListRow';

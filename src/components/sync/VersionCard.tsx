@@ -6,7 +6,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { radius } from '../../theme/radius';
 import { spacing } from '../../theme/spacing';
 import type { LibraryDocument } from '../../types/library';
-import { formatMoment } from '../backup/formatMoment';
+import { formatMoment } from '../../utils/calendar';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
