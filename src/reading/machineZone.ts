@@ -73,7 +73,7 @@ function checked(number: string, dates: string) {
 
 /**
  * The number as read, or with lookalikes swapped, whichever its check digit bears out.
- * One wrong spelling in ten passes the check, so a swap must also give a usual shape or be on the face.
+ * One wrong spelling in ten passes the check, so a swap must give a usual shape or be on the face.
  */
 function checkedNumber(paper: Paper, printed: string): string | undefined {
   const [number, check] = [printed.slice(0, 9), asDigit(printed.charAt(9))];

@@ -40,7 +40,9 @@ const PLAN_WORDS =
 const NO_TITLE = `
   linked|participating|act|rules|regulations|section|your?|our|we|please|this|mr|mrs|ms|shri|smt|
   grievance|ombudsman|beneficiary|nominee|customer (?:care|service)|help ?line|website|office$`;
-const NO_PLAN = `${LEGAL_FORM}|corporation|dear|hi|office|branch|www|toll free|specimen|sample|evidence of|tpa|medi assist|act|rules|irdai|^(?:mr|mrs|ms|dr)`;
+const NO_PLAN = `
+  ${LEGAL_FORM}|corporation|dear|hi|office|branch|www|toll free|specimen|sample|evidence of|tpa|
+  medi assist|act|rules|irdai|^(?:mr|mrs|ms|dr)`;
 
 /** "SBI Life - Smart Wealth Builder" and "LIC's Jeevan Anand" start with their issuer. */
 function afterIssuer(paper: Paper, run: Run, { issuer }: Taken): Run {

@@ -13,6 +13,7 @@ import { type HolderName, labelledName, nameInParts } from './labelledNames';
 import { confirmedName, unconfirmedName } from './machineName';
 import { personAt } from './personAt';
 import { nameBefore, partyCalled, unlabelledName } from './unlabelledNames';
+import { ownsWebsite } from './website';
 
 const BOTH_NAMES = `(?:${SURNAME})[ ,/&]+(?:and )?(?:${GIVEN_NAMES}|names?)`;
 const NAME_IN_PARTS: readonly Source[] = [
@@ -47,6 +48,8 @@ function printedName(paper: Paper, kind: Kind): Reading | null {
   const weak: Reading[] = [];
   const soundName = (source: Source) => {
     const name = readSource(paper, source);
+    // A bill prints the web address of its sender.
+    if (name?.isBusiness && ownsWebsite(paper, name) && !kind.expiry) return null;
     // An employer holds a group policy, but the paper is its member's.
     if (!name || !(name.isWeak || (name.isBusiness && kind.isPersonal))) return name;
     weak.push(name);

@@ -7,7 +7,7 @@ import { isShouted } from '../letters';
 import { englishShare, hasCommonName } from '../lexicon/english';
 import { OTHER_PEOPLE } from '../lexicon/labels';
 import { says } from '../wording';
-import { personAt } from './personAt';
+import { inPrintedOrder, personAt } from './personAt';
 
 export interface HolderName extends Reading {
   /** It may only be a heading or the rest of a phrase, so any sound name is better. */
@@ -92,7 +92,12 @@ export function nameInParts(
   if (given.start === surname.start) return withNextLine(paper, { ...given, isWeak: false }, true);
   const [middle] = namesLabelled(paper, '(?:^|/) middle (?:names?|initial)|^m i$');
   const second = nameOnNextLine(paper, surname);
-  const parts = [given, middle, surname, second?.end === given.end ? null : second];
+  const parts = [
+    inPrintedOrder(paper, given),
+    middle,
+    surname,
+    second?.end === given.end ? null : second,
+  ];
   const value = [...new Set(parts.flatMap((part) => part?.value ?? []))].join(' ');
   return {
     start: Math.min(given.start, surname.start),

@@ -1,10 +1,11 @@
 import type { DateSource, Kind, Wording } from '../kinds/kind';
 import { firstOf } from '../layout/findings';
 import { labelled } from '../layout/labelled';
-import { type Paper, plainOf } from '../layout/paper';
+import { type Cell, type Paper, plainOf } from '../layout/paper';
+import { heightOf } from '../layout/rows';
 import { MONTHS } from '../lexicon/calendarWords';
 import { OFFERS } from '../lexicon/dateLabels';
-import { EARLIER } from '../lexicon/labels';
+import { ADDRESS, EARLIER } from '../lexicon/labels';
 import { mentions, type Run, says } from '../wording';
 import type { DateRole } from './dateRoles';
 import { isOwn } from './ownDates';
@@ -27,6 +28,7 @@ interface Dating {
 const QUOTED =
   '(?:act|rules?)(?![ ,\\d]+on\\b)|notification|circular|order #|cheque|proposal|application|vide';
 const YEAR = '(?<![\\d/.-])(?:19|20)\\d\\d(?!\\d)';
+const AFTER_MONTH = `(?<=(?:${MONTHS.join('|')})[a-z /]{0,7} )`;
 
 const yearAt = (paper: Paper, run: Run | undefined): NamingDate | null =>
   run ? { ...run, year: Number(plainOf(paper, run)), date: null } : null;
@@ -115,7 +117,7 @@ function readSource(dating: Dating, source: DateSource): NamingDate | null | und
 /** A card lasts five or ten years, so a date that OCR spoilt may still show the year of issue. */
 function yearBeforeExpiry(paper: Paper, expiryYear: number): NamingDate | null {
   return firstOf([expiryYear - 10, expiryYear - 5], (year) => {
-    const printed = `(?<![\\d<]{5})${year}$|(?<=(?:${MONTHS.join('|')})[a-z /]{0,7} )${String(year).slice(2)}$`;
+    const printed = `(?<![\\d<]{5})${year}$|${AFTER_MONTH}${String(year).slice(2)}$`;
     const [run] = paper.plain.matchAll(new RegExp(printed, 'gm'));
     return run && { start: run.index, end: run.index + run[0].length, year, date: null };
   });
@@ -130,6 +132,16 @@ function guessOnCard({ paper, dates, validity }: Dating): NamingDate | null {
   const isRecent = ({ year, role }: PrintedDate) =>
     role !== 'other' && role !== 'ends' && expiryYear - year <= (earlier.length > 1 ? 20 : 10);
   return latestOf(earlier.filter(isRecent)) ?? yearBeforeExpiry(paper, expiryYear);
+}
+
+/** Tax forms print their year large, with no label. */
+function largeYear({ cells }: Paper): Run | undefined {
+  const largeWords = (cell: Cell) =>
+    cell.words.filter((word) => (cell.size * heightOf(word)) / heightOf(cell) > 1.3);
+  return cells
+    .filter(({ page, plain }) => page < 2 && !says(plain, QUOTED) && !says(plain, ADDRESS))
+    .flatMap(largeWords)
+    .find(({ text }) => /^20\d\d$/.test(text));
 }
 
 function guessOnSheet({ paper, dates, kind }: Dating): NamingDate | null {
@@ -147,15 +159,11 @@ function guessOnSheet({ paper, dates, kind }: Dating): NamingDate | null {
       says(cell.plain, YEAR) &&
       !says(cell.plain, QUOTED),
   );
-  // Tax forms print their year large, with no word beside it.
-  const [largeYear] = paper.cells
-    .filter(({ page, size, plain }) => page < 2 && size > 1.3 && !/[a-z]/.test(plain))
-    .flatMap(({ plain, start }) => mentions(plain, `(?<=^|[ ])${YEAR}$`, start));
   return (
     dates.find(isSomeDate) ??
     labelledYear(paper, '(?:tax|financial|fiscal|academic|calendar) year|f y') ??
     yearAt(paper, title && mentions(title.plain, YEAR, title.start)[0]) ??
-    yearAt(paper, kind.hasPlate ? undefined : largeYear) ??
+    yearAt(paper, kind.hasPlate ? undefined : largeYear(paper)) ??
     dates.find(
       ({ role, cell, label }) =>
         role === 'none' &&

@@ -1,5 +1,5 @@
 import type { Wording } from '../kinds/kind';
-import type { Reading } from '../layout/findings';
+import { confidenceOf, type Reading } from '../layout/findings';
 import { below, lineAbove, lineBelow } from '../layout/neighbours';
 import { type Cell, cellOf, type Paper, type PlacedWord, plainOf, textOf } from '../layout/paper';
 import { calmCapitals, capitalised, wordSet } from '../letters';
@@ -28,6 +28,11 @@ const PAPER_WORDS = wordSet(`
 const NOT_A_BODY = `
   act|rules|regulations|law|commissioner|officer|in charge|technician|dir|director|manager|
   ombudsman|premium|assured|insured|^ (?:st|rd|ave|avenue|lane)\\W*$`;
+
+const NAME_ENDS =
+  /,|(?<=\p{L}{5})\.\s|\sAll [Rr]ights|\s[-–—|•·(]|\s(?!of|and|for|de)\p{Ll}{2}|\sand \p{Ll}|[\r\n]|$/u;
+/** Bodies whose whole name may be everyday words: "First National Bank". */
+const PLAINLY_NAMED = 'company|(?:passport|post) office|(?:bank|hospital|university)$';
 
 const bare = (paper: Paper, word: PlacedWord) => plainOf(paper, word).replace(/[^a-z&\d]/g, '');
 
@@ -164,4 +169,18 @@ export function organisationsNamed(paper: Paper, keywords: Wording): Organisatio
       );
     return isNamed && !says(others, NOT_A_BODY) ? [name] : [];
   });
+}
+
+/** The name that a run starts with, up to the first comma, bracket or dash. */
+export function organisationAt(paper: Paper, run: Run): Organisation | null {
+  const name = shortName(paper, {
+    start: run.start,
+    end: run.start + textOf(paper, run).search(NAME_ENDS),
+  });
+  const isName =
+    name &&
+    !/:|\d{3}|@|www|\.(?:com?|org|net)\b|\/.*\/|^.[a-z]$/.test(name.value) &&
+    (!isGeneric(plainOf(paper, name)) ||
+      (name.value.includes(' ') && says(plainOf(paper, name), PLAINLY_NAMED)));
+  return isName && confidenceOf(paper, name) >= 0.4 ? name : null;
 }

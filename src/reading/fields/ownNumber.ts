@@ -1,5 +1,5 @@
 import type { Kind, NumberFormat, Wording } from '../kinds/kind';
-import { doubted, firstOf, type Reading } from '../layout/findings';
+import { confidenceOf, doubted, firstOf, type Reading } from '../layout/findings';
 import { captionOf, labelled, type Slot } from '../layout/labelled';
 import { rowOf, sectionOf } from '../layout/neighbours';
 import { type Cell, cellOf, type Paper, textOf } from '../layout/paper';
@@ -96,11 +96,15 @@ function guessNumber(paper: Paper, isCard: boolean): Reading | null {
   return guess && doubted(guess);
 }
 
+/** What OCR makes of a small label may have a few digits in it. */
+const isScrap = (paper: Paper, number: Reading) =>
+  !/(?:\d\D*){4}/.test(number.value) && confidenceOf(paper, number) < 0.6;
+
 /** The paper's own number, and never one that it quotes. */
 export function readOwnNumber(paper: Paper, kind: Kind): Reading | null {
   if (kind.numberLabels.length === 0) return null;
   const numbers = labelledNumbers(paper, kind.numberLabels, 'this paper').filter(
-    ({ value }) => value.length >= kind.shortestNumber,
+    (number) => number.value.length >= kind.shortestNumber && !isScrap(paper, number),
   );
   const formats = kind.numberFormats.filter(({ where }) => !where || says(paper.plain, where));
   const formatted = formats.length > 0 ? formattedNumber(paper, formats, numbers) : null;

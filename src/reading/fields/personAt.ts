@@ -1,5 +1,5 @@
 import type { Reading } from '../layout/findings';
-import { cellOf, isInParagraph, type Paper, plainOf } from '../layout/paper';
+import { cellOf, isInParagraph, type Paper, plainOf, textOf } from '../layout/paper';
 import { wordSet } from '../letters';
 import { englishShare, hasCommonName } from '../lexicon/english';
 import { isFormWord, JOINING_WORDS, ORGANISATION_WORDS, wordsIn } from '../lexicon/formWords';
@@ -32,11 +32,15 @@ const KIN = /^[sdwc] ?\/ ?[odw]\b/;
 const NEXT_FIELD = `
   ^(?:son|daughter|wife|father|mother|aged?|dob|sex|gender|male|female|date|pan|has|have|having|is|
   was|who|and|of|for|on|in|with|bearing|resid[a-z]+|[a-z .'/]{2,28}:|[a-z ]{2,20}[ ](?:#|id))`;
+/** A house number looks like the number of a field. */
+const STREET = /^\d .* (?:st|ct|dr|pl|blvd|way|cir)\.?$/;
 const PLACEHOLDER = /^(?:(?:x+|xyz|abcd?|name|lorem|ipsum)\b ?)+$/i;
 const NAMES_A_PRODUCT = '^(?:policy|plan|scheme|insurance)(?! holder)';
 /** Form words that are also common names. */
 const ALSO_GIVEN_NAMES = wordSet('will mark bill do he an');
-const ALSO_SURNAMES = wordSet('ward price page bond long banks waters marks key do he an son');
+const ALSO_SURNAMES = wordSet(
+  'ward price page bond long banks waters marks key do he an son cash doi wheeler',
+);
 
 /** "Mark Ward" and "Mary Street" are names. "Ward No" and "Smart Wealth Plan" are not. */
 function isNameHere(formWord: string, before: string, after: string): boolean {
@@ -126,6 +130,10 @@ function runsOn(paper: Paper, name: Run, count: number, limit: number): boolean 
 /** "SMITH, JOHN" as John Smith. */
 const givenNamesFirst = (printed: string) => printed.replace(/^([^\s,]+),\s?(.+)/, '$2 $1');
 
+/** Given names may have commas between them, which turn nothing round. */
+export const inPrintedOrder = (paper: Paper, name: Reading) =>
+  plainOf(paper, name).includes(',') ? { ...name, value: tidyName(textOf(paper, name)) } : name;
+
 /** "Alden and Marcy Pruitt" prints the surname of both once. */
 function withSharedSurname(paper: Paper, name: PrintedName, limit: number): PrintedName {
   const [and] = /^ +(?:&|and|or) /.exec(paper.plain.slice(name.end, name.end + 8)) ?? [];
@@ -156,6 +164,7 @@ function onePersonAt(paper: Paper, run: Run): PrintedName | null {
   const isName =
     words.length <= MOST_WORDS &&
     !PLACEHOLDER.test(value) &&
+    !STREET.test(paper.plain.slice(run.start, name.end)) &&
     /\p{L}{3}|\p{L}{2} \p{L}{2}/u.test(value) &&
     (titles || !runsOn(paper, name, words.length, run.end));
   return isName

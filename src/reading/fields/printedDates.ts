@@ -35,9 +35,13 @@ function formsRange(paper: Paper, start: PrintedDate, end: PrintedDate): boolean
   );
 }
 
-/** A licence's 4b follows its 4a though OCR lost the number, and "A (NT) B (TR)" share one label. */
+/**
+ * A licence's 4b follows its 4a though OCR lost the number, and "A (NT) B (TR)" share one label.
+ * "DOE" is a surname too, so it is a label only after one like it.
+ */
 function isImpliedEnd(previous: PrintedDate, date: PrintedDate): boolean {
   if (licenceField(previous.label) === '4a') return date.year > previous.year;
+  if (says(date.label, '^\\W*doe\\W*$')) return says(previous.label, 'do[ijc]');
   return (
     previous.role === 'ends' &&
     previous.cell === date.cell &&

@@ -9,7 +9,7 @@ import { ADDRESS, NAMED_THINGS, OTHER_PEOPLE } from '../lexicon/labels';
 import { NAME_LISTS } from '../lexicon/names';
 import { MAKES } from '../lexicon/vehicles';
 import { mentions, type Run, says } from '../wording';
-import { personAt, type PrintedName } from './personAt';
+import { inPrintedOrder, personAt, type PrintedName } from './personAt';
 
 const SIGNS_OFF =
   'sincerely|faithfully|truly|regards|signed|signature of|^for(?!\\W*$)|' +
@@ -84,7 +84,7 @@ function bestLoneName(
 ) {
   const [top] = paper.cells
     .flatMap((cell) => {
-      const name = cell.page < pages ? loneName(paper, cell) : null;
+      const name = cell.page < pages && !isTransaction(paper, cell) ? loneName(paper, cell) : null;
       return name
         ? [
             {
@@ -165,7 +165,7 @@ function surnameOverGivenNames(paper: Paper): Reading | null {
     return doubted({
       start: surname.start,
       end: given.end,
-      value: `${given.value} ${surname.value}`,
+      value: `${inPrintedOrder(paper, given).value} ${surname.value}`,
     });
   });
 }

@@ -20,13 +20,19 @@ function websitesOn({ plain }: Paper): Reading[] {
     .filter(({ value }) => !SHARED_HOSTS.test(value));
 }
 
-/** "Duke Energy", on a paper that prints duke-energy.com. */
-export function ownsWebsite(paper: Paper, { value }: Reading): boolean {
+function owns({ value }: Reading, site: Reading): boolean {
   const name = lettersOf(value);
-  return (
-    name.length > 3 &&
-    websitesOn(paper).some((site) => site.value.startsWith(name) || name.startsWith(site.value))
-  );
+  return name.length > 3 && (site.value.startsWith(name) || name.startsWith(site.value));
+}
+
+/** "Duke Energy", on a paper that prints duke-energy.com. */
+export const ownsWebsite = (paper: Paper, name: Reading) =>
+  websitesOn(paper).some((site) => owns(name, site));
+
+/** A paper prints its own web address before any other. */
+export function isAnothersPaper(paper: Paper, name: Reading): boolean {
+  const [site] = websitesOn(paper);
+  return site !== undefined && site.start < name.start && !owns(name, site);
 }
 
 /** Where the logo is a picture, the web address still gives the name, and the small print its spelling. */

@@ -26,7 +26,7 @@ export const EMPLOYMENT_KINDS = family('employment', [
         national insurance, medicare, pay (?:period|date), (?:paid|working) days,
         days (?:paid|worked), lop, professional tax, paye, tax code, ytd, year to date, salary,
         employee, designation, payroll, federal, hours`,
-      against: ['pleased to|probation'],
+      against: ['pleased to|probation', 'wages, tips, other'],
     },
     issuer: EMPLOYER,
     holder: [...EMPLOYEE, ...ADDRESSED, OWN_LINE],

@@ -201,7 +201,7 @@ export const FINANCE_KINDS = family('finance', [
     numberLabel: 'Certificate number',
     evidence: {
       titles: `
-        form (?:# )?16 ?a?(?!\\d)|tds certificate|^(?:form )?w-2$|wage and tax|p60|
+        form (?:# )?16 ?a?(?!\\d)|tds certificate|^(?:form |\\d{4} )?w-2|wage and tax|p60|
         end of year certificate|statement of remuneration paid|^(?:${FORM_1099})`,
       proofs: [
         'under section 203',

@@ -135,7 +135,8 @@ export const IDENTITY_KINDS = family('identity', [
         identiteitskaart|carta d[i ] identita|documento nacional de identidad|
         cedula de (?:identidad|ciudadania)|cartao de cidadao|dowod osobisty|obcansky prukaz|
         carte de identitate|osobna iskaznica|kad pengenalan|overseas citizen of india|
-        social security(?: card)?$|karta ta l identita|identitetskort|henkilokortti|official travel document`,
+        social security(?: card)?$|karta ta l identita|identitetskort|henkilokortti|
+        official travel document`,
       topic: 'identity|identification',
       signs: `
         ${PERSONAL_DETAILS}, identity, identification, id #, personal #, document #, citizen,

@@ -55,7 +55,8 @@ export const MEDICAL_KINDS = family('medical', [
     evidence: {
       titles: `
         (?:lab|laboratory|pathology|test|diagnostic|investigation|radiology|imaging|e[ck]g|
-        echocardiogra[a-z]+|mri|x ray|ultrasound|patient) (?:test )?(?:report|results?)|complete blood count|ha?ematology|biochemistry`,
+        echocardiogra[a-z]+|mri|x ray|ultrasound|patient) (?:test )?(?:report|results?)|
+        complete blood count|ha?ematology|biochemistry`,
       proofs: [
         '(?:reference|ref|normal) (?:range|interval|values?)',
         'pathologist|radiologist|end of report',
@@ -99,8 +100,9 @@ export const MEDICAL_KINDS = family('medical', [
     label: 'Discharge Summary',
     aliases: ['discharge summary', 'discharge', 'hospital'],
     evidence: {
-      titles:
-        'discharge (?:summary|card|note|report|letter|certificate|instructions|ticket|slip)|after visit summary',
+      titles: `
+        discharge (?:summary|card|note|report|letter|certificate|instructions|ticket|slip)|
+        after visit summary`,
       proofs: [
         'date of discharge|discharge date|discharged|d o d',
         'hospital course|course in (?:the )?hospital|(?:on|at) discharge',

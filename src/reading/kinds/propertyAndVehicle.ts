@@ -226,6 +226,7 @@ export const PROPERTY_AND_VEHICLE_KINDS = family('property_vehicle', [
         `
           kwh|units consumed|therms|scm|energy charges?|(?:monthly|plan) rentals?|data usage|
           ^(?:internet|broadband)|about your bill|service (?:address|at|from)|ccf|gallons`,
+        'current charges|(?:usage|delivery|supply) charges',
       ],
       topic: 'electricity|electric|power|energy|water|gas|lpg|broadband|telecom',
       signs: `

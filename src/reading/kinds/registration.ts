@@ -62,7 +62,10 @@ export const REGISTRATION_KINDS = family('registration', [
         lmv, cov, dvla, dmv, rto, 4 ?[cd], dob, date of birth, blood, bg, donor, non transport,
         nt, class, restriction, endorsement, rstr, hgt, eyes, licence, license, driver, driving,
         drive, dl, doi, form 7, (?:licensing|licencing) authority, motor cycle, conditions`,
-      against: ['premium'],
+      against: [
+        'premium',
+        '^(?:[a-z]+ )?(?:identification|id) card$|^identification$|not a (?:driver )?licen[cs]e',
+      ],
     },
     issuer: [...GOVERNMENT, LETTERHEAD],
     holder: [
@@ -87,7 +90,12 @@ export const REGISTRATION_KINDS = family('registration', [
       '4 ?d(?: [a-z]{1,3}(?=[ ]))?',
       '#|id',
     ],
-    numberFormats: [{ mask: 'AA99 99999999999', where: 'india|indian|lmv|mcwg' }],
+    numberFormats: [
+      { mask: 'AA99 99999999999', where: 'india|indian|lmv|mcwg' },
+      { mask: 'A9999999', where: '^california' },
+      { mask: 'A99999999', where: '^massachusetts' },
+      { mask: 'AA999999', where: '^(?:ohio|new zealand)' },
+    ],
   },
   {
     ...LICENCE,

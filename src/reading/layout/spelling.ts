@@ -43,9 +43,9 @@ const KEY_WORDS = wordSet(`
   resident rijbewijs schedule statement surname through university until valid validity vehicle
   verblijfstitel
 `);
-/** Real words and names that are one letter from a key word. */
+/** Real words and names that look like a slip of another. */
 const NEAR_MISSES = wordSet(`
-  antil certificat drawing electron expire expired halid khalid licenced licencee licencia
+  antil certificat drawing electron expire expired halid horne khalid licenced licencee licencia
   licensed lumber nationalite nummer passeport police polity precious president republica republik
   selection thorough though universite vahid vajid valida valide validite valido walid
 `);
@@ -62,11 +62,11 @@ const shapeOf = (word: string) =>
 const WORDS_BY_SHAPE = new Map(VOCABULARY.map((word) => [shapeOf(word), word]));
 
 function mendWord(word: string): string {
-  if (/^\d+$/.test(word) || isFormWord(word)) return word;
+  if (/^\d+$/.test(word) || isFormWord(word) || NEAR_MISSES.has(word)) return word;
   if (/^(?=.*\d)[\doil|]+$/.test(word)) return word.replace(/o/g, '0').replace(/[il|]/g, '1');
   const lookalike = word.length > 3 || /\d/.test(word) ? WORDS_BY_SHAPE.get(shapeOf(word)) : null;
   if (lookalike) return lookalike;
-  if (word.length < 5 || NEAR_MISSES.has(word) || /\d$/.test(word)) return word;
+  if (word.length < 5 || /\d$/.test(word)) return word;
   const slips = word.length > 11 ? 2 : 1;
   return (
     [...KEY_WORDS].find(

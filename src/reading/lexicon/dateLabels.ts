@@ -3,14 +3,15 @@ import { US_STATES } from './names';
 
 const UNTIL = 'to|till|til|until|up to|thru|through';
 
-/** Says by itself that something ends on the date. */
+/** Says by itself that something ends on the date. A licence's "END NONE" is its endorsements. */
 export const ENDS: Wording = `
   expiry|expires?|expired|expiring|expiration|exp|vali[a-z]{1,4} (?:${UNTIL})|valid date|validity|(?:valid|
   in force|in effect|effective|good|covered|cover|coverage|insured|protected|active|renewed|
   warranted|guaranteed|runs)(?: [a-z]+){0,7}? (?:till|until|up to|thru|through)|
   (?:cover|coverage|effective|insured|period|policy|insurance) to|
-  (?:not valid|invalid|void) after|ends?|ending|last day (?:of )?(?:cover|insurance|validity)|
-  ceases?|ceasing|cessation|terminates?|termination|lapses on|d o e|gultig bis|ablaufdatum|
+  (?:not valid|invalid|void) after|(?<!9a[ ])ends?(?! none)|ending|
+  last day (?:of )?(?:cover|insurance|validity)|
+  ceases?|ceasing|cessation|terminates?|termination|lapses on|d[ .]+o[ .]+e|gultig bis|ablaufdatum|
   valable jusqu|validite|geldig tot|scadenza|caducidad|vencimiento|valid[oa] (?:hasta|ate)|
   validez|validade|expiracion|waznosci|platnost do|giltigt? (?:till|t o m)|gyldig til`;
 
@@ -46,14 +47,15 @@ export const PERIOD: Wording = `
 
 /** Dates that are neither a paper's issue nor its end, however the rest of the label reads. */
 export const OTHER_DATES: Wording = `
-  birth|born|bom|d o b|yob|age(?! \\d)|naissance|geburtsdatum|geburtstag|nacimiento|due|payable|
-  pay by|maturity|matures|vesting|next|follow up|review|founded|established|estd|mfg|
+  birth|born|bom|d o b|yob|age(?! \\d)|naiss(?:ance)?|geburtsdatum|geburtstag|nacimiento|due|
+  payable|pay by|maturity|matures|vesting|next|follow up|review|founded|established|estd|mfg|
   manufactur[a-z]+|(?<!resident )since`;
 
 /** Things that end while the paper itself goes on, or never was in force. */
 export const OTHER_ENDS: Wording = `
-  lock in|free look|cooling off|grace|waiting|revival|moratorium|conversion|payout|
-  life certificate|(?:premium|payment) (?:paying|payment|term|end|ceas[a-z]+|cessation)|
+  lock in|free look|cooling off|grace (?:period|days|ends?|expir[a-z]+|${UNTIL})|of grace|
+  waiting|revival|moratorium|conversion|payout|life certificate|
+  (?:premium|payment) (?:paying|payment|term|end|ceas[a-z]+|cessation)|
   paid (?:to|up to|till|until|through)(?! ?/ valid)|last premium|riders?|road side|rsa|break down|
   add on|accredit[a-z]+|nabl|nabh|iso|(?:credit|debit|payment) card|card ending|mandate|
   (?:agent|broker|agency|intermediary|irdai?|posp) (?:licence|license|registration|regn)|

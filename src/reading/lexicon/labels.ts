@@ -61,7 +61,8 @@ export const LOOKALIKE_TITLES: Wording = `
   (?:application|proposal|claim|request|enrolment|admission|nomination|consent) form|
   application for|quotation|quotes?$|estimate$|brochure|prospectus|check list|documents required|
   renewal (?:notice|reminder|invitation)|appointment (?:confirmation|receipt|slip)|
-  how to(?! read| pay| reach| contact)|admit card|hall ticket$|boarding pass|e ticket|reservation slip|itinerary|certificate of death|
+  how to(?! read| pay| reach| contact)|admit card|hall ticket$|boarding pass|e ticket|
+  reservation slip|itinerary|certificate of death|
   (?:death|bonafide|domicile|income|caste|share) certificate|power of attorney|last will|
   ^(?:notice|circular|menu|affidavit|curriculum vitae|resume|purchase order)$|minutes of|
   (?:rent|donation) receipt|(?:library|gift|loyalty) card|(?:price|rate) (?:list|card)`;

@@ -60,10 +60,11 @@ const UTILITIES = list(`
   KSEB = kseb|kerala state electricity board; TSSPDCL; TGSPDCL; APSPDCL; UPPCL; PSPCL; WBSEDCL;
   JVVNL; DHBVN; UHBVN; BWSSB; Delhi Jal Board; Mahanagar Gas; Indraprastha Gas; Gujarat Gas;
   Airtel; Jio = jio(?: fiber)?; BSNL = bsnl|bharat sanchar nigam; MTNL; Vodafone; ACT Fibernet;
-  British Gas; Thames Water; Xfinity; Verizon; AT&T; PG&E = pg&e|pacific gas (?:and|&) electric; DEWA;
-  SDG&E = sdg&e|san diego gas; Con Edison; Southern California Edison; National Grid; Eversource;
-  PSE&G; ComEd; FPL; Comcast; Spectrum = ${asBrand('spectrum')}; T-Mobile = t[-· ]+mobile; EDF;
-  Virgin Media; Hydro One; BC Hydro; Telstra; Optus; Singtel; Etisalat
+  British Gas; Thames Water; Xfinity; Verizon; AT&T; PG&E = pg&e|pacific gas (?:and|&) electric;
+  DEWA; SDG&E = sdg&e|san diego gas; Con Edison; Southern California Edison; National Grid;
+  Eversource; PSE&G; ComEd; FPL; Comcast; Spectrum = ${asBrand('spectrum')};
+  T-Mobile = t[-· ]+mobile; EDF; Virgin Media; Hydro One; BC Hydro; Telstra; Optus; Singtel;
+  Etisalat
 `);
 
 const AGENCIES = list(`
