@@ -7,7 +7,6 @@ import { CLOSES, ENDS, ITSELF, OFFERS, PERIOD, VALIDITY } from '../lexicon/dateL
 import { isGeneric } from '../lexicon/formWords';
 import type { MachineZone } from '../machineZone';
 import { says } from '../wording';
-import { unlabelledExpiry } from './cardTerm';
 import { withoutTimes } from './dateRoles';
 import { isOtherLabel, isOwn } from './ownDates';
 import type { FullDate, PrintedDate } from './printedDates';
@@ -119,7 +118,7 @@ function printedValidity(paper: Paper, dates: PrintedDate[], kind: Kind): Validi
   return { start: found[0]?.opener ?? start, ends: isLegible ? ends : [] };
 }
 
-/** The paper's own period. Nothing is computed: every date returned is printed. */
+/** The paper's own period. Nothing is computed: every date returned is printed with its label. */
 export function readValidity(
   paper: Paper,
   dates: PrintedDate[],
@@ -129,10 +128,7 @@ export function readValidity(
   const printed = printedValidity(paper, dates, kind);
   const [end] = printed.ends;
   const machine = zone?.expiry;
-  if (!machine) {
-    const guess = !end && kind.expiry?.hasFixedTerm ? unlabelledExpiry(paper, dates) : null;
-    return guess ? { ...printed, ends: [guess] } : printed;
-  }
+  if (!machine) return printed;
   // Nothing on a card is later than its expiry, so a clear later date with no label casts doubt.
   const isPassed = dates.some(
     (date) =>

@@ -86,7 +86,7 @@ export const IDENTITY_KINDS = family('identity', [
     },
     issuer: NATION,
     holder: HOLDER,
-    expiry: { hasFixedTerm: true },
+    expiry: {},
     numberLabels: [
       '(?:passport|passeport|pass|pasaporte) (?:card )?#|# (?:du|de) (?:passeport|pasaporte)',
       DOCUMENT_NUMBER,
@@ -159,7 +159,7 @@ export const IDENTITY_KINDS = family('identity', [
       ...NATION,
     ],
     holder: [...HOLDER, NUMBERED_NAME, { place: 'twoLines' }, OWN_LINE],
-    expiry: { hasFixedTerm: true },
+    expiry: {},
     numberLabels: [
       '(?:id|identity(?: card)?|nric) #|dni|idn',
       DOCUMENT_NUMBER,

@@ -79,8 +79,6 @@ export interface ExpiryRule {
   dueLabels?: Wording;
   /** Its parts may end on different days, as own-damage and third-party cover do. */
   hasParts?: boolean;
-  /** It lasts a whole number of years, so its dates bear each other out. */
-  hasFixedTerm?: boolean;
   /** A sentence that gives an end is not enough, nor is a period that is not called valid. */
   needsLabel?: boolean;
   /** What else its own period is called, beyond the kind's label and aliases. */

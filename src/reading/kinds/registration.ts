@@ -78,7 +78,6 @@ export const REGISTRATION_KINDS = family('registration', [
     ],
     expiry: {
       hasParts: true,
-      hasFixedTerm: true,
       labels: '^(?:nt|tr|non transport|transport)',
       not: 'hazardous|hill|badge',
     },
