@@ -45,6 +45,13 @@ it('leaves a page with no words as it is', () => {
   });
 });
 
+it('does not turn a picture for a few stray marks', () => {
+  const marks = lying(180)
+    .slice(0, 3)
+    .map((word, index) => ({ ...word, text: 'X4y'[index] }));
+  expect(uprightText(marks, SIZE, 'ocr').turn).toBe(0);
+});
+
 it('follows a passport’s machine line over its sideways notes, and print over a watermark', () => {
   const machineLine = { ...lying(0)[0], text: 'P<INDNAIR<<MEERA<<<<<<<<<<<<<<' };
   expect(uprightText([machineLine, ...lying(90)], SIZE, 'ocr').turn).toBe(0);

@@ -1,5 +1,6 @@
 import { mediaIdsOf } from '../../src/utils/documents';
 import { openFilingDesk } from '../support/filingDesk';
+import { paper } from '../support/scriptedEngine';
 import { settle, testPlatform } from '../support/testCore';
 
 const PAN = { kind: 'pan', docType: 'PAN Card', owner: 'Asha Rao', idNumber: 'ABCPR1234K' };
@@ -141,6 +142,19 @@ test('deleting a document for good takes its unfinished edit with it', async () 
   await core.database.write((change) => core.records.save(change, 'document', id, null));
   await settle();
   expect([core.drafts.getState().size, await core.media.list()]).toEqual([0, []]);
+});
+
+test('pages that an edit had added outlive its document', async () => {
+  const { core, drafts, file, review } = await openFilingDesk();
+  const { id } = await file(PAN);
+  const draftId = await drafts.startEdit(id);
+  await drafts.addFile({ id: draftId }, paper({ name: 'back.pdf' }));
+  await core.database.write((change) => core.records.save(change, 'document', id, null));
+  await settle();
+
+  const { draft } = review(draftId);
+  expect(draft).toMatchObject({ purpose: { type: 'new' }, files: [{ name: 'back.pdf' }] });
+  expect((await core.media.list()).sort()).toEqual(mediaIdsOf(draft).sort());
 });
 
 test('two tabs read each page once, and only one of them files the draft', async () => {

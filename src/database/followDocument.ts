@@ -21,3 +21,11 @@ export function followDocument(edit: Draft, before: Paged, after: Paged): Draft 
   );
   return { ...edit, files: [...edit.files, ...addedFiles], pages: [...edit.pages, ...addedPages] };
 }
+
+/** What an unfinished edit had added to a document that is now gone, as a draft of its own. */
+export function outliveDocument(edit: Draft, gone: Paged): Draft | null {
+  const isNew = (mediaId: string) => !gone.files.some((file) => file.mediaId === mediaId);
+  const files = edit.files.filter(({ mediaId }) => isNew(mediaId));
+  const pages = edit.pages.filter(({ fileId }) => isNew(fileId));
+  return files.length > 0 ? { ...edit, purpose: { type: 'new' }, files, pages, edits: {} } : null;
+}

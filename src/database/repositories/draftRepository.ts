@@ -1,7 +1,7 @@
 import type { Draft } from '../../types/draft';
 import type { Paged } from '../../utils/documents';
 import type { Database } from '../Database';
-import { followDocument, hasSamePages } from '../followDocument';
+import { followDocument, hasSamePages, outliveDocument } from '../followDocument';
 import { draftSchema } from '../schemas/draft';
 import type { Table } from '../table';
 import type { Transaction } from '../Transaction';
@@ -49,9 +49,10 @@ export async function openDraftRepository(database: Database) {
     after: Paged | null,
   ) {
     const edit = editOf(transaction, documentId);
-    if (!edit) return;
-    if (!after) remove(transaction, edit.id);
-    else if (!hasSamePages(before, after)) put(transaction, followDocument(edit, before, after));
+    if (!edit || (after && hasSamePages(before, after))) return;
+    const next = after ? followDocument(edit, before, after) : outliveDocument(edit, before);
+    if (next) put(transaction, next);
+    else remove(transaction, edit.id);
   }
 
   return { ...rows, get, require: requireDraft, editOf, put, remove, follow };

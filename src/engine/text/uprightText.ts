@@ -1,6 +1,7 @@
 import type { Point, QuarterTurn, Size } from '../../types/geometry';
 import type { PageText } from '../../types/page';
 import { rotateAbout } from '../../utils/boxes';
+import { sum } from '../../utils/collections';
 import { median } from '../../utils/numbers';
 import { framedSize, toFramed } from '../imaging/framing';
 import { distance, inPixels } from '../imaging/quad';
@@ -10,6 +11,8 @@ import { weightedMedian } from './weightedMedian';
 const TURNS: QuarterTurn[] = [0, 90, 180, 270];
 /** Degrees. A smaller slope moves no word out of its row. */
 const SMALLEST_SKEW = 0.15;
+/** Fewer are as likely stray marks in a picture, which read as letters any way up. */
+const FEWEST_LETTERS_TO_TURN = 6;
 
 function slopeOf({ quad }: PlacedWord, size: Size): number {
   const [from, to] = inPixels(quad, size);
@@ -28,6 +31,8 @@ export function uprightTurn(words: PlacedWord[], size: Size): QuarterTurn {
   // An open passport shows a page of sideways notes, but is upright when its machine lines are.
   const machineLines = words.filter(({ text }) => /[A-Z]{3}<<[A-Z]/.test(text));
   const voters = machineLines.length > 0 ? machineLines : distinct(words);
+  if (sum(voters.map(weightOf)) < FEWEST_LETTERS_TO_TURN) return 0;
+
   const heights = voters
     .map(({ quad }) => inPixels(quad, size))
     .map(([a, , , d]) => distance(a, d));
