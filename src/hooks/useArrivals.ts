@@ -8,9 +8,6 @@ import { useServices } from './useServices';
 import { useSettings } from './useSettings';
 import { useStoreValue } from './useStoreValue';
 
-/** More files than this are a pile, with no need to ask. The inbox can still join them. */
-const MOST_FILES_OF_ONE_DOCUMENT = 30;
-
 /** Leads each batch of files on: first its refusals, then "one document or many?", then a screen. */
 export function useArrivals() {
   const { intake, drafts } = useServices();
@@ -22,8 +19,7 @@ export function useArrivals() {
   const arrival = useSettings().onboarded ? arrivals[0] : undefined;
   const refusals = arrival === acknowledged ? [] : (arrival?.refusals ?? []);
   const draftIds = refusals.length > 0 ? [] : (arrival?.draftIds ?? []);
-  const isPile = draftIds.length > MOST_FILES_OF_ONE_DOCUMENT;
-  const needsNoAnswer = isPile || (refusals.length === 0 && draftIds.length <= 1);
+  const needsNoAnswer = refusals.length === 0 && draftIds.length <= 1;
 
   function dismiss() {
     if (arrival) intake.dismiss(arrival);
@@ -37,12 +33,7 @@ export function useArrivals() {
       notify('It is waiting in a locked drawer. Unlock that to file it.');
   }
 
-  function keepApart() {
-    dismiss();
-    navigation.navigate('Inbox');
-  }
-
-  const moveOn = useEffectEvent(isPile ? keepApart : openFirstDraft);
+  const moveOn = useEffectEvent(openFirstDraft);
   useEffect(() => {
     if (arrival && needsNoAnswer) moveOn();
   }, [arrival, needsNoAnswer]);
@@ -56,8 +47,11 @@ export function useArrivals() {
       dismiss();
       if (arrival) attempt(arrival.retry);
     },
-    pileSize: needsNoAnswer ? 0 : draftIds.length,
-    keepApart,
+    pileSize: draftIds.length > 1 ? draftIds.length : 0,
+    keepApart: () => {
+      dismiss();
+      navigation.navigate('Inbox');
+    },
     joinAll: () =>
       attempt(async () => {
         const [firstId = '', ...otherIds] = draftIds;
