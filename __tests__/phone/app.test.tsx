@@ -84,13 +84,12 @@ async function inCache(content) {
 
 const find = (role, name) => screen.findByRole(role, { name }, PATIENCE);
 
+// The app's daily timers set themselves again, and would keep Jest from ever ending.
+const timers = jest.spyOn(systemClock, 'after');
+afterAll(() => timers.mock.results.forEach(({ value: stop }) => stop()));
+
 it('files a picked and a shared document from the production entry', async () => {
   const errors = jest.spyOn(console, 'error');
-  // The app's timer for midnight must not keep Jest waiting.
-  jest.spyOn(systemClock, 'after').mockImplementation((delayMs, callback) => {
-    const timer = setTimeout(callback, delayMs).unref();
-    return () => clearTimeout(timer);
-  });
   const press = async (name) => fireEvent.press(await find('button', name));
   await import('../../index');
   const [[App]] = jest.mocked(registerRootComponent).mock.calls;

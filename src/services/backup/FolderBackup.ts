@@ -80,7 +80,7 @@ export class FolderBackup {
     const store = async (sha256: string, bytes: Uint8Array) => {
       const isThere =
         sound.has(sha256) || (present.has(sha256) && (await readPack(folder, core.crypto, sha256)));
-      if (!isThere) await this.writeChecked(packPath(sha256), bytes);
+      if (!isThere) await this.writeChecked(packPath(sha256), bytes, sha256);
       sound.add(sha256);
     };
 
@@ -182,9 +182,12 @@ export class FolderBackup {
   }
 
   /** Gives the checksum, once the file has been read back and found to have it. */
-  private async writeChecked(path: string, bytes: Uint8Array): Promise<string> {
+  private async writeChecked(path: string, bytes: Uint8Array, known?: string): Promise<string> {
     const { crypto } = this.core;
-    const [sha256] = await Promise.all([crypto.sha256(bytes), this.folder.write(path, bytes)]);
+    const [sha256] = await Promise.all([
+      known ?? crypto.sha256(bytes),
+      this.folder.write(path, bytes),
+    ]);
     const stored = await this.folder.read(path);
     if (!stored || (await crypto.sha256(stored)) !== sha256) {
       await this.folder.remove(path);
