@@ -1,17 +1,10 @@
 import type { FileFacts, JobOutput } from '../../src/types/engine';
+import { PRINTED_FIELDS } from '../../src/types/filing';
 import type { Proposal } from '../../src/types/proposal';
 import { plainText } from '../../src/utils/plainText';
 
-const FIELDS = [
-  'detail',
-  'issuer',
-  'year',
-  'owner',
-  'expiry',
-  'idNumber',
-  'policyNumber',
-  'registrationNo',
-] as const;
+// `kind` stands for the type.
+const FIELDS = PRINTED_FIELDS.filter((field) => field !== 'docType');
 
 /** One line of `npm run propose`, less the file's name and the time that it took. */
 export function answerFor(facts: FileFacts, pages: JobOutput<'readPage'>[], proposal: Proposal) {

@@ -12,7 +12,4 @@ export const carPolicy = asPdf('car-policy.pdf', sample.carPolicy);
 export const healthPolicy = asPdf('health-policy.pdf', sample.healthPolicy);
 export const premiumReceipt = asPdf('receipt.pdf', sample.premiumReceipt);
 export const pucCertificate = asPdf('puc.pdf', sample.pucCertificate);
-export const registrationCertificate = asPdf('rc.pdf', sample.registrationCertificate);
 export const letter = asPdf('letter.pdf', sample.letter);
-
-export const { termStart } = sample;

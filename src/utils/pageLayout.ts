@@ -33,7 +33,7 @@ export function layOutPages(shapes: (Size | null)[], viewport: Size, zoom: numbe
 }
 
 /** The page at that height. A gap counts as the page under it. */
-export function pageIndexAt({ frames }: PageLayout, y: number): number {
+function pageIndexAt({ frames }: PageLayout, y: number): number {
   const index = frames.findIndex((frame) => y < frame.y + frame.height);
   return index < 0 ? frames.length - 1 : index;
 }

@@ -37,7 +37,7 @@ const PLAINLY_NAMED = 'company|(?:passport|post) office|(?:bank|hospital|univers
 const bare = (paper: Paper, word: PlacedWord) => plainOf(paper, word).replace(/[^a-z&\d]/g, '');
 
 /** "THE ORIENTAL INSURANCE COMPANY LIMITED" becomes "Oriental Insurance". */
-export function shortName(paper: Paper, run: Run): Organisation | null {
+function shortName(paper: Paper, run: Run): Organisation | null {
   const plain = plainOf(paper, run);
   const legalForms = mentions(plain, LEGAL_FORM).filter(({ start }) => start > 2);
   const legalForm =

@@ -54,7 +54,7 @@ export const below = (grid: Grid, cell: Cell, column: Bounds = cell) =>
   inColumn(grid, cell, 1, column);
 
 /** Two lines of one paragraph, heading or table cell. */
-export function isWrapped(upper: Cell, lower: Cell): boolean {
+function isWrapped(upper: Cell, lower: Cell): boolean {
   const slack = 1.5 * heightOf(upper);
   const isAligned =
     Math.abs(upper.left - lower.left) < slack ||

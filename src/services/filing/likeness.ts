@@ -9,7 +9,7 @@ const MAX_EDITS = 2;
  * `same` differs only in case, titles or word order. `fits` is by initials or a dropped middle
  * name. `close` is a letter or two apart, as a misreading is, and as siblings often are.
  */
-export const LIKENESSES = ['same', 'fits', 'close'] as const;
+const LIKENESSES = ['same', 'fits', 'close'] as const;
 export type Likeness = (typeof LIKENESSES)[number];
 
 export const fullWords = (name: string) => nameWords(name).filter((word) => word.length > 1);

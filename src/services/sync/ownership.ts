@@ -22,7 +22,7 @@ export function sendAgain(
 }
 
 /** Ids stay, so links hold, and when two members take the same record, the cloud keeps one. */
-export function takeOver(
+function takeOver(
   transaction: Transaction,
   context: SyncContext,
   taken: StoredRecord[],
